@@ -1,0 +1,49 @@
+from collections.abc import Mapping
+from typing import Any, Protocol
+
+from sqlalchemy import URL, Executable, Result, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+
+from mizan.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+Rows = Result[*tuple[Any, ...]]
+
+
+class Executor(Protocol):
+    """What a read needs. `Database` runs it in autocommit, an `AsyncSession` in its transaction."""
+
+    async def execute(self, statement: Executable, params: Mapping[str, Any] | None = None) -> Rows: ...
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+def create_engine(settings: DatabaseSettings, isolation_level: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(settings.database_url),
+        isolation_level=isolation_level,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC"}},
+    )
+
+
+class Database:
+    """Reads and writes have separate pools, so that writes waiting for a lock cannot starve reads."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.read_engine = create_engine(settings, "AUTOCOMMIT")
+        self.write_engine = create_engine(settings, "READ COMMITTED")
+        self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
+
+    async def execute(self, statement: Executable, params: Mapping[str, Any] | None = None) -> Rows:
+        async with self.read_engine.connect() as connection:
+            return await connection.execute(statement, params)
+
+    async def close(self) -> None:
+        await self.read_engine.dispose()
+        await self.write_engine.dispose()

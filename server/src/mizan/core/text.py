@@ -1,0 +1,20 @@
+import re
+import unicodedata
+
+LETTER_VARIANTS = str.maketrans({"ٱ": "ا", "ة": "ه", "ى": "ي", "ی": "ي", "ک": "ك", "ـ": None})
+NON_ASCII_DIGIT = re.compile(r"(?![0-9])\d")
+
+
+def normalize_digits(text: str) -> str:
+    """Replace the digits of any script with ASCII digits, keeping every index."""
+    return NON_ASCII_DIGIT.sub(lambda match: str(unicodedata.digit(match[0])), text)
+
+
+def normalize_search_text(text: str) -> str:
+    """Remove differences of case, spacing, diacritics, tatweel and Arabic letter variants."""
+    # NFKD splits a hamza or madda from its letter, so that it is removed with the other marks.
+    decomposed = unicodedata.normalize("NFKD", text).casefold()
+    letters = "".join(
+        character for character in decomposed if unicodedata.category(character) not in ("Mn", "Cf")
+    )
+    return " ".join(normalize_digits(letters.translate(LETTER_VARIANTS)).split())

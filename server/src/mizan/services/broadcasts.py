@@ -1,0 +1,42 @@
+"""NOTIFY payloads. PostgreSQL passes them to every API process when the transaction commits."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import BaseModel, Field, TypeAdapter
+from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mizan.schemas.events import EventResponse
+
+CHANNEL = "mizan"
+
+NOTIFY = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
+
+
+class EventRecorded(BaseModel):
+    kind: Literal["event"] = "event"
+    customer_id: UUID
+    event: EventResponse
+
+
+class NotificationsCreated(BaseModel):
+    kind: Literal["notifications"] = "notifications"
+    notification_id_by_user_id: dict[UUID, UUID]
+
+
+class SessionsRevoked(BaseModel):
+    """session_id=None stands for every session of the user."""
+
+    kind: Literal["sessions_revoked"] = "sessions_revoked"
+    user_id: UUID
+    session_id: UUID | None
+
+
+Broadcast = EventRecorded | NotificationsCreated | SessionsRevoked
+BROADCAST_ADAPTER: TypeAdapter[Broadcast] = TypeAdapter(Annotated[Broadcast, Field(discriminator="kind")])
+
+
+async def send_broadcast(session: AsyncSession, *broadcasts: Broadcast) -> None:
+    await session.execute(NOTIFY, {"payloads": [broadcast.model_dump_json() for broadcast in broadcasts]})

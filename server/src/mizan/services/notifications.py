@@ -1,0 +1,103 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import Uuid, bindparam, func, insert, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mizan.core.sql import NOW
+from mizan.models import Notification, ServiceRequest
+from mizan.models.notification import NotificationType
+from mizan.services.broadcasts import NotificationsCreated, send_broadcast
+from mizan.services.notification_policy import get_email_delay
+
+# A NOTIFY payload holds 7,999 bytes, and one recipient takes 78.
+RECIPIENTS_PER_BROADCAST = 100
+
+NOTIFICATION_VALUES = {
+    Notification.id: func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
+    Notification.user_id: func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+    Notification.type: bindparam("notification_type", type_=Notification.type.type),
+    Notification.request_id: bindparam("cause_request_id", type_=Uuid),
+    Notification.actor_id: bindparam("cause_actor_id", type_=Uuid),
+    Notification.created_at: NOW,
+    Notification.push_due_at: NOW,
+    Notification.email_due_at: bindparam("email_time", type_=Notification.email_due_at.type),
+}
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(list(NOTIFICATION_VALUES), select(*NOTIFICATION_VALUES.values()))
+    .execution_options(dml_strategy="raw")
+)
+
+
+async def notify_users(
+    session: AsyncSession,
+    user_ids: Sequence[UUID],
+    notification_type: NotificationType,
+    *,
+    request_id: UUID | None = None,
+    actor_id: UUID | None = None,
+    now: datetime,
+) -> None:
+    """Store one notification per user, in the transaction of its cause."""
+    if not user_ids:
+        return
+    ids = [uuid4() for _ in user_ids]
+    await session.execute(
+        INSERT_NOTIFICATIONS,
+        {
+            "ids": ids,
+            "user_ids": user_ids,
+            "notification_type": notification_type,
+            "cause_request_id": request_id,
+            "cause_actor_id": actor_id,
+            "now": now,
+            "email_time": now + get_email_delay(notification_type),
+        },
+    )
+    pairs = list(zip(user_ids, ids, strict=True))
+    broadcasts = [
+        NotificationsCreated(notification_id_by_user_id=dict(pairs[index : index + RECIPIENTS_PER_BROADCAST]))
+        for index in range(0, len(pairs), RECIPIENTS_PER_BROADCAST)
+    ]
+    await send_broadcast(session, *broadcasts)
+
+
+async def notify_customer(
+    session: AsyncSession,
+    request: ServiceRequest,
+    notification_type: NotificationType,
+    provider_id: UUID | None,
+    now: datetime,
+) -> None:
+    """Notify the request's customer of something that `provider_id` did."""
+    await notify_users(
+        session,
+        [request.customer_id],
+        notification_type,
+        request_id=request.id,
+        actor_id=provider_id,
+        now=now,
+    )
+
+
+async def notify_providers(
+    session: AsyncSession,
+    request: ServiceRequest,
+    notification_type: NotificationType,
+    provider_ids: Sequence[UUID],
+    now: datetime,
+) -> None:
+    """Notify providers of something that the request's customer did."""
+    await notify_users(
+        session, provider_ids, notification_type, request_id=request.id, actor_id=request.customer_id, now=now
+    )
+
+
+async def notify_accepted_provider(
+    session: AsyncSession, request: ServiceRequest, notification_type: NotificationType, now: datetime
+) -> None:
+    assert request.provider_id is not None
+    await notify_providers(session, request, notification_type, [request.provider_id], now)

@@ -1,0 +1,117 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mizan.core.errors import ConflictError, ErrorCode, ValidationError
+from mizan.core.locations import resolve_city_id
+from mizan.core.sql import NOW, has_value
+from mizan.models import Provider, ServiceRequest, Thread, User
+from mizan.models.enums import MediaPurpose, RequestMode, RequestStatus
+from mizan.models.notification import NotificationType
+from mizan.schemas.request_inputs import RequestInput
+from mizan.services.attachments import attach_photos
+from mizan.services.events import change_status
+from mizan.services.idempotency import require_same_owner
+from mizan.services.locks import lock_users, require_active_account
+from mizan.services.notifications import notify_providers
+from mizan.services.routing import REQUEST_LIFETIME, notify_routed_providers
+from mizan.services.visibility import IS_PUBLIC_PROVIDER, is_blocked_between
+
+MAX_OPEN_REQUESTS = 10
+DIRECT_NOTICE_DELAY = timedelta(hours=24)
+MAX_PREFERRED_TIME_AHEAD = timedelta(days=365)
+
+SELECT_STORED_CUSTOMER = select(ServiceRequest.customer_id).where(
+    ServiceRequest.id == bindparam("request_id")
+)
+COUNT_OPEN_REQUESTS = select(func.count()).where(
+    ServiceRequest.customer_id == bindparam("customer_id"),
+    has_value(ServiceRequest.status, RequestStatus.OPEN),
+    ServiceRequest.expires_at > NOW,
+)
+
+
+def validate_input(body: RequestInput, now: datetime) -> None:
+    if (body.mode is RequestMode.DIRECT) != (body.target_provider_id is not None):
+        raise ValidationError("targetProviderId", "expected exactly when mode=direct")
+    if (body.lat is None) != (body.lng is None):
+        raise ValidationError("lat" if body.lat is None else "lng", "lat and lng are expected together")
+    if body.preferred_at is not None and not now < body.preferred_at < now + MAX_PREFERRED_TIME_AHEAD:
+        raise ValidationError("preferredAt", f"expected a time within the next year, got {body.preferred_at}")
+
+
+async def require_available_target(session: AsyncSession, body: RequestInput, customer_id: UUID) -> None:
+    provider_id = await session.scalar(
+        select(Provider.user_id).where(
+            Provider.user_id == body.target_provider_id,
+            IS_PUBLIC_PROVIDER,
+            Provider.available,
+            Provider.fields.contains([body.field]),
+            ~is_blocked_between(Provider.user_id, literal(customer_id)),
+        )
+    )
+    if provider_id is None:
+        raise ConflictError(
+            ErrorCode.PROVIDER_UNAVAILABLE,
+            f"targetProviderId={body.target_provider_id} takes no requests in field={body.field}",
+        )
+
+
+async def require_open_request_quota(session: AsyncSession, customer_id: UUID, now: datetime) -> None:
+    result = await session.execute(COUNT_OPEN_REQUESTS, {"customer_id": customer_id, "now": now})
+    if result.scalar_one() >= MAX_OPEN_REQUESTS:
+        raise ConflictError(
+            ErrorCode.TOO_MANY_OPEN_REQUESTS,
+            f"customer_id={customer_id} has {MAX_OPEN_REQUESTS} open requests",
+        )
+
+
+def build_request(body: RequestInput, customer: User, now: datetime) -> ServiceRequest:
+    area_id = body.area_id or customer.area_id or ""
+    return ServiceRequest(
+        **body.model_dump(exclude={"city_id", "area_id"}),
+        customer_id=customer.id,
+        city_id=resolve_city_id(area_id, body.city_id),
+        area_id=area_id,
+        status=RequestStatus.OPEN,
+        expires_at=now + REQUEST_LIFETIME,
+        created_at=now,
+        updated_at=now,
+    )
+
+
+async def send_to_target(
+    session: AsyncSession, request: ServiceRequest, target_id: UUID, now: datetime
+) -> None:
+    request.notified_count = 1
+    request.direct_notice_at = now + DIRECT_NOTICE_DELAY
+    session.add(Thread(request_id=request.id, provider_id=target_id))
+    await notify_providers(session, request, NotificationType.DIRECT_REQUEST_RECEIVED, [target_id], now)
+
+
+async def create_request(session: AsyncSession, body: RequestInput, customer_id: UUID, now: datetime) -> None:
+    target_id = body.target_provider_id
+    # Exclusive, so that a customer's concurrent sends see each other in the replay and quota checks.
+    users = await lock_users(session, customer_id, target_id or customer_id, is_exclusive=True)
+    stored_customer_id = await session.scalar(SELECT_STORED_CUSTOMER, {"request_id": body.id})
+    if stored_customer_id is not None:
+        require_same_owner(body.id, stored_customer_id, customer_id)
+        return
+
+    require_active_account(users[customer_id])
+    validate_input(body, now)
+    request = build_request(body, users[customer_id], now)
+    await require_open_request_quota(session, customer_id, now)
+    if target_id is not None:
+        await require_available_target(session, body, customer_id)
+    await attach_photos(session, body.photos, customer_id, MediaPurpose.REQUEST, "photos")
+
+    session.add(request)
+    await session.flush()
+    await change_status(session, request, RequestStatus.OPEN, now)
+    if target_id is None:
+        await notify_routed_providers(session, request, now)
+    else:
+        await send_to_target(session, request, target_id, now)

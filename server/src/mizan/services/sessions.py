@@ -1,0 +1,101 @@
+import hashlib
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import and_, bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mizan.core.contact_masking import mask_contacts
+from mizan.core.database import Executor
+from mizan.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from mizan.core.sql import NOW
+from mizan.integrations.google import GoogleIdentity
+from mizan.models import BannedSubject, User, UserSession
+from mizan.models.enums import Role
+from mizan.schemas.base import MAX_NAME_LENGTH
+from mizan.services.broadcasts import SessionsRevoked, send_broadcast
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+IS_ONBOARDED = and_(
+    User.role.is_not(None),
+    User.display_name.is_not(None),
+    User.phone.is_not(None),
+    User.area_id.is_not(None),
+    User.terms_accepted_at.is_not(None),
+)
+
+SELECT_CALLER = (
+    select(User.id, User.role, IS_ONBOARDED)
+    .join(UserSession, UserSession.user_id == User.id)
+    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > NOW)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Caller:
+    """The signed-in user of one call, read from the database for that call."""
+
+    id: UUID
+    role: Role | None
+    is_onboarded: bool
+    session_id: UUID
+
+
+def hash_subject(google_subject: str) -> str:
+    return hashlib.sha256(google_subject.encode()).hexdigest()
+
+
+async def register_user(session: AsyncSession, identity: GoogleIdentity, now: datetime) -> UUID:
+    """Return the id of the user with this Google subject, creating the user at the first sign-in."""
+    if await session.get(BannedSubject, hash_subject(identity.subject)):
+        raise ForbiddenError(
+            ErrorCode.ACCOUNT_SUSPENDED, "the account of idToken was deleted while suspended"
+        )
+    display_name = mask_contacts(identity.name or "")[:MAX_NAME_LENGTH].strip() or None
+    result = await session.execute(
+        insert(User)
+        .values(
+            google_subject=identity.subject, email=identity.email, display_name=display_name, created_at=now
+        )
+        .on_conflict_do_update(index_elements=[User.google_subject], set_={"email": identity.email})
+        .returning(User.id)
+    )
+    return result.scalar_one()
+
+
+def create_session_token(session: AsyncSession, user_id: UUID, secret: str, now: datetime) -> str:
+    user_session = UserSession(id=uuid4(), user_id=user_id, expires_at=now + SESSION_LIFETIME)
+    session.add(user_session)
+    claims = {"sub": str(user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
+    return jwt.encode(claims, secret, TOKEN_ALGORITHM)
+
+
+async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
+    try:
+        # SELECT_CALLER checks the expiry, against the injected clock.
+        claims = jwt.decode(
+            token, secret, [TOKEN_ALGORITHM], options={"require": ["exp", "jti"], "verify_exp": False}
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the bearer token is invalid") from None
+    session_id = UUID(claims["jti"])
+    row = (await executor.execute(SELECT_CALLER, {"session_id": session_id, "now": now})).first()
+    if row is None:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, f"session_id={session_id} is expired or revoked")
+    user_id, role, is_onboarded = row
+    return Caller(user_id, role, is_onboarded, session_id)
+
+
+async def revoke_session(session: AsyncSession, caller: Caller) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == caller.session_id))
+    await send_broadcast(session, SessionsRevoked(user_id=caller.id, session_id=caller.session_id))
+
+
+async def revoke_all_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+    await send_broadcast(session, SessionsRevoked(user_id=user_id, session_id=None))
