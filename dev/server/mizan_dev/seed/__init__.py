@@ -1,0 +1,68 @@
+"""Sample data that makes a development database look in use."""
+
+from datetime import datetime, timedelta
+from random import Random
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mizan.core.clock import SystemClock
+from mizan.core.database import Database
+from mizan.core.settings import Settings
+from mizan.models import Favourite, Notification, User
+from mizan.models.enums import Role
+from mizan_dev.seed.accounts import build_provider, build_user, generate_accounts, get_user_id
+from mizan_dev.seed.closed_jobs import ClosedJobGenerator
+from mizan_dev.seed.scenarios import run_scenarios
+
+RANDOM_SEED = 1
+FAVOURITE_SUBJECTS = ["nablus-carpentry-0", "nablus-supplies-0", "nader", "samer"]
+UNREAD_PERIOD = timedelta(minutes=40)
+
+
+async def insert_accounts(session: AsyncSession, now: datetime) -> None:
+    random = Random(RANDOM_SEED)
+    accounts = generate_accounts(random)
+    session.add_all(build_user(account, index, now) for index, account in enumerate(accounts))
+    await session.flush()
+    closed_jobs = ClosedJobGenerator(random, now)
+    for account in accounts:
+        if account.role is Role.PROVIDER:
+            provider = build_provider(account, now)
+            closed_jobs.add_jobs(provider, account.job_count)
+            session.add(provider)
+    await closed_jobs.insert_rows(session)
+
+
+def add_favourites(session: AsyncSession, now: datetime) -> None:
+    session.add_all(
+        Favourite(
+            customer_id=get_user_id("layla"),
+            provider_id=get_user_id(subject),
+            added_at=now - timedelta(days=30 - index),
+        )
+        for index, subject in enumerate(FAVOURITE_SUBJECTS)
+    )
+
+
+async def mark_notifications_delivered(session: AsyncSession, now: datetime) -> None:
+    await session.execute(update(Notification).values(email_due_at=None, push_due_at=None))
+    await session.execute(
+        update(Notification).where(Notification.created_at < now - UNREAD_PERIOD).values(read_at=now)
+    )
+
+
+async def seed_database(settings: Settings) -> None:
+    """Insert the sample data in one transaction, unless the database already has it."""
+    database = Database(settings)
+    now = SystemClock().get_time()
+    try:
+        async with database.begin_transaction() as session:
+            if await session.get(User, get_user_id("layla")) is not None:
+                return
+            await insert_accounts(session, now)
+            await run_scenarios(session, now)
+            add_favourites(session, now)
+            await mark_notifications_delivered(session, now)
+    finally:
+        await database.close()
