@@ -1,3 +1,11 @@
 from fastapi import APIRouter
 
-router = APIRouter()
+from mizan.assistant.suggestion import create_suggestion
+from mizan.schemas.assistant import AssistantInput, AssistantResponse
+
+router = APIRouter(tags=["assistant"])
+
+
+@router.post("/assistant")
+async def suggest_field(body: AssistantInput) -> AssistantResponse:
+    return create_suggestion(body.text, body.locale)

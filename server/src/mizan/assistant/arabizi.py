@@ -1,0 +1,55 @@
+"""Finds the Arabic words that a word in Latin letters and digits can spell: 7anafiye is حنفيه."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+
+# Both scripts map to one symbol per consonant sound. Arabizi does not distinguish the merged letters.
+ARABIC_SOUNDS = str.maketrans("بتطجحهخدضرزسصشعغفقكلمن", "bttjhh5ddrzss438fkklmn", "ء")
+LATIN_SOUNDS = str.maketrans("7692qcgpv", "htskkkjbf")
+DIGRAPHS = {"sh": "4", "ch": "4", "kh": "5", "gh": "8", "th": "t"}
+DOUBLED_CONSONANT = re.compile(r"([^aeiou])\1")
+ARABIC_CONSONANT = re.compile("[^اوية]")
+LATIN_CONSONANT = re.compile("[^aeiouwy]")
+DELETE_VOWELS = str.maketrans("", "", "اويةaeiouwy")
+LATIN_VOWELS = {"ا": set("aei"), "و": set("ouw"), "ي": set("iey"), "ة": set("aei")}
+LONG_VOWEL = re.compile("w|y|ee|oo|ou|aa|ei|ai")
+
+
+def convert_latin_to_sounds(word: str) -> str:
+    for digraph, sound in DIGRAPHS.items():
+        word = word.replace(digraph, sound)
+    return DOUBLED_CONSONANT.sub(lambda match: match[1], word.translate(LATIN_SOUNDS))
+
+
+def convert_arabic_to_sounds(word: str) -> str:
+    return re.sub("ه$", "ة", word).translate(ARABIC_SOUNDS)
+
+
+def has_matching_vowels(arabic_groups: list[str], latin_groups: list[str]) -> bool:
+    """Compare the vowels between consonants. Arabic omits only short vowels inside a word."""
+    if latin_groups[-1] and not arabic_groups[-1]:
+        return False
+    return all(
+        all(LATIN_VOWELS[vowel].intersection(latin) for vowel in arabic)
+        if arabic
+        else not LONG_VOWEL.search(latin)
+        for arabic, latin in zip(arabic_groups, latin_groups, strict=True)
+    )
+
+
+class ArabiziIndex:
+    def __init__(self, arabic_words: Iterable[str]) -> None:
+        self.entries_by_consonants: dict[str, list[tuple[str, list[str]]]] = defaultdict(list)
+        for word in arabic_words:
+            sounds = convert_arabic_to_sounds(word)
+            entry = (word, ARABIC_CONSONANT.split(sounds))
+            self.entries_by_consonants[sounds.translate(DELETE_VOWELS)].append(entry)
+
+    def find_words(self, sounds: str) -> list[str]:
+        """Return the words that match `sounds`, a result of `convert_latin_to_sounds`."""
+        entries = self.entries_by_consonants.get(sounds.translate(DELETE_VOWELS))
+        if not entries:
+            return []
+        latin_groups = LATIN_CONSONANT.split(sounds)
+        return [word for word, vowel_groups in entries if has_matching_vowels(vowel_groups, latin_groups)]
