@@ -1,3 +1,32 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter()
+from mizan.api.dependencies import CurrentUser, Now, PageQuery, ReadDatabase, WriteSession
+from mizan.schemas.base import Page
+from mizan.schemas.moderation import BlockedUser, ReportInput, ReportResponse
+from mizan.services import blocks, report_creation
+
+router = APIRouter(tags=["reports and blocks"])
+
+
+@router.post("/reports")
+async def create_report(
+    body: ReportInput, user: CurrentUser, session: WriteSession, now: Now
+) -> ReportResponse:
+    return ReportResponse.model_validate(await report_creation.create_report(session, body, user.id, now))
+
+
+@router.get("/blocks")
+async def list_blocked_users(user: CurrentUser, database: ReadDatabase, page: PageQuery) -> Page[BlockedUser]:
+    return await blocks.list_blocked_users(database, user.id, page)
+
+
+@router.put("/blocks/{user_id}", status_code=204)
+async def block_user(user_id: UUID, user: CurrentUser, session: WriteSession, now: Now) -> None:
+    await blocks.block_user(session, user.id, user_id, now)
+
+
+@router.delete("/blocks/{user_id}", status_code=204)
+async def unblock_user(user_id: UUID, user: CurrentUser, session: WriteSession) -> None:
+    await blocks.unblock_user(session, user.id, user_id)

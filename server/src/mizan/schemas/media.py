@@ -1,0 +1,5 @@
+from mizan.schemas.base import OutputSchema
+
+
+class MediaResponse(OutputSchema):
+    path: str
