@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
 
@@ -11,9 +11,11 @@ from starlette.requests import HTTPConnection
 from mizan.core.database import Database
 from mizan.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from mizan.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
+from mizan.core.request_limits import RateLimit
 from mizan.core.settings import Settings
 from mizan.integrations.adapters import Adapters
 from mizan.models.enums import Role
+from mizan.realtime.connections import ConnectionRegistry
 from mizan.services.sessions import Caller, authenticate_token
 
 
@@ -22,10 +24,15 @@ class AppContext:
     settings: Settings
     adapters: Adapters
     database: Database
+    registry: ConnectionRegistry = field(default_factory=ConnectionRegistry)
 
     async def authenticate(self, token: str) -> Caller:
         secret = self.settings.session_secret.get_secret_value()
         return await authenticate_token(self.database, token, secret, self.adapters.clock.get_time())
+
+    async def enforce_rate_limit(self, limit: RateLimit, key: str) -> None:
+        if self.adapters.rate_limiter is not None:
+            await self.adapters.rate_limiter.count_call(limit, key)
 
 
 # Dependencies are async even without an await, because FastAPI runs a plain function in a thread.

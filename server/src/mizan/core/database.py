@@ -1,12 +1,17 @@
 from collections.abc import Mapping
 from typing import Any, Protocol
 
-from sqlalchemy import URL, Executable, Result, make_url
+from sqlalchemy import URL, Executable, NullPool, Result, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
 from mizan.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_ARGUMENTS = {"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC"}}
+
+# Connection failure, deadlock, exhausted resources, shutdown or start-up, and a read-only standby.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "57", "25006")
 
 Rows = Result[*tuple[Any, ...]]
 
@@ -14,7 +19,7 @@ Rows = Result[*tuple[Any, ...]]
 class Executor(Protocol):
     """What a read needs. `Database` runs it in autocommit, an `AsyncSession` in its transaction."""
 
-    async def execute(self, statement: Executable, params: Mapping[str, Any] | None = None) -> Rows: ...
+    async def execute(self, statement: Executable, params: Mapping[str, Any] | None = None, /) -> Rows: ...
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -27,8 +32,23 @@ def create_engine(settings: DatabaseSettings, isolation_level: str) -> AsyncEngi
         isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC"}},
+        connect_args=CONNECT_ARGUMENTS,
+    )
+
+
+def get_sqlstate(error: Exception) -> str:
+    driver_error = error.orig if isinstance(error, exc.DBAPIError) else error
+    return getattr(driver_error, "sqlstate", None) or ""
+
+
+def is_transient_error(error: Exception) -> bool:
+    """Whether the same call can succeed later. asyncpg reports an unreachable server as an OSError."""
+    return (
+        isinstance(error, OSError | exc.TimeoutError)
+        or (isinstance(error, exc.DBAPIError) and error.connection_invalidated)
+        or get_sqlstate(error).startswith(TRANSIENT_SQLSTATE_PREFIXES)
     )
 
 
@@ -38,6 +58,14 @@ class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.read_engine = create_engine(settings, "AUTOCOMMIT")
         self.write_engine = create_engine(settings, "READ COMMITTED")
+        # Unpooled, because a connection keeps its LISTEN until it closes.
+        self.listener_engine = create_async_engine(
+            build_driver_url(settings.database_url),
+            isolation_level="AUTOCOMMIT",
+            poolclass=NullPool,
+            hide_parameters=True,
+            connect_args=CONNECT_ARGUMENTS,
+        )
         self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
 
     async def execute(self, statement: Executable, params: Mapping[str, Any] | None = None) -> Rows:

@@ -2,6 +2,7 @@ from dataclasses import dataclass, field
 
 from mizan.core.clock import Clock, SystemClock
 from mizan.integrations.google import TokenVerifier
+from mizan.integrations.rate_limiter import RateLimiter
 
 
 @dataclass(frozen=True)
@@ -10,3 +11,5 @@ class Adapters:
 
     token_verifier: TokenVerifier
     clock: Clock = field(default_factory=SystemClock)
+    # Without it no call is rate limited.
+    rate_limiter: RateLimiter | None = None

@@ -42,12 +42,21 @@ class NotificationType(StrEnum):
     ACCOUNT_REINSTATED = auto()
 
 
+class NotificationCategory(StrEnum):
+    REQUESTS = auto()
+    OFFERS = auto()
+    JOBS = auto()
+    MESSAGES = auto()
+    REMINDERS = auto()
+
+
 class Notification(Base):
     """Stores ids only. It has no foreign keys, which would add a lookup per recipient of a fan-out."""
 
     __tablename__ = "notifications"
     __table_args__ = (
         Index("ix_notifications_by_user", "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", "request_id", postgresql_where=text("read_at IS NULL")),
         Index(None, "email_due_at", postgresql_where=text("email_due_at IS NOT NULL")),
         Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
     )

@@ -1,18 +1,9 @@
 """Which setting governs each notification, and how long it stays unread before it is emailed."""
 
 from datetime import timedelta
-from enum import StrEnum, auto
 
+from mizan.models.notification import NotificationCategory
 from mizan.models.notification import NotificationType as Type
-
-
-class NotificationCategory(StrEnum):
-    REQUESTS = auto()
-    OFFERS = auto()
-    JOBS = auto()
-    MESSAGES = auto()
-    REMINDERS = auto()
-
 
 # These have no category and are emailed even when read or when email is switched off.
 ACCOUNT_TYPES = {

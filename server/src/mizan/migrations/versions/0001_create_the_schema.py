@@ -83,6 +83,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("push_due_at IS NOT NULL"),
     )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "request_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -760,6 +767,9 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
+    )
     op.drop_index(
         op.f("ix_notifications_push_due_at"),
         table_name="notifications",

@@ -1,0 +1,60 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.security.utils import get_authorization_scheme_param
+
+from mizan.api.dependencies import AppContext, Context
+from mizan.api.error_conversion import convert_error
+from mizan.realtime.connections import CloseCode, Connection
+from mizan.realtime.frame_handlers import handle_frame
+
+BEARER = "bearer"
+
+router = APIRouter()
+
+
+def get_token(websocket: WebSocket) -> str:
+    """A browser cannot set handshake headers, so the token may follow the subprotocol `bearer`."""
+    match websocket.scope["subprotocols"]:
+        case [protocol, str(token)] if protocol == BEARER:
+            return token
+    scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
+    return token if scheme.lower() == BEARER else ""
+
+
+async def write_frames(websocket: WebSocket, connection: Connection) -> None:
+    with suppress(WebSocketDisconnect):
+        while isinstance(item := await connection.outbox.get(), str):
+            await websocket.send_text(item)
+        await websocket.close(item)
+
+
+async def read_frames(websocket: WebSocket, context: AppContext, connection: Connection) -> None:
+    """Frames are handled one at a time, which keeps a client's messages in order."""
+    while (message := await websocket.receive())["type"] == "websocket.receive":
+        if not connection.is_closing:
+            await handle_frame(context, connection, message.get("bytes") or message.get("text", "").encode())
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket, context: Context) -> None:
+    subprotocol = BEARER if BEARER in websocket.scope["subprotocols"] else None
+    try:
+        caller = await context.authenticate(get_token(websocket))
+    except Exception as error:
+        is_unauthorized = convert_error(error).status_code == 401
+        # Closing before accept() would reach the client as HTTP 403, without the close code.
+        await websocket.accept(subprotocol)
+        await websocket.close(CloseCode.UNAUTHORIZED if is_unauthorized else CloseCode.TRY_AGAIN_LATER)
+        return
+
+    await websocket.accept(subprotocol)
+    connection = Connection(caller.id, caller.session_id)
+    context.registry.add_connection(connection)
+    writer = asyncio.create_task(write_frames(websocket, connection))
+    try:
+        await read_frames(websocket, context, connection)
+    finally:
+        context.registry.remove_connection(connection)
+        writer.cancel()
