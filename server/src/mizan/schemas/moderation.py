@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from mizan.models.enums import Role
 from mizan.models.moderation import AuditAction, ReportReason, ReportStatus, ReportSubject
 from mizan.schemas.base import InputSchema, OptionalNote, OutputSchema
@@ -36,7 +38,7 @@ class ReportedContent(OutputSchema):
     """text is the bio, comment, description or message. stars and reply belong to a review."""
 
     text: str | None = None
-    photos: list[str] = []
+    photos: list[str] = Field(default=[])
     stars: int | None = None
     reply: str | None = None
 

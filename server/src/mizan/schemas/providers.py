@@ -81,7 +81,7 @@ class ApplicationInput(InputSchema):
     area_ids: AreaIds
     bio: Bio = ""
     identity_photo: MediaPath
-    portfolio: Portfolio = []
+    portfolio: Portfolio = Field(default=[])
 
 
 class ProviderUpdate(InputSchema):

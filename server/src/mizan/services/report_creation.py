@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import Uuid, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import NotFoundError, ValidationError
@@ -13,7 +13,7 @@ from mizan.services.locks import lock_users, require_existing_account
 from mizan.services.user_visibility import SELECT_VISIBLE_USER
 from mizan.services.visibility import CAN_SEE_REQUEST, IS_PUBLIC_PROVIDER, is_party_to
 
-SUBJECT_ID = bindparam("subject_id")
+SUBJECT_ID = bindparam("subject_id", type_=Uuid)
 
 # The author of an item that the viewer can see.
 SELECT_AUTHOR = {
