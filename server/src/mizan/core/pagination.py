@@ -1,7 +1,7 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
 import pydantic
@@ -16,8 +16,12 @@ CURSOR_SEPARATOR = "_"
 
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
-TimeCursor = pydantic.TypeAdapter(tuple[pydantic.AwareDatetime, UUID])
-FIRST_TIME_CURSOR = (datetime(9000, 1, 1, tzinfo=UTC), UUID(int=0))
+MIN_CURSOR_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_CURSOR_TIME = datetime(9000, 1, 1, tzinfo=UTC)
+# The bounds keep the conversion to UTC within the range of datetime.
+CursorTime = Annotated[pydantic.AwareDatetime, pydantic.Field(ge=MIN_CURSOR_TIME, le=MAX_CURSOR_TIME)]
+TimeCursor = pydantic.TypeAdapter(tuple[CursorTime, UUID])
+FIRST_TIME_CURSOR = (MAX_CURSOR_TIME, UUID(int=0))
 
 RowDict = dict[str, Any]
 

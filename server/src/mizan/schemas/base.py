@@ -15,6 +15,7 @@ from pydantic.alias_generators import to_camel
 
 from mizan.core.contact_masking import mask_contacts
 from mizan.core.errors import ErrorCode
+from mizan.core.text import collapse_whitespace, has_visible_character
 
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 MAX_PRICE = 50_000
@@ -36,12 +37,18 @@ def require_number(value: object) -> object:
     return value
 
 
+def require_visible_text(text: str) -> str:
+    if not has_visible_character(text):
+        raise ValueError("expected at least one visible character")
+    return text
+
+
 def convert_blank_to_none(text: str | None) -> str | None:
-    return text or None
+    return text if text and has_visible_character(text) else None
 
 
 def mask_optional_text(text: str | None) -> str | None:
-    return mask_contacts(text) if text else None
+    return mask_contacts(text) if text and has_visible_character(text) else None
 
 
 class InputSchema(BaseModel):
@@ -88,11 +95,14 @@ Price = Annotated[
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": MAX_PRICE}),
 ]
 Masked = AfterValidator(mask_contacts)
+Visible = AfterValidator(require_visible_text)
 QueryText = Annotated[str, Field(max_length=100), BeforeValidator(reject_unstorable_text)]
 LocationId = Annotated[str, Field(max_length=64)]
 MediaPath = Annotated[str, Field(pattern=r"^/media/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")]
-DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), Masked]
-Reason = Annotated[str, Field(min_length=1, max_length=500)]
+DisplayName = Annotated[
+    str, Field(min_length=1, max_length=MAX_NAME_LENGTH), Visible, AfterValidator(collapse_whitespace), Masked
+]
+Reason = Annotated[str, Field(min_length=1, max_length=500), Visible]
 OptionalNote = Annotated[str | None, Field(max_length=500), AfterValidator(convert_blank_to_none)]
 OptionalMaskedNote = Annotated[str | None, Field(max_length=500), AfterValidator(mask_optional_text)]
 

@@ -13,15 +13,16 @@ from mizan.schemas.base import (
     OptionalNote,
     Price,
     Reason,
+    Visible,
 )
 
 
 class RequestInput(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     field: ServiceField
-    description: Annotated[str, Field(min_length=20, max_length=1000), Masked]
+    description: Annotated[str, Field(min_length=20, max_length=1000), Visible, Masked]
     photos: list[MediaPath] = Field(default=[], max_length=6)
-    address_text: str = Field(min_length=1, max_length=300)
+    address_text: Annotated[str, Field(min_length=1, max_length=300), Visible]
     lat: float | None = Field(default=None, ge=-90, le=90)
     lng: float | None = Field(default=None, ge=-180, le=180)
     city_id: LocationId | None = None

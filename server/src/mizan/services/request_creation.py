@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mizan.core.errors import ConflictError, ErrorCode, ValidationError
+from mizan.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
 from mizan.core.locations import resolve_city_id
 from mizan.core.sql import NOW, has_value
 from mizan.models import Provider, ServiceRequest, Thread, User
-from mizan.models.enums import MediaPurpose, RequestMode, RequestStatus
+from mizan.models.enums import MediaPurpose, RequestMode, RequestStatus, Role
 from mizan.models.notification import NotificationType
 from mizan.schemas.request_inputs import RequestInput
 from mizan.services.attachments import attach_photos
@@ -40,6 +40,14 @@ def validate_input(body: RequestInput, now: datetime) -> None:
         raise ValidationError("lat" if body.lat is None else "lng", "lat and lng are expected together")
     if body.preferred_at is not None and not now < body.preferred_at < now + MAX_PREFERRED_TIME_AHEAD:
         raise ValidationError("preferredAt", f"expected a time within the next year, got {body.preferred_at}")
+
+
+def require_customer_role(user: User) -> None:
+    """The role can change between authentication and the lock, until the first request exists."""
+    if user.role is not Role.CUSTOMER:
+        raise ForbiddenError(
+            ErrorCode.FORBIDDEN, f"user_id={user.id} has role={user.role}, expected customer"
+        )
 
 
 async def require_available_target(session: AsyncSession, body: RequestInput, customer_id: UUID) -> None:
@@ -101,6 +109,7 @@ async def create_request(session: AsyncSession, body: RequestInput, customer_id:
         return
 
     require_active_account(users[customer_id])
+    require_customer_role(users[customer_id])
     validate_input(body, now)
     request = build_request(body, users[customer_id], now)
     await require_open_request_quota(session, customer_id, now)

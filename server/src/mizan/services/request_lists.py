@@ -65,6 +65,7 @@ IS_ADDRESSED = and_(
     has_value(ServiceRequest.status, RequestStatus.OPEN),
     ServiceRequest.target_provider_id == Provider.user_id,
     ServiceRequest.declined_at.is_(None),
+    ~ServiceRequest.is_hidden,
     IS_PUBLIC_PROVIDER,
     ~is_blocked_between(Provider.user_id, ServiceRequest.customer_id),
 )

@@ -1,6 +1,7 @@
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -12,6 +13,7 @@ from mizan.core.contact_masking import mask_contacts
 from mizan.core.database import Executor
 from mizan.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from mizan.core.sql import NOW
+from mizan.core.text import collapse_whitespace
 from mizan.integrations.google import GoogleIdentity
 from mizan.models import BannedSubject, User, UserSession
 from mizan.models.enums import Role
@@ -46,6 +48,11 @@ class Caller:
     session_id: UUID
 
 
+@cache
+def load_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, TOKEN_ALGORITHM)
+
+
 def hash_subject(google_subject: str) -> str:
     return hashlib.sha256(google_subject.encode()).hexdigest()
 
@@ -56,7 +63,7 @@ async def register_user(session: AsyncSession, identity: GoogleIdentity, now: da
         raise ForbiddenError(
             ErrorCode.ACCOUNT_SUSPENDED, "the account of idToken was deleted while suspended"
         )
-    display_name = mask_contacts(identity.name or "")[:MAX_NAME_LENGTH].strip() or None
+    display_name = mask_contacts(collapse_whitespace(identity.name or ""))[:MAX_NAME_LENGTH].strip() or None
     result = await session.execute(
         insert(User)
         .values(
@@ -72,14 +79,17 @@ def create_session_token(session: AsyncSession, user_id: UUID, secret: str, now:
     user_session = UserSession(id=uuid4(), user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     claims = {"sub": str(user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, secret, TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
     try:
         # SELECT_CALLER checks the expiry, against the injected clock.
         claims = jwt.decode(
-            token, secret, [TOKEN_ALGORITHM], options={"require": ["exp", "jti"], "verify_exp": False}
+            token,
+            load_signing_key(secret),
+            [TOKEN_ALGORITHM],
+            options={"require": ["exp", "jti"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the bearer token is invalid") from None

@@ -70,9 +70,10 @@ async def announce_delay(
 ) -> None:
     locked = await lock_visible_request(session, request_id, provider_id, now)
     locked.require_accepted_provider()
-    if await session.scalar(
-        select(exists().where(Event.request_id == request_id, Event.subject_id == body.id))
-    ):
+    is_stored = exists().where(
+        Event.request_id == request_id, Event.type == EventType.DELAY, Event.subject_id == body.id
+    )
+    if await session.scalar(select(is_stored)):
         return
     locked.require_action(RequestAction.ANNOUNCE_DELAY)
     request = locked.request

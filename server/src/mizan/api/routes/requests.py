@@ -1,9 +1,7 @@
-from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import AwareDatetime, Field
 
 from mizan.api.dependencies import (
     CurrentCustomer,
@@ -14,7 +12,7 @@ from mizan.api.dependencies import (
     ReadDatabase,
     WriteSession,
 )
-from mizan.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from mizan.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MIN_CURSOR_TIME, CursorTime
 from mizan.schemas.base import Page
 from mizan.schemas.events import EventResponse
 from mizan.schemas.request_inputs import CancelInput, DeclineInput, RequestInput
@@ -23,9 +21,6 @@ from mizan.services import cancellation, event_history, open_requests, request_c
 from mizan.services.request_detail import get_request_view
 
 router = APIRouter(tags=["requests"])
-
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-EventTime = Annotated[AwareDatetime, Field(ge=EPOCH, le=datetime(9000, 1, 1, tzinfo=UTC))]
 
 
 @router.post("/requests")
@@ -63,11 +58,12 @@ async def list_events(
     request_id: UUID,
     user: CurrentUser,
     database: ReadDatabase,
-    since: EventTime | None = None,
-    cursor: EventTime | None = None,
+    since: CursorTime | None = None,
+    cursor: CursorTime | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> Page[EventResponse]:
-    return await event_history.list_events(database, request_id, user.id, cursor or since or EPOCH, limit)
+    start_time = cursor or since or MIN_CURSOR_TIME
+    return await event_history.list_events(database, request_id, user.id, start_time, limit)
 
 
 @router.post("/requests/{request_id}/cancel")
