@@ -10,15 +10,18 @@ import asyncpg
 import typer
 from limits.aio.storage import MemoryStorage
 from sqlalchemy import make_url
+from structlog.dev import ConsoleRenderer
 
+from mizan.core.database import describe_connection_error
 from mizan.core.http_server import create_http_server
+from mizan.core.logging import configure_logging
 from mizan.core.migrations import migrate_database
 from mizan.core.settings import DatabaseSettings, Settings
-from mizan.integrations.adapters import Adapters
+from mizan.integrations.adapters import Adapters, Senders
 from mizan.integrations.rate_limiter import RateLimiter
 from mizan.main import create_app
 from mizan_dev.databases import create_database, drop_database
-from mizan_dev.fakes import FakeTokenVerifier
+from mizan_dev.fakes import FakeEmailSender, FakePushGateway, FakeTokenVerifier, InProcessDeliveryQueue
 from mizan_dev.seed import seed_database
 
 DATA_DIRECTORY = Path(__file__).resolve().parents[1] / ".data"
@@ -38,6 +41,16 @@ def build_settings() -> Settings:
     )
 
 
+def create_adapters(settings: Settings) -> Adapters:
+    senders = Senders(FakeEmailSender(), FakePushGateway())
+    return Adapters(
+        token_verifier=FakeTokenVerifier(),
+        rate_limiter=RateLimiter(MemoryStorage()),
+        delivery_queue=InProcessDeliveryQueue(settings, senders),
+        push_gateway=senders.push_gateway,
+    )
+
+
 async def prepare_database(settings: Settings, should_reset: bool) -> None:
     try:
         if should_reset:
@@ -45,8 +58,7 @@ async def prepare_database(settings: Settings, should_reset: bool) -> None:
             shutil.rmtree(settings.media_directory, ignore_errors=True)
         await create_database(settings.database_url)
     except (OSError, asyncpg.PostgresError) as error:
-        address = make_url(settings.database_url).set(query={}).render_as_string(hide_password=True)
-        sys.exit(f"Cannot use PostgreSQL at {address} ({error}). Start it, or set DATABASE_URL.")
+        sys.exit(describe_connection_error(settings, error))
     await asyncio.to_thread(migrate_database, settings)
     await seed_database(settings)
 
@@ -59,8 +71,10 @@ def run_server(
 ) -> None:
     settings = build_settings()
     asyncio.run(prepare_database(settings, should_reset))
-    adapters = Adapters(FakeTokenVerifier(), rate_limiter=RateLimiter(MemoryStorage()))
-    create_http_server(create_app(settings, adapters), "0.0.0.0", port).run()
+    # Without a line per request, which would bury Expo's output in the same terminal.
+    configure_logging("warning", ConsoleRenderer())
+    typer.echo(f"The API is starting on http://localhost:{port}")
+    create_http_server(create_app(settings, create_adapters(settings)), "0.0.0.0", port).run()
 
 
 if __name__ == "__main__":

@@ -3,29 +3,33 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
 
-import requests
 from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
-from mizan.api.dependencies import AppContext
 from mizan.api.error_handlers import register_error_handlers
+from mizan.api.middleware import ObservabilityMiddleware, RequestLimitMiddleware
 from mizan.api.openapi import Api
 from mizan.api.routes import ROUTERS
+from mizan.context import AppContext
 from mizan.core.database import Database
 from mizan.core.settings import Settings
 from mizan.integrations.adapters import Adapters
-from mizan.integrations.google import GoogleTokenVerifier
 from mizan.realtime import endpoint
 from mizan.realtime.listener import run_listener
 from mizan.schemas.base import ErrorResponse
+from mizan.tasks.timers import create_scheduler
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     listener = asyncio.create_task(run_listener(context.database, context.registry))
+    scheduler = create_scheduler(context)
+    scheduler.start()
     yield
+    # An interrupted timer rolls back, and the next process claims its rows.
+    scheduler.shutdown()
     listener.cancel()
     with suppress(asyncio.CancelledError):
         await listener
@@ -37,7 +41,7 @@ def create_api() -> FastAPI:
     app = Api(
         title="Mizan API",
         version=version("mizan"),
-        lifespan=lifespan,
+        lifespan=run_background_tasks,
         docs=None,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
@@ -51,14 +55,16 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.context = AppContext(settings, adapters, Database(settings))
+    # The middleware that is added last runs first.
+    app.add_middleware(RequestLimitMiddleware)
+    app.add_middleware(ObservabilityMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=500, compresslevel=4)
     if settings.cors_origins:
         app.add_middleware(
-            CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"]
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Retry-After", "X-Request-Id"],
         )
     return app
-
-
-def create_production_app() -> FastAPI:
-    settings = Settings()
-    return create_app(settings, Adapters(GoogleTokenVerifier(settings.google_client_ids, requests.Session())))

@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
@@ -8,31 +8,13 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
+from mizan.context import AppContext
 from mizan.core.database import Database
 from mizan.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from mizan.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
-from mizan.core.request_limits import RateLimit
-from mizan.core.settings import Settings
-from mizan.integrations.adapters import Adapters
+from mizan.core.request_limits import UPLOAD_LIMIT, UPLOAD_PATH, WRITE_LIMIT
 from mizan.models.enums import Role
-from mizan.realtime.connections import ConnectionRegistry
-from mizan.services.sessions import Caller, authenticate_token
-
-
-@dataclass(frozen=True)
-class AppContext:
-    settings: Settings
-    adapters: Adapters
-    database: Database
-    registry: ConnectionRegistry = field(default_factory=ConnectionRegistry)
-
-    async def authenticate(self, token: str) -> Caller:
-        secret = self.settings.session_secret.get_secret_value()
-        return await authenticate_token(self.database, token, secret, self.adapters.clock.get_time())
-
-    async def enforce_rate_limit(self, limit: RateLimit, key: str) -> None:
-        if self.adapters.rate_limiter is not None:
-            await self.adapters.rate_limiter.count_call(limit, key)
+from mizan.services.sessions import Caller
 
 
 # Dependencies are async even without an await, because FastAPI runs a plain function in a thread.
@@ -79,6 +61,9 @@ class RequireCaller:
         caller = await get_optional_caller(connection, credentials)
         if caller is None:
             raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the Authorization header has no bearer token")
+        if connection.scope["method"] not in ("GET", "HEAD"):
+            limit = UPLOAD_LIMIT if connection.scope["path"] == UPLOAD_PATH else WRITE_LIMIT
+            await (await get_context(connection)).enforce_rate_limit(limit, str(caller.id))
         if self.needs_onboarding and not caller.is_onboarded:
             raise ForbiddenError(
                 ErrorCode.ONBOARDING_REQUIRED, "role, phone, areaId and acceptsTerms are not all set"

@@ -52,6 +52,14 @@ def is_transient_error(error: Exception) -> bool:
     )
 
 
+def describe_connection_error(settings: DatabaseSettings, error: Exception) -> str:
+    """Return one line that names the address without its password."""
+    address = make_url(settings.database_url).set(query={}).render_as_string(hide_password=True)
+    cause = error.orig if isinstance(error, exc.DBAPIError) else error
+    cause_text = " ".join(str(cause).split()) or type(cause).__name__
+    return f"Cannot use PostgreSQL at {address}: {cause_text}. Check the server and DATABASE_URL."
+
+
 class Database:
     """Reads and writes have separate pools, so that writes waiting for a lock cannot starve reads."""
 

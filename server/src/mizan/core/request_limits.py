@@ -7,8 +7,10 @@ from limits import RateLimitItem, RateLimitItemPerMinute
 from mizan.core.errors import ApiError, ErrorCode
 
 MAX_JSON_BYTES = 64 * 1024
-# A 10 MiB photo and the rest of its multipart form.
-MAX_UPLOAD_BODY_BYTES = 10 * 1024 * 1024 + MAX_JSON_BYTES
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+# The file and the rest of its multipart form.
+MAX_UPLOAD_BODY_BYTES = MAX_UPLOAD_BYTES + MAX_JSON_BYTES
+UPLOAD_PATH = "/media"
 
 
 class RateLimit(NamedTuple):
@@ -20,8 +22,10 @@ class RateLimit(NamedTuple):
 WRITE_LIMIT = RateLimit("writes", RateLimitItemPerMinute(120))
 UPLOAD_LIMIT = RateLimit("uploads", RateLimitItemPerMinute(60))
 # Per IP address. These are high because a mobile carrier's subscribers share addresses.
-SIGN_IN_LIMIT = RateLimit("sign_ins", RateLimitItemPerMinute(600))
-ASSISTANT_LIMIT = RateLimit("assistant_calls", RateLimitItemPerMinute(600))
+ADDRESS_LIMIT_BY_PATH = {
+    "/auth/google": RateLimit("sign_ins", RateLimitItemPerMinute(600)),
+    "/assistant": RateLimit("assistant_calls", RateLimitItemPerMinute(600)),
+}
 
 
 class BodyTooLargeError(ApiError):

@@ -4,8 +4,10 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
 
-from mizan.api.dependencies import AppContext, Context
+from mizan.api.dependencies import Context
 from mizan.api.error_conversion import convert_error
+from mizan.context import AppContext
+from mizan.core.metrics import OPEN_SOCKETS
 from mizan.realtime.connections import CloseCode, Connection
 from mizan.realtime.frame_handlers import handle_frame
 
@@ -54,7 +56,8 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
     context.registry.add_connection(connection)
     writer = asyncio.create_task(write_frames(websocket, connection))
     try:
-        await read_frames(websocket, context, connection)
+        with OPEN_SOCKETS.track_inprogress():
+            await read_frames(websocket, context, connection)
     finally:
         context.registry.remove_connection(connection)
         writer.cancel()

@@ -2,8 +2,8 @@
 
 import pydantic
 
-from mizan.api.dependencies import AppContext
 from mizan.api.error_conversion import build_validation_error, convert_error
+from mizan.context import AppContext
 from mizan.core.errors import ApiError, UnauthorizedError, ValidationError
 from mizan.core.request_limits import MAX_JSON_BYTES, WRITE_LIMIT, BodyTooLargeError
 from mizan.realtime.connections import CloseCode, Connection

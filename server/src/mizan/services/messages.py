@@ -54,6 +54,8 @@ async def create_message(
         sent_at=get_next_event_time(request, now),
     )
     session.add(message)
+    if sender_id == request.target_provider_id:
+        request.direct_notice_at = None
     await record_event(
         session, request, EventType.MESSAGE, subject_id=message.id, provider_id=provider_id, now=now
     )

@@ -46,3 +46,7 @@ def get_email_delay(notification_type: Type) -> timedelta:
     if notification_type in ACCOUNT_TYPES:
         return timedelta(0)
     return timedelta(minutes=2 if notification_type in URGENT_TYPES else 10)
+
+
+def is_muted(notification_type: Type, muted_categories: list[str]) -> bool:
+    return get_category(notification_type) in muted_categories

@@ -1,8 +1,10 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
 from mizan.api.dependencies import Context
+from mizan.core.errors import ErrorCode, UnavailableError
 from mizan.schemas.base import OutputSchema
 
 router = APIRouter(tags=["operation"])
@@ -16,3 +18,11 @@ class HealthResponse(OutputSchema):
 @router.get("/health")
 async def get_health(context: Context) -> HealthResponse:
     return HealthResponse(minimum_app_version=context.settings.minimum_app_version)
+
+
+@router.get("/health/ready", status_code=204)
+async def check_readiness(context: Context) -> None:
+    """503 unless this process reaches PostgreSQL and receives its broadcasts. Redis is not required."""
+    await context.database.execute(select(1))
+    if not context.registry.is_listening:
+        raise UnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "the broadcast listener is not connected")
