@@ -36,6 +36,7 @@ class Account(BaseModel):
     # None stands for every area of the city.
     served_area_ids: list[str] | None = None
     job_count: int = 0
+    age_hours: int = 400 * 24
 
     @property
     def city_id(self) -> str:
@@ -116,13 +117,8 @@ def generate_accounts(random: Random) -> list[Account]:
     return accounts
 
 
-def get_registration_time(account: Account, now: datetime) -> datetime:
-    is_pending = account.status is ProviderStatus.PENDING
-    return now - (timedelta(hours=len(account.name)) if is_pending else timedelta(days=400))
-
-
 def build_user(account: Account, index: int, now: datetime) -> User:
-    created_at = get_registration_time(account, now)
+    created_at = now - timedelta(hours=account.age_hours)
     return User(
         id=get_user_id(account.subject),
         google_subject=account.subject,
@@ -138,11 +134,10 @@ def build_user(account: Account, index: int, now: datetime) -> User:
 
 
 def build_provider(account: Account, now: datetime) -> Provider:
-    submitted_at = get_registration_time(account, now)
-    is_shop = account.is_shop or account.field is ServiceField.SUPPLIES
+    submitted_at = now - timedelta(hours=account.age_hours)
     return Provider(
         user_id=get_user_id(account.subject),
-        kind=ProviderKind.SHOP if is_shop else ProviderKind.CRAFTSPERSON,
+        kind=ProviderKind.SHOP if account.is_shop else ProviderKind.CRAFTSPERSON,
         search_name=normalize_search_text(account.name),
         fields=[account.field],
         city_id=account.city_id,

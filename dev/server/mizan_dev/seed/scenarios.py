@@ -10,12 +10,14 @@ from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.models.enums import RequestMode, RequestStatus, ServiceField
+from mizan.schemas.chat import MessageInput
 from mizan.schemas.offers import OfferInput
 from mizan.schemas.request_inputs import RequestInput, StageInput
 from mizan.schemas.reviews import ReviewInput
 from mizan.services.cancellation import cancel_request, end_open_request
 from mizan.services.completion import confirm_job
 from mizan.services.locks import lock_request
+from mizan.services.messages import create_message, mark_thread_read
 from mizan.services.offer_creation import create_offer
 from mizan.services.offer_decisions import accept_offer
 from mizan.services.request_creation import create_request
@@ -23,6 +25,7 @@ from mizan.services.reviews import create_review
 from mizan.services.stages import advance_stage
 from mizan.services.state_machine import NEXT_STAGE
 from mizan_dev.seed.accounts import HOME_AREA_ID, get_user_id
+from mizan_dev.seed.photos import PhotoWriter
 from mizan_dev.seed.wording import NAMES, load_data
 
 MINUTES_BEFORE_STAGE = {
@@ -43,7 +46,7 @@ class Scenario(BaseModel):
     status: RequestStatus
     description: str
     target: str | None = None
-    photo_count: int = 0
+    photos: list[str] = []
     offers: list[dict[str, Any]] = []
     messages: list[tuple[Literal["customer", "provider"], str]] = []
     price: Decimal | None = None
@@ -54,6 +57,7 @@ class Scenario(BaseModel):
 @dataclass
 class ScenarioRunner:
     session: AsyncSession
+    photo_writer: PhotoWriter
     scenario: Scenario
     time: datetime
     request_id: UUID = field(init=False)
@@ -81,6 +85,7 @@ class ScenarioRunner:
             id=self.request_id,
             field=scenario.field,
             description=scenario.description,
+            photos=self.photo_writer.add_request_photos(self.customer_id, scenario.photos),
             address_text=addresses[self.customer_id.int % len(addresses)],
             lat=32.2262,
             lng=35.2335,
@@ -96,9 +101,17 @@ class ScenarioRunner:
             body = OfferInput(id=self.get_offer_id(index), request_id=self.request_id, **terms)
             await create_offer(self.session, body, get_user_id(offer["provider"]), self.advance_time(4))
 
+    async def send_messages(self) -> None:
+        for sender, text in self.scenario.messages:
+            sender_id = self.customer_id if sender == "customer" else self.provider_id
+            body = MessageInput(provider_id=self.provider_id, text=text)
+            await mark_thread_read(self.session, self.request_id, self.provider_id, sender_id, self.time)
+            await create_message(self.session, self.request_id, body, sender_id, self.advance_time(1))
+
     async def run_job(self) -> None:
         scenario = self.scenario
         await accept_offer(self.session, self.get_offer_id(0), self.customer_id, self.advance_time(5))
+        await self.send_messages()
         status = RequestStatus.ACCEPTED
         while status not in (scenario.status, RequestStatus.DONE):
             status = NEXT_STAGE[status]
@@ -121,11 +134,14 @@ class ScenarioRunner:
         elif self.scenario.status is RequestStatus.EXPIRED:
             request = await lock_request(self.session, self.request_id)
             await end_open_request(self.session, request, RequestStatus.EXPIRED, request.expires_at)
-        elif self.scenario.status is not RequestStatus.OPEN:
+        elif self.scenario.status is RequestStatus.OPEN:
+            await self.send_messages()
+        else:
             await self.run_job()
 
 
-async def run_scenarios(session: AsyncSession, now: datetime) -> None:
+async def run_scenarios(session: AsyncSession, photo_writer: PhotoWriter, now: datetime) -> None:
     for item in load_data("scenarios"):
         scenario = Scenario.model_validate(item)
-        await ScenarioRunner(session, scenario, now - timedelta(minutes=scenario.age_minutes)).run()
+        start_time = now - timedelta(minutes=scenario.age_minutes)
+        await ScenarioRunner(session, photo_writer, scenario, start_time).run()
