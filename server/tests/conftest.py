@@ -5,11 +5,13 @@ from uuid import uuid4
 import pytest
 from httpx import ASGITransport
 from hypothesis import settings as hypothesis_settings
+from limits.aio.storage import MemoryStorage
 from sqlalchemy import text
 
 from mizan.core.migrations import migrate_database
 from mizan.core.settings import DatabaseSettings, Settings
 from mizan.integrations.adapters import Adapters
+from mizan.integrations.rate_limiter import RateLimiter
 from mizan.main import create_app
 from mizan.models import Base
 from mizan_dev.databases import create_database, drop_database, replace_database_name
@@ -95,3 +97,27 @@ async def customer(factory):
 @pytest.fixture
 async def provider(factory):
     return await factory.create_provider()
+
+
+@pytest.fixture
+def replace_adapters(app):
+    """Replaces the named adapters until the end of the test."""
+
+    def replace_in_context(**adapters):
+        context = app.state.context
+        app.state.context = replace(context, adapters=replace(context.adapters, **adapters))
+
+    return replace_in_context
+
+
+@pytest.fixture
+def exhaust_rate_limit(replace_adapters):
+    """Turns rate limiting on, and counts as many calls for `key` as `limit` allows."""
+
+    async def count_allowed_calls(limit, key):
+        rate_limiter = RateLimiter(MemoryStorage())
+        replace_adapters(rate_limiter=rate_limiter)
+        for _ in range(limit.rate.amount):
+            await rate_limiter.count_call(limit, key)
+
+    return count_allowed_calls

@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from mizan.core.request_limits import WRITE_LIMIT
 from tests.support.sockets import open_socket, wait_until
 
 
@@ -129,3 +130,13 @@ async def test_closed_socket_leaves_the_registry(app, port, factory):
 
     await wait_until(is_empty)
     assert not registry.by_request.get(UUID(job.id))
+
+
+async def test_message_over_the_write_limit_gets_429(connect, factory, exhaust_rate_limit):
+    job = await factory.create_job()
+    await exhaust_rate_limit(WRITE_LIMIT, job.customer.id)
+
+    error = await (await connect(job.customer)).send_message(job.id, text="Hello")
+
+    assert error["status"] == 429
+    assert 1 <= error["retryAfterSeconds"] <= 60

@@ -1,0 +1,43 @@
+import asyncio
+
+from typer.testing import CliRunner
+
+from mizan import cli
+
+
+async def run_command(*arguments, **environment):
+    return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, env=environment)
+
+
+async def test_serve_names_each_missing_setting():
+    result = await run_command("serve", SESSION_SECRET="short-secret", REDIS_URL=None)
+
+    assert result.exit_code == 1
+    assert {"SESSION_SECRET", "REDIS_URL"} <= {line.split(":")[0] for line in result.output.splitlines()}
+    assert "short-secret" not in result.output
+
+
+async def test_unreachable_database_is_one_line_without_the_password(unused_tcp_port):
+    address = f"127.0.0.1:{unused_tcp_port}/mizan"
+
+    result = await run_command("migrate", DATABASE_URL=f"postgresql://mizan:hunter2@{address}")
+
+    (line,) = result.output.splitlines()
+    assert f"mizan:***@{address}" in line
+    assert "DATABASE_URL" in line
+
+
+async def test_operator_grants_and_revokes_the_reviewer_role(customer, database_url):
+    roles = []
+
+    for command in ("grant-reviewer", "revoke-reviewer"):
+        await run_command(command, f"{customer.subject}@example.com", DATABASE_URL=database_url)
+        roles.append((await customer.get_json("/me"))["role"])
+
+    assert roles == ["reviewer", "customer"]
+
+
+async def test_unknown_email_is_named(database_url):
+    result = await run_command("grant-reviewer", "nobody@example.com", DATABASE_URL=database_url)
+
+    assert (result.exit_code, result.output) == (1, "email=nobody@example.com was not found\n")
