@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import GZipMiddleware
@@ -20,6 +21,8 @@ from mizan.realtime.listener import run_listener
 from mizan.schemas.base import ErrorResponse
 from mizan.tasks.timers import create_scheduler
 
+logger = structlog.get_logger()
+
 
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
@@ -27,6 +30,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(run_listener(context.database, context.registry))
     scheduler = create_scheduler(context)
     scheduler.start()
+    logger.info("api_started", version=app.version)
     yield
     # An interrupted timer rolls back, and the next process claims its rows.
     scheduler.shutdown()
@@ -34,6 +38,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     with suppress(asyncio.CancelledError):
         await listener
     await context.database.close()
+    logger.info("api_stopped")
 
 
 def create_api() -> FastAPI:
