@@ -8,7 +8,7 @@ from collections.abc import Iterable
 ARABIC_SOUNDS = str.maketrans("بتطجحهخدضرزسصشعغفقكلمن", "bttjhh5ddrzss438fkklmn", "ء")
 LATIN_SOUNDS = str.maketrans("7692qcgpv", "htskkkjbf")
 DIGRAPHS = {"sh": "4", "ch": "4", "kh": "5", "gh": "8", "th": "t"}
-DOUBLED_CONSONANT = re.compile(r"([^aeiou])\1")
+DOUBLED_CONSONANT = re.compile(r"([^aeiou])(?=\1)")
 ARABIC_CONSONANT = re.compile("[^اوية]")
 LATIN_CONSONANT = re.compile("[^aeiouwy]")
 DELETE_VOWELS = str.maketrans("", "", "اويةaeiouwy")
@@ -19,7 +19,7 @@ LONG_VOWEL = re.compile("w|y|ee|oo|ou|aa|ei|ai")
 def convert_latin_to_sounds(word: str) -> str:
     for digraph, sound in DIGRAPHS.items():
         word = word.replace(digraph, sound)
-    return DOUBLED_CONSONANT.sub(lambda match: match[1], word.translate(LATIN_SOUNDS))
+    return DOUBLED_CONSONANT.sub("", word.translate(LATIN_SOUNDS))
 
 
 def convert_arabic_to_sounds(word: str) -> str:
@@ -30,12 +30,13 @@ def has_matching_vowels(arabic_groups: list[str], latin_groups: list[str]) -> bo
     """Compare the vowels between consonants. Arabic omits only short vowels inside a word."""
     if latin_groups[-1] and not arabic_groups[-1]:
         return False
-    return all(
-        all(LATIN_VOWELS[vowel].intersection(latin) for vowel in arabic)
-        if arabic
-        else not LONG_VOWEL.search(latin)
-        for arabic, latin in zip(arabic_groups, latin_groups, strict=True)
-    )
+    for arabic, latin in zip(arabic_groups, latin_groups, strict=True):
+        if latin and not arabic and LONG_VOWEL.search(latin):
+            return False
+        for vowel in arabic:
+            if LATIN_VOWELS[vowel].isdisjoint(latin):
+                return False
+    return True
 
 
 class ArabiziIndex:

@@ -9,6 +9,7 @@ from mizan.assistant.tokens import Token
 from mizan.assistant.words import PUNCTUATION
 
 SCOPE_LENGTH = 3
+FINISHED_RADIUS = 4
 CONTEXT_LEXICON = Lexicon[str](CONTEXT)
 
 
@@ -20,9 +21,13 @@ class Context:
     rejected: set[int] = field(default_factory=set)
     finished: set[int] = field(default_factory=set)
     background: set[int] = field(default_factory=set)
+    separators: set[int] = field(default_factory=set)
 
     def is_negated(self, index: int) -> bool:
         return index in self.absent or index in self.rejected
+
+    def has_separator(self, first_index: int, last_index: int) -> bool:
+        return any(first_index < index <= last_index for index in self.separators)
 
 
 def analyze_context(tokens: list[Token]) -> Context:
@@ -34,11 +39,21 @@ def analyze_context(tokens: list[Token]) -> Context:
     clauses = [range(start, end) for start, end in pairwise(sorted(boundaries))]
     clause_by_index = [clause for clause in clauses for _ in clause]
 
-    context = Context()
+    # An attached و ("and") is part of the word but not of its stem.
+    attached_conjunctions = {
+        index
+        for index, token in enumerate(tokens)
+        if token.word.startswith("و") and token.word not in token.stems
+    }
+
+    context = Context(separators=boundaries | attached_conjunctions)
     for start, end, labels in matches:
         clause = clause_by_index[end - 1]
         following = range(end, clause.stop)
-        continues_absence = "alternatives" in labels and not context.absent.isdisjoint((start - 1, start - 2))
+        preceding = range(start - SCOPE_LENGTH, start)
+        continues_absence = "alternatives" in labels and not context.absent.isdisjoint(preceding)
+        if continues_absence:
+            context.absent.update(range(min(context.absent.intersection(preceding)), start))
         if "absence" in labels or continues_absence:
             for index in following:
                 context.absent.add(index)
@@ -48,6 +63,8 @@ def analyze_context(tokens: list[Token]) -> Context:
             context.rejected.update(following[:SCOPE_LENGTH])
         if "background" in labels:
             context.background.update(following[:SCOPE_LENGTH])
+        if "conjunctions" in labels:
+            context.separators.add(start)
         if "finished" in labels and not context.is_negated(start):
-            context.finished.update(clause)
+            context.finished.update(i for i in clause if start - FINISHED_RADIUS <= i < end + FINISHED_RADIUS)
     return context

@@ -33,6 +33,7 @@ class HazardPair(DataModel):
     first: Terms
     second: Terms
     max_distance: int
+    unless: Terms = frozenset()
 
 
 class HazardFile(DataModel):
@@ -77,6 +78,7 @@ def read_data_file(name: str, model: type[ModelT]) -> ModelT:
 class VocabularyFile(DataModel):
     trades: Terms = frozenset()
     decisive: Terms = frozenset()
+    materials: Terms = frozenset()
     objects: Terms = frozenset()
     symptoms: Terms = frozenset()
     related: Terms = frozenset()
@@ -91,11 +93,13 @@ class ContextFile(DataModel):
     rejection: Terms
     finished: Terms
     background: Terms
+    conjunctions: Terms
     neutral: Terms
 
 
 class IntentFile(DataModel):
     purchase: Terms
+    availability: Terms
     labour: Terms
     own_labour: Terms
     request: Terms

@@ -1,6 +1,5 @@
 """Finds terms of one or more words in a list of tokens."""
 
-from collections import defaultdict
 from collections.abc import Iterable
 from typing import Generic, NamedTuple, TypeVar
 
@@ -16,25 +15,36 @@ class Match(NamedTuple, Generic[LabelT]):
     labels: set[LabelT]
 
 
+class TrieNode(Generic[LabelT]):
+    def __init__(self) -> None:
+        self.children: dict[str, TrieNode[LabelT]] = {}
+        self.labels: set[LabelT] = set()
+
+
 class Lexicon(Generic[LabelT]):
     def __init__(self, terms_by_label: Iterable[tuple[LabelT, Iterable[Term]]]) -> None:
-        self.labels_by_term: dict[Term, set[LabelT]] = defaultdict(set)
+        self.root = TrieNode[LabelT]()
         for label, terms in terms_by_label:
             for term in terms:
-                self.labels_by_term[term].add(label)
-        self.prefixes = {term[: index + 1] for term in self.labels_by_term for index in range(len(term))}
-        self.first_words = {term[0] for term in self.labels_by_term}
+                node = self.root
+                for word in term:
+                    node = node.children.setdefault(word, TrieNode())
+                node.labels.add(label)
+        self.first_words = frozenset(self.root.children)
 
     def find_longest_match(self, tokens: list[Token], start: int) -> Match[LabelT] | None:
         match = None
-        prefixes: list[Term] = [()]
-        for index in range(start, len(tokens)):
-            extended = [(*prefix, stem) for prefix in prefixes for stem in tokens[index].stems]
-            prefixes = [prefix for prefix in extended if prefix in self.prefixes]
-            if not prefixes:
-                break
-            if labels := {label for prefix in prefixes for label in self.labels_by_term.get(prefix, ())}:
-                match = Match(start, index + 1, labels)
+        nodes = [self.root]
+        end = start
+        while nodes and end < len(tokens):
+            stems = tokens[end].stems
+            end += 1
+            nodes = [node.children[stem] for node in nodes for stem in stems if stem in node.children]
+            labels: set[LabelT] = set()
+            for node in nodes:
+                labels |= node.labels
+            if labels:
+                match = Match(start, end, labels)
         return match
 
     def find_matches(self, tokens: list[Token]) -> list[Match[LabelT]]:

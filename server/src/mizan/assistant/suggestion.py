@@ -11,7 +11,8 @@ from mizan.schemas.assistant import AssistantResponse
 def create_suggestion(text: str, locale: Locale) -> AssistantResponse:
     tokens = tokenize_text(text)
     context = analyze_context(tokens)
-    fields = classify_tokens(tokens, context)
+    is_hazard = detect_hazard(tokens, context)
+    fields = classify_tokens(tokens, context, is_hazard)
     field = fields[0] if len(fields) == 1 else None
     return AssistantResponse(
         field=field,
@@ -22,5 +23,5 @@ def create_suggestion(text: str, locale: Locale) -> AssistantResponse:
             if field
             else [create_field_question(fields, locale)]
         ),
-        is_hazard=detect_hazard(tokens, context),
+        is_hazard=is_hazard,
     )

@@ -2,13 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from itertools import pairwise, permutations
 
 from rapidfuzz.distance import OSA
 
 MIN_TYPO_LENGTH = 4
 MIN_OMISSION_LENGTH = 5
-MIN_ANY_EDIT_LENGTH_ARABIC = 5
-MIN_ANY_EDIT_LENGTH_LATIN = 7
+MIN_ANY_EDIT_LENGTH = 8
+KEYBOARD_ROWS = ("qwertyuiop", "asdfghjkl", "zxcvbnm", "ضصقفغعهخحج", "شسيبلاتنمك", "طدزرو")
+SIMILAR_SOUNDS = ("aeiu", "iy", "ck", "cs", "sz", "قك", "سص", "تط", "دض", "زض", "هاء", "هت", "جغ")
+CONFUSABLE_LETTERS = {
+    *(pair for row in KEYBOARD_ROWS for keys in pairwise(row) for pair in permutations(keys)),
+    *(pair for letters in SIMILAR_SOUNDS for pair in permutations(letters, 2)),
+}
 
 
 def list_deletions(word: str) -> list[str]:
@@ -16,14 +22,19 @@ def list_deletions(word: str) -> list[str]:
 
 
 def is_probable_typo(typed: str, keyword: str) -> bool:
-    """Replacing a letter of a short word usually gives another real word: paint, point."""
+    """An arbitrary edit of a short word usually gives another real word: paint, point."""
     if OSA.distance(typed, keyword) != 1:
         return False
-    if len(keyword) >= (MIN_ANY_EDIT_LENGTH_LATIN if keyword.isascii() else MIN_ANY_EDIT_LENGTH_ARABIC):
+    if len(keyword) >= MIN_ANY_EDIT_LENGTH:
         return True
-    is_omission = len(typed) < len(keyword) and len(keyword) >= MIN_OMISSION_LENGTH
-    is_transposition_or_repetition = set(typed) == set(keyword)
-    return is_omission or is_transposition_or_repetition
+    if len(typed) < len(keyword):
+        return len(keyword) >= MIN_OMISSION_LENGTH
+    if len(typed) > len(keyword):
+        is_repetition = any(first == second for first, second in pairwise(typed))
+        return is_repetition and set(typed) == set(keyword)
+    differences = [pair for pair in zip(typed, keyword, strict=True) if pair[0] != pair[1]]
+    is_transposition = len(differences) == 2
+    return is_transposition or differences[0] in CONFUSABLE_LETTERS
 
 
 class TypoIndex:

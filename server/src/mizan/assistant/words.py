@@ -1,6 +1,8 @@
 """Splits text into words, and removes prefixes and suffixes from a word."""
 
 import re
+from collections import defaultdict
+from itertools import product
 
 from mizan.core.text import normalize_search_text
 
@@ -9,38 +11,44 @@ DIALECT_LETTERS = str.maketrans(
     {"ث": "ت", "ذ": "د", "ظ": "ض", "ڤ": "ف", "پ": "ب", "چ": "ج", "'": None, "’": None}
 )
 ELONGATION = re.compile(r"([^\W\d])\1{2,}")
-ARTICLE = re.compile(r"\b(?:و?(?:[بفعه]?ال|لل)(?=\w\w))+|\b(?:[eia]l|l)\b")
+CONJUNCTION_BEFORE_ARTICLE = re.compile(r"\bو(?=(?:[بفعه]?ال|لل)\w\w)")
+ARTICLE = re.compile(r"\b(?:(?:[بفعه]?ال|لل)(?=\w\w))+|\b(?:[eia]l|l)\b")
 WORD_OR_PUNCTUATION = re.compile(r"[ء-ي]+|[a-z0-9]+|[^\W_]+|[.,;:!?،؛؟()]")
 PUNCTUATION = frozenset(".,;:!?،؛؟()")
+MIN_STEM_LENGTH = 3
 
 
 class Affixes:
     """Each suffix maps to the endings that the stem may have lost: خزانتي is خزانه + ي."""
 
     def __init__(self, prefixes: str, suffixes: dict[str, tuple[str, ...]]) -> None:
-        self.prefixes = frozenset(["", *prefixes.split()])
-        self.suffixes = {suffix: endings for group, endings in suffixes.items() for suffix in group.split()}
-        self.suffixes[""] = ("",)
+        self.prefixes_by_first_letter: dict[str, list[str]] = defaultdict(list)
+        for prefix in prefixes.split():
+            self.prefixes_by_first_letter[prefix[0]].append(prefix)
+        self.suffixes_by_last_letter: dict[str, list[tuple[str, str]]] = defaultdict(list)
+        for group, endings in suffixes.items():
+            for suffix, ending in product(group.split(), endings):
+                self.suffixes_by_last_letter[suffix[-1]].append((suffix, ending))
 
     def list_stems(self, word: str) -> list[str]:
-        """Return `word` and its possible stems of 3 letters or more, longest first."""
-        length = len(word)
-        starts = [index for index in range(5) if word[:index] in self.prefixes]
-        ends = [index for index in range(length, max(length - 5, 1), -1) if word[index:] in self.suffixes]
-        stems = [
-            word[start:end] + ending
-            for start in starts
-            for end in ends
-            for ending in self.suffixes[word[end:]]
-            if end - start + len(ending) >= 3
-        ]
-        return sorted(stems, key=len, reverse=True) or [word]
+        """Return `word` and its possible stems, longest first."""
+        stems = [word]
+        for suffix, ending in self.suffixes_by_last_letter.get(word[-1], ()):
+            if word.endswith(suffix) and len(stem := word.removesuffix(suffix) + ending) >= MIN_STEM_LENGTH:
+                stems.append(stem)
+        forms_with_prefix = tuple(stems)
+        for prefix in self.prefixes_by_first_letter.get(word[0], ()):
+            if word.startswith(prefix):
+                min_length = len(prefix) + MIN_STEM_LENGTH
+                stems += [form[len(prefix) :] for form in forms_with_prefix if len(form) >= min_length]
+        stems.sort(key=len, reverse=True)
+        return stems
 
 
 ARABIC_AFFIXES = Affixes(
-    prefixes="و ب ل ف ع وب ول ا ت ي ن م وا وت وي ون وم بت بي بن با وبت وبي وبن لت لي لا",
+    prefixes="و ب ل ف ع وب ول فب ا ت ي ن م وا وت وي ون وم بت بي بن با وبت وبي وبن لت لي لا",
     suffixes={
-        "ه ها هم ي ك نا و وا ين ان ون ا لي لنا ولي ولنا يه ش": ("",),
+        "ه ها هم هن كم كو ي ك نا و وا ين ان ون ا ني لي لنا ولي ولنا يه ش": ("",),
         "ات اتي اتها اتنا اته ت تي ته تها تنا تو تين تان": ("", "ه"),
     },
 )
@@ -56,11 +64,15 @@ ENGLISH_AFFIXES = Affixes(
 ARABIZI_AFFIXES = Affixes(
     prefixes="w l el il al wel wil bel bil bl lal lel lil 3al fel fil b bi be bt bti bte bet bit by byi bye "
     "y yi ye t ti te n ni ne a m ma me mi",
-    suffixes={"h a e i o u ah eh ha na li le ly lna at aat et it t ti ty tna en in een ein": ("",)},
+    suffixes={
+        "h a e i o u ah eh ha na li le ly lna en in een ein": ("",),
+        "at aat et it t ti ty to tna": ("", "e"),
+    },
 )
 
 
 def split_words(text: str) -> list[str]:
     """Return the normalised words and punctuation marks of `text`, without definite articles."""
     normalized = normalize_search_text(text.replace("\n", " . ")).translate(DIALECT_LETTERS)
-    return WORD_OR_PUNCTUATION.findall(ARTICLE.sub("", ELONGATION.sub(r"\1", normalized)))
+    separated = CONJUNCTION_BEFORE_ARTICLE.sub("و ", ELONGATION.sub(r"\1", normalized))
+    return WORD_OR_PUNCTUATION.findall(ARTICLE.sub("", separated))
