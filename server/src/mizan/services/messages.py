@@ -16,7 +16,7 @@ from mizan.services.locks import lock_request, lock_users, require_existing_acco
 from mizan.services.message_history import load_messages
 from mizan.services.notification_lists import mark_notifications_read
 from mizan.services.notifications import notify_users
-from mizan.services.threads import get_thread, require_visible_thread
+from mizan.services.threads import get_thread
 
 
 def require_writable(thread: ThreadResponse) -> None:
@@ -32,7 +32,6 @@ async def create_message(
 ) -> MessageResponse:
     if body.text is None and body.photo is None:
         raise ValidationError("text", "required without photo")
-    provider_id = await require_visible_thread(session, request_id, body.provider_id, sender_id)
     require_existing_account((await lock_users(session, sender_id))[sender_id])
     request = await lock_request(session, request_id)
     stored_message = (await load_messages(session, [body.id])).get(body.id)
@@ -40,13 +39,13 @@ async def create_message(
         require_same_owner(body.id, stored_message.sender_id, sender_id)
         return stored_message
 
-    thread = await get_thread(session, request_id, provider_id, sender_id, now)
+    thread = await get_thread(session, request_id, body.provider_id, sender_id, now)
     require_writable(thread)
     await attach_photos(session, [body.photo] if body.photo else [], sender_id, MediaPurpose.MESSAGE, "photo")
     message = Message(
         id=body.id,
         request_id=request_id,
-        provider_id=provider_id,
+        provider_id=thread.provider_id,
         sender_id=sender_id,
         text=mask_contacts(body.text) if body.text and thread.masks_contacts else body.text,
         photo=body.photo,
@@ -57,7 +56,7 @@ async def create_message(
     if sender_id == request.target_provider_id:
         request.direct_notice_at = None
     await record_event(
-        session, request, EventType.MESSAGE, subject_id=message.id, provider_id=provider_id, now=now
+        session, request, EventType.MESSAGE, subject_id=message.id, provider_id=thread.provider_id, now=now
     )
     await notify_users(
         session,
@@ -74,17 +73,16 @@ async def mark_thread_read(
     session: AsyncSession, request_id: UUID, provider_id: UUID | None, reader_id: UUID, now: datetime
 ) -> ThreadResponse:
     """The read event's subject is the reader, and its occurredAt is their new read time."""
-    provider_id = await require_visible_thread(session, request_id, provider_id, reader_id)
     request = await lock_request(session, request_id)
     view = await get_thread(session, request_id, provider_id, reader_id, now)
     if view.unread_count == 0:
         return view
 
     event = await record_event(
-        session, request, EventType.READ, subject_id=reader_id, provider_id=provider_id, now=now
+        session, request, EventType.READ, subject_id=reader_id, provider_id=view.provider_id, now=now
     )
-    thread = await session.get_one(Thread, (request_id, provider_id))
-    if reader_id == provider_id:
+    thread = await session.get_one(Thread, (request_id, view.provider_id))
+    if reader_id == view.provider_id:
         thread.provider_read_at = event.occurred_at
     else:
         thread.customer_read_at = event.occurred_at

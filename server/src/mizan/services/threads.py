@@ -1,9 +1,10 @@
 """Chat threads as their two parties see them."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import Select, Uuid, and_, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from mizan.core.database import Executor
@@ -27,6 +28,7 @@ from mizan.services.visibility import (
 Counterpart = aliased(User, name="counterpart")
 
 IS_CUSTOMER = ServiceRequest.customer_id == VIEWER_ID
+IS_VISIBLE_THREAD = and_(Thread.request_id == bindparam("request_id"), is_party_to(Thread.provider_id))
 COUNTERPART_ID = case((IS_CUSTOMER, Thread.provider_id), else_=ServiceRequest.customer_id)
 OWN_READ_AT = case((IS_CUSTOMER, Thread.customer_read_at), else_=Thread.provider_read_at)
 
@@ -62,24 +64,22 @@ SELECT_THREADS = (
     .join_from(Thread, ServiceRequest, ServiceRequest.id == Thread.request_id)
     .join(Counterpart, Counterpart.id == COUNTERPART_ID)
     .outerjoin(Provider, Provider.user_id == Thread.provider_id)
-    .where(Thread.request_id == bindparam("request_id"), is_party_to(Thread.provider_id))
+    .where(IS_VISIBLE_THREAD)
     .order_by(Thread.provider_id)
 )
-SELECT_THREAD = SELECT_THREADS.where(Thread.provider_id == bindparam("provider_id"))
 
 DEFAULT_PROVIDER_ID = case(
     (IS_CUSTOMER, func.coalesce(ServiceRequest.provider_id, ServiceRequest.target_provider_id)),
     else_=VIEWER_ID,
 )
+HAS_PROVIDER_ID = Thread.provider_id == func.coalesce(
+    bindparam("provider_id", type_=Uuid), DEFAULT_PROVIDER_ID
+)
+SELECT_THREAD = SELECT_THREADS.where(HAS_PROVIDER_ID)
 SELECT_THREAD_KEY = (
     select(Thread.provider_id)
     .join(ServiceRequest, ServiceRequest.id == Thread.request_id)
-    .where(
-        Thread.request_id == bindparam("request_id"),
-        Thread.provider_id
-        == func.coalesce(bindparam("provider_id", type_=Thread.provider_id.type), DEFAULT_PROVIDER_ID),
-        is_party_to(Thread.provider_id),
-    )
+    .where(IS_VISIBLE_THREAD, HAS_PROVIDER_ID)
 )
 
 
@@ -122,24 +122,31 @@ async def list_threads(
     return Page(items=[build_thread(row, now) for row in get_row_dicts(result)], next_cursor=None)
 
 
-async def require_visible_thread(
-    executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID
-) -> UUID:
-    """Return the thread's provider id, applying the default that ThreadInput describes."""
+async def require_thread_row(
+    executor: Executor, statement: Select[Any], request_id: UUID, provider_id: UUID | None, viewer_id: UUID
+) -> RowDict:
+    """provider_id=None selects the default that ThreadInput describes."""
     parameters = {"request_id": request_id, "provider_id": provider_id, "viewer_id": viewer_id}
-    thread_provider_id: UUID | None = (await executor.execute(SELECT_THREAD_KEY, parameters)).scalar()
-    if thread_provider_id is not None:
-        return thread_provider_id
+    if rows := get_row_dicts(await executor.execute(statement, parameters)):
+        return rows[0]
     customer_id = await require_visible_request(executor, request_id, viewer_id)
     if provider_id is None and viewer_id == customer_id:
         raise ValidationError("providerId", f"required while request_id={request_id} has no provider")
     raise NotFoundError("provider_id", provider_id or viewer_id)
 
 
+async def require_visible_thread(
+    executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID
+) -> UUID:
+    """Return the thread's provider id."""
+    row = await require_thread_row(executor, SELECT_THREAD_KEY, request_id, provider_id, viewer_id)
+    thread_provider_id: UUID = row["provider_id"]
+    return thread_provider_id
+
+
 async def get_thread(
-    executor: Executor, request_id: UUID, provider_id: UUID, viewer_id: UUID, now: datetime
+    executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID, now: datetime
 ) -> ThreadResponse:
-    """`provider_id` is a result of `require_visible_thread`."""
-    parameters = {"request_id": request_id, "provider_id": provider_id, "viewer_id": viewer_id}
-    (row,) = get_row_dicts(await executor.execute(SELECT_THREAD, parameters))
-    return build_thread(row, now)
+    return build_thread(
+        await require_thread_row(executor, SELECT_THREAD, request_id, provider_id, viewer_id), now
+    )
