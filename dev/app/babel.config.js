@@ -1,0 +1,1 @@
+module.exports = require('@mizan/mobile/babel.config');

@@ -1,0 +1,3 @@
+export function DeviceDateTimePicker() {
+  return null;
+}

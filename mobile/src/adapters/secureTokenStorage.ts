@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from './types';
+
+const TOKEN_KEY = 'mizan.session-token';
+
+export const secureTokenStorage: TokenStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+};

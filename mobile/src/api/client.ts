@@ -1,0 +1,49 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError, createApiError } from './errors';
+import type { paths } from './schema';
+import { getAdapters } from '../adapters/registry';
+import { expireToken, useSessionStore } from '../stores/session';
+
+/** Long enough for a round trip on 2G. */
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: unknown;
+  response: Response;
+}
+
+export function buildApiUrl(path: string): string {
+  return `${getAdapters().apiUrl}${path}`;
+}
+
+export function buildAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** Makes one call as the signed-in user. Resolves to the response body, or rejects with an ApiError. */
+export async function callApi<Data>(
+  send: (api: Client<paths>) => Promise<ApiResult<Data>>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<Data> {
+  const { token } = useSessionStore.getState();
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  const api = createClient<paths>({
+    baseUrl: getAdapters().apiUrl,
+    headers: buildAuthorizationHeaders(token),
+    signal: controller.signal,
+  });
+
+  const { data, error, response } = await send(api)
+    .catch((cause: unknown) => {
+      throw new ApiError(0, 'network_error', String(cause));
+    })
+    .finally(() => clearTimeout(timer));
+
+  if (response.ok) return data as Data;
+  const apiError = createApiError(response.status, error);
+  if (apiError.code === 'unauthorized' && token) expireToken(token);
+  throw apiError;
+}

@@ -1,0 +1,44 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from './errors';
+import { queryKeys } from './queryKeys';
+import { showErrorToast } from '../services/toasts';
+
+export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 15_000;
+const MAX_RETRY_COUNT = 2;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: { showsOwnError?: boolean };
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_LIFETIME_MS,
+      retry: (retryCount, error) =>
+        retryCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+    },
+    // A paused mutation would fire on reconnection, long after the tap.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError: (error, _variables, _result, mutation) => {
+      if (!mutation.meta?.showsOwnError) showErrorToast(error);
+    },
+  }),
+});
+
+/** Refreshes every list in which a request can appear. */
+export function invalidateRequestLists(): void {
+  const keys = [queryKeys.requestLists, queryKeys.inbox, queryKeys.sentOffers, queryKeys.providerOverview];
+  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+}
+
+export function invalidateRequest(requestId: string): Promise<void> {
+  invalidateRequestLists();
+  return queryClient.invalidateQueries({ queryKey: queryKeys.request(requestId) });
+}

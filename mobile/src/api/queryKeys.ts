@@ -1,0 +1,21 @@
+/** The first elements of every query key. Invalidating a key also invalidates each key that extends it. */
+export const queryKeys = {
+  health: ['health'],
+  cities: ['cities'],
+  me: ['me'],
+  ownProvider: ['own-provider'],
+  providerOverview: ['provider-overview'],
+  providers: ['providers'],
+  favourites: ['favourites'],
+  blocks: ['blocks'],
+  requestLists: ['request-lists'],
+  inbox: ['inbox'],
+  sentOffers: ['sent-offers'],
+  notifications: ['notifications'],
+  reviewer: ['reviewer'],
+  request: (requestId: string) => ['request', requestId],
+  requestDetail: (requestId: string) => ['request', requestId, 'detail'],
+  requestOffers: (requestId: string) => ['request', requestId, 'offers'],
+  requestThreads: (requestId: string) => ['request', requestId, 'threads'],
+  messages: (requestId: string, providerId: string) => ['messages', requestId, providerId],
+} as const;

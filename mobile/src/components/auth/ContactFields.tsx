@@ -1,0 +1,43 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ContactValues } from '../../hooks/useContactForm';
+import { Hint } from '../ui/Hint';
+import { Column } from '../ui/Stack';
+import { TextField } from '../ui/TextField';
+
+export function ContactFields({
+  control,
+  isNameLocked,
+}: {
+  control: Control<ContactValues>;
+  isNameLocked?: boolean;
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Column gap="sm">
+        <TextField
+          control={control}
+          name="displayName"
+          label={t('auth.onboarding.name')}
+          autoComplete="name"
+          readOnly={isNameLocked}
+        />
+        {isNameLocked && <Hint icon={Lock} text={t('errors.name_locked')} />}
+      </Column>
+      <Column gap="sm">
+        <TextField
+          control={control}
+          name="phone"
+          label={t('auth.onboarding.phone')}
+          placeholder="059XXXXXXX"
+          inputMode="tel"
+          autoComplete="tel"
+        />
+        <Hint icon={Lock} text={t('auth.onboarding.phoneHint')} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../ui/IconButton';
+
+interface ChatButtonProps {
+  requestId: string;
+  providerId: string;
+  variant?: 'square' | 'round';
+}
+
+export function ChatButton({ requestId, providerId, variant }: ChatButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={MessageCircle}
+      variant={variant}
+      label={t('requests.contact.chat')}
+      onPress={() => navigation.navigate('Chat', { requestId, providerId })}
+    />
+  );
+}

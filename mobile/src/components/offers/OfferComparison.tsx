@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { EndedOfferCard } from './EndedOfferCard';
+import { OfferCard } from './OfferCard';
+import { RoutingNotice } from './RoutingNotice';
+import { invalidateRequest } from '../../api/queryClient';
+import type { ParticipantRequest, ReceivedOffer } from '../../api/schema';
+import { useReceivedOffers } from '../../hooks/receivedOffers';
+import {
+  getLeadingCriteria,
+  OFFER_CRITERIA,
+  type OfferCriterion,
+  selectLatestOffers,
+  sortOffers,
+} from '../../services/offerComparison';
+import { spacing } from '../../theme/layout';
+import { RequestContent } from '../requests/RequestContent';
+import { PillGroup } from '../ui/PillGroup';
+import { QueryFallback } from '../ui/QueryFallback';
+import { bodyStyles } from '../ui/ScrollBody';
+import { SkeletonCards } from '../ui/Skeleton';
+import { usePullToRefresh } from '../ui/usePullToRefresh';
+
+/** The body of an open request, for its customer. */
+export function OfferComparison({ request }: { request: ParticipantRequest }) {
+  const { t } = useTranslation();
+  const offersQuery = useReceivedOffers(request.id);
+  const [criterion, setCriterion] = useState<OfferCriterion>('total');
+  const offers = selectLatestOffers(offersQuery.data ?? []);
+  const pendingOffers = sortOffers(
+    offers.filter(({ status }) => status === 'pending'),
+    criterion,
+  );
+  const endedOffers = offers.filter(({ status }) => status === 'withdrawn' || status === 'declined');
+
+  const renderHeader = () => {
+    if (request.offerCount === 0) return <RoutingNotice request={request} />;
+    if (!offersQuery.data)
+      return (
+        <QueryFallback
+          query={offersQuery}
+          skeleton={<SkeletonCards count={Math.min(request.offerCount, 3)} />}
+        />
+      );
+    if (pendingOffers.length < 2) return null;
+    const options = OFFER_CRITERIA.map((value) => ({ value, label: t(`requests.offers.sort.${value}`) }));
+    return (
+      <PillGroup
+        label={t('requests.offers.sortBy')}
+        options={options}
+        value={criterion}
+        onChange={setCriterion}
+      />
+    );
+  };
+
+  const renderOffer = (offer: ReceivedOffer) => {
+    if (offer.status !== 'pending') return <EndedOfferCard offer={offer} />;
+    return (
+      <Animated.View entering={FadeInDown}>
+        <OfferCard
+          offer={offer}
+          leadingCriteria={getLeadingCriteria(offer, offers)}
+          canAccept={request.allowedActions.includes('accept_offer')}
+        />
+      </Animated.View>
+    );
+  };
+
+  return (
+    <FlatList
+      data={[...pendingOffers, ...endedOffers]}
+      keyExtractor={(offer) => offer.id}
+      renderItem={({ item }) => renderOffer(item)}
+      ListHeaderComponent={renderHeader()}
+      ListFooterComponent={<RequestContent request={request} addressText={request.addressText} />}
+      refreshControl={usePullToRefresh(() => invalidateRequest(request.id))}
+      contentContainerStyle={[bodyStyles.content, { gap: spacing.md }]}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfferTerms } from './OfferTerms';
+import type { ParticipantRequest } from '../../api/schema';
+import { formatMoney } from '../../format/money';
+import { Card } from '../ui/Card';
+import { DetailRow } from '../ui/DetailRow';
+import { Divider } from '../ui/Divider';
+import { SectionHeader } from '../ui/SectionHeader';
+
+/** The offer's estimate until a price is agreed, and that price afterwards. */
+export function PriceSummary({
+  request: { acceptedOffer, finalPrice, totalPrice },
+}: {
+  request: ParticipantRequest;
+}) {
+  const { t } = useTranslation();
+  if (!acceptedOffer) return null;
+  return (
+    <Card testID="price-summary">
+      <SectionHeader title={t('requests.price.summary')} />
+      {finalPrice === null || totalPrice === null ? (
+        <OfferTerms offer={acceptedOffer} />
+      ) : (
+        <>
+          <DetailRow
+            label={t('requests.price.inspectionFee')}
+            value={formatMoney(acceptedOffer.inspectionFee)}
+          />
+          <DetailRow label={t('requests.price.repair')} value={formatMoney(finalPrice)} />
+          <Divider />
+          <DetailRow label={t('requests.price.total')} value={formatMoney(totalPrice)} valueColor="accent" />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { isJobStage, JOB_STAGES } from './stages';
+import type { RequestStatus } from '../../api/schema';
+import { StepProgress } from '../ui/StepProgress';
+
+export function StageProgress({ status }: { status: RequestStatus }) {
+  const { t } = useTranslation();
+  if (!isJobStage(status)) return null;
+  return (
+    <StepProgress
+      label={t('requests.progress')}
+      completedCount={JOB_STAGES.indexOf(status) + 1}
+      stepCount={JOB_STAGES.length}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { StarInput } from './StarInput';
+import type { ParticipantRequest } from '../../api/schema';
+import { formatName, getFirstName } from '../../format/names';
+import { isolateText } from '../../format/text';
+import { buildTextSchema } from '../../forms/fieldSchemas';
+import { LIMITS } from '../../forms/limits';
+import { useSaveReview } from '../../hooks/reviews';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Hint } from '../ui/Hint';
+import { Column } from '../ui/Stack';
+import { TextField } from '../ui/TextField';
+
+export function RatingSheet({ request, onClose }: { request: ParticipantRequest; onClose(): void }) {
+  const { t } = useTranslation();
+  const saveReview = useSaveReview(request);
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({
+        stars: z.number().min(1, t('requests.rating.required')),
+        comment: buildTextSchema(0, LIMITS.noteLength),
+      }),
+    ),
+    defaultValues: { stars: request.review?.stars ?? 0, comment: request.review?.comment ?? '' },
+  });
+  const submit = form.handleSubmit((values) => saveReview.mutate(values, { onSuccess: onClose }));
+  const displayName = request.provider?.displayName;
+  return (
+    <ConfirmSheet
+      title={t('requests.rating.title', {
+        name: isolateText(displayName ? getFirstName(displayName) : formatName(null)),
+      })}
+      confirmLabel={t('requests.rating.submit')}
+      cancelLabel={t('requests.rating.later')}
+      isSubmitting={saveReview.isPending}
+      hasUnsavedInput={form.formState.isDirty}
+      onConfirm={() => void submit()}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="stars"
+        render={({ field, fieldState }) => (
+          <Column gap="none" align="center">
+            <StarInput value={field.value} onChange={field.onChange} />
+            {fieldState.error?.message ? <Hint tone="danger" text={fieldState.error.message} /> : null}
+          </Column>
+        )}
+      />
+      <TextField
+        control={form.control}
+        name="comment"
+        label={t('requests.rating.comment')}
+        characterLimit={LIMITS.noteLength}
+        multiline
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { Row } from './Stack';
+import { Text } from './Text';
+import type { ColorName } from '../../theme/colors';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+}
+
+export function DetailRow({ label, value, valueColor }: DetailRowProps) {
+  return (
+    <Row gap="lg" align="flex-start" justify="space-between">
+      <Text variant="secondary">{label}</Text>
+      <Text weight="semibold" color={valueColor} align="end">
+        {value}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  I18nManager,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { Row } from './Stack';
+import { radius, spacing } from '../../theme/layout';
+import { getScript, getTextStyle } from '../../theme/typography';
+import { useColors } from '../../theme/useColors';
+
+export interface InputProps extends TextInputProps {
+  value: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasError?: boolean;
+  frameStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** A framed text input without a visible label. Forms use `TextField`. */
+export function Input({
+  leading,
+  trailing,
+  hasError,
+  frameStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
+  const colors = useColors();
+  const { i18n } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = getTextStyle('body', getScript(i18n.language, props.value));
+  const restingBorder = isFocused ? colors.text : colors.borderStrong;
+  const frameColors = { backgroundColor: colors.card, borderColor: hasError ? colors.danger : restingBorder };
+  // Unlike on Text, left and right are not mirrored on a TextInput.
+  const textAlign = I18nManager.isRTL ? 'right' : 'left';
+  return (
+    <Row style={[styles.frame, frameColors, frameStyle]}>
+      {leading}
+      <TextInput
+        placeholderTextColor={colors.textTertiary}
+        selectionColor={colors.accent}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.text }, style]}
+        {...props}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 48, paddingHorizontal: 14, borderRadius: radius.card, borderWidth: 1 },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', paddingHorizontal: 0, paddingVertical: spacing.md },
+});

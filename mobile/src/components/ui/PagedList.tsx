@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Button } from './Button';
+import { QueryFallback } from './QueryFallback';
+import { bodyStyles } from './ScrollBody';
+import { SkeletonCards } from './Skeleton';
+import { Column } from './Stack';
+import { usePullToRefresh } from './usePullToRefresh';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { spacing } from '../../theme/layout';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  empty: ReactElement | null;
+  /** Replaces `query.data`, for a list that is sorted or filtered on the phone. */
+  items?: Item[];
+  header?: ReactNode;
+  footer?: ReactNode;
+  skeleton?: ReactNode;
+  /** Rows that draw their own separator have no gap. */
+  hasGap?: boolean;
+  /** Replaces `query.refetch`, when the header shows other queries. */
+  onRefresh?(): Promise<unknown>;
+}
+
+/** A virtualised list with its loading, error and empty states, pagination and pull to refresh. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const {
+    query,
+    renderItem,
+    empty,
+    items = query.data,
+    header,
+    footer,
+    skeleton,
+    hasGap = true,
+    onRefresh,
+  } = props;
+  const { t } = useTranslation();
+  const loadNextPage = () => void query.fetchNextPage();
+  const hasFooter = Boolean(footer) || query.isFetchingNextPage || query.isFetchNextPageError;
+  const footerContent = (
+    <Column>
+      {query.isFetchingNextPage && <SkeletonCards count={1} />}
+      {query.isFetchNextPageError && (
+        <Button variant="link" label={t('common.retry')} onPress={loadNextPage} />
+      )}
+      {footer}
+    </Column>
+  );
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header ? <Column>{header}</Column> : null}
+      ListEmptyComponent={
+        <Column grows>{query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</Column>
+      }
+      ListFooterComponent={hasFooter ? footerContent : null}
+      onEndReached={
+        query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadNextPage : null
+      }
+      refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[bodyStyles.content, hasGap && { gap: spacing.md }]}
+    />
+  );
+}

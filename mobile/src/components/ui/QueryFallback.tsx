@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState, type FailedQuery } from './ErrorState';
+import { SkeletonCards } from './Skeleton';
+
+interface QueryFallbackProps {
+  query: FailedQuery;
+  skeleton?: ReactNode;
+}
+
+/** What to show while a query has no data: its skeleton, or its error with Retry. */
+export function QueryFallback({ query, skeleton = <SkeletonCards /> }: QueryFallbackProps) {
+  return query.error || query.isPaused ? <ErrorState query={query} /> : skeleton;
+}

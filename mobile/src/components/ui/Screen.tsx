@@ -1,0 +1,45 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from './OfflineBanner';
+import { spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** A `ScrollBody`, a `PagedList` or a full-screen state. */
+  children: ReactNode;
+  /** The main action, which stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+}
+
+export function Screen({ header, children, footer }: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottomInset }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>{header}</View>
+        <OfflineBanner />
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={[styles.footer, { borderTopColor: colors.border }]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
+});

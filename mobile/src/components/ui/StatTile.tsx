@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Text } from './Text';
+import { spacing } from '../../theme/layout';
+
+/** Place two or three in a `Row` with align="stretch". */
+export function StatTile({ label, value }: { label: string; value: string }) {
+  return (
+    <Card style={styles.tile}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="title">{value}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 0, justifyContent: 'space-between', padding: spacing.md },
+});

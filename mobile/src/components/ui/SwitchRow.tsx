@@ -1,0 +1,17 @@
+import { Switch } from 'react-native-paper';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={<Switch aria-label={rowProps.title} value={isOn} onValueChange={onChange} />}
+    />
+  );
+}

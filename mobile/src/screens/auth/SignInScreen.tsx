@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '../../api/errors';
+import { Button } from '../../components/ui/Button';
+import { Hint } from '../../components/ui/Hint';
+import { ListRow } from '../../components/ui/ListRow';
+import { Logo } from '../../components/ui/Logo';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { Column } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { continueSignIn } from '../../navigation/signInFlow';
+import { signIn } from '../../services/session';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useMutation({ mutationFn: signIn, meta: { showsOwnError: true } });
+  const startSignIn = () => mutate(undefined, { onSuccess: (user) => user && continueSignIn(user) });
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <>
+          {error && (
+            <Hint
+              tone="danger"
+              text={error instanceof ApiError ? getErrorMessage(error) : t('auth.signIn.failed')}
+            />
+          )}
+          <Button label={t('auth.signIn.google')} isLoading={isPending} onPress={startSignIn} />
+        </>
+      }
+    >
+      <ScrollBody gap="xl">
+        <Column gap="lg" grows justify="center">
+          <Logo size={72} />
+          <Column gap="none">
+            <Text variant="screenTitle" role="heading">
+              {t('auth.signIn.title')}
+            </Text>
+            <Text color="textSecondary">{t('auth.signIn.intro')}</Text>
+          </Column>
+          <Column gap="xs">
+            <ListRow
+              icon={Scale}
+              title={t('auth.signIn.offersTitle')}
+              description={t('auth.signIn.offersText')}
+            />
+            <ListRow
+              icon={ShieldCheck}
+              title={t('auth.signIn.priceTitle')}
+              description={t('auth.signIn.priceText')}
+            />
+            <ListRow
+              icon={Lock}
+              title={t('auth.signIn.privacyTitle')}
+              description={t('auth.signIn.privacyText')}
+            />
+          </Column>
+          <Hint text={t('auth.signIn.providerHint')} />
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+}

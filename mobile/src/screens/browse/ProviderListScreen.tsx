@@ -1,0 +1,3 @@
+export function ProviderListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProviderProfileScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProviderSearchScreen() {
+  return null;
+}

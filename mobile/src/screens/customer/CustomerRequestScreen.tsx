@@ -1,0 +1,64 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { ParticipantRequest } from '../../api/schema';
+import { CustomerJobBody } from '../../components/jobs/CustomerJobBody';
+import { useCustomerActions } from '../../components/jobs/useCustomerActions';
+import { OfferComparison } from '../../components/offers/OfferComparison';
+import { OverflowMenu } from '../../components/ui/OverflowMenu';
+import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { joinWithDots } from '../../format/text';
+import { formatApproximateDuration } from '../../format/time';
+import { useRequest } from '../../hooks/requests';
+
+function getTitle(
+  { status, offerCount, pendingPrice, finalPrice }: ParticipantRequest,
+  t: TFunction,
+): string {
+  if (status === 'open')
+    return offerCount > 0 ? t('requests.offers.title', { count: offerCount }) : t('requests.offers.waiting');
+  if (pendingPrice !== null) return t('requests.job.pricePendingTitle');
+  if (status === 'price_set' && finalPrice === null) return t('requests.job.priceRejectedTitle');
+  return t(`requests.job.title.${status}`);
+}
+
+function getOverline({ field, status, description, expiresAt }: ParticipantRequest, t: TFunction): string {
+  const duration = formatApproximateDuration(Math.max(differenceInMinutes(expiresAt, new Date()), 1));
+  return joinWithDots(
+    t(`common.fields.${field}`),
+    status === 'open' ? t('requests.offers.expiresIn', { duration }) : description,
+  );
+}
+
+function LoadedRequest({ request }: { request: ParticipantRequest }) {
+  const { t } = useTranslation();
+  const { footer, menuItems, sheet } = useCustomerActions(request);
+  return (
+    <Screen
+      header={
+        <ScreenHeader overline={getOverline(request, t)} title={getTitle(request, t)}>
+          <OverflowMenu items={menuItems} />
+        </ScreenHeader>
+      }
+      footer={footer}
+    >
+      {request.status === 'open' ? (
+        <OfferComparison request={request} />
+      ) : (
+        <CustomerJobBody request={request} />
+      )}
+      {sheet}
+    </Screen>
+  );
+}
+
+export function CustomerRequestScreen({ requestId }: { requestId: string }) {
+  const { t } = useTranslation();
+  const query = useRequest(requestId);
+  if (query.data?.view !== 'participant')
+    return <QueryFallbackScreen title={t('requests.content.title')} query={query} />;
+  return <LoadedRequest request={query.data} />;
+}

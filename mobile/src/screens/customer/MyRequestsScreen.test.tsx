@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { MyRequestsScreen } from './MyRequestsScreen';
+import { buildRequestSummary } from '../../../test/builders';
+import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+
+test('shows skeletons while the list loads', async () => {
+  fakeApi.stubRoute('GET /requests', buildPage([]));
+
+  renderScreen(MyRequestsScreen);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  await screen.findByText(/No requests yet/);
+});
+
+test('invites a customer without requests to create one', async () => {
+  fakeApi.stubRoute('GET /requests', buildPage([]));
+
+  renderScreen(MyRequestsScreen);
+
+  expect(await screen.findByText('No requests yet — create your first')).toBeOnTheScreen();
+});
+
+test('loads the list on Retry after a failure', async () => {
+  fakeApi.stubError('GET /requests', 503, 'service_unavailable');
+  renderScreen(MyRequestsScreen);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  fakeApi.stubRoute('GET /requests', buildPage([buildRequestSummary({ offerCount: 3 })]));
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('3 offers')).toBeOnTheScreen();
+});
+
+test('offers sign-in to a guest', async () => {
+  renderScreen(MyRequestsScreen, { user: null });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

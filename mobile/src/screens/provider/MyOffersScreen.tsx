@@ -1,0 +1,3 @@
+export function MyOffersScreen() {
+  return null;
+}

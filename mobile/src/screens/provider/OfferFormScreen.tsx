@@ -1,0 +1,3 @@
+export function OfferFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProviderApplicationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProviderProfileEditScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProviderRequestScreen(_props: { requestId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ApplicationsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReviewerProviderScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuspendedCustomersScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditAccountScreen() {
+  return null;
+}

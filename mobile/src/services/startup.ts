@@ -1,0 +1,25 @@
+import { loadAsync as loadFonts } from 'expo-font';
+
+import { initializeI18n } from '../i18n';
+import { watchConnectivity } from './connectivity';
+import { applyLayoutDirection } from './language';
+import { restoreSession } from './session';
+import { usePreferencesStore } from '../stores/preferences';
+import { FONT_ASSETS } from '../theme/typography';
+
+export interface StartupResult {
+  isDirectionCorrect: boolean;
+}
+
+/** Runs behind the splash screen. It uses no network. */
+export async function startApp(): Promise<StartupResult> {
+  watchConnectivity();
+  await Promise.allSettled([
+    usePreferencesStore.persist.rehydrate(),
+    restoreSession(),
+    loadFonts(FONT_ASSETS),
+  ]);
+  const { language } = usePreferencesStore.getState();
+  await initializeI18n(language);
+  return { isDirectionCorrect: await applyLayoutDirection(language).catch(() => false) };
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { buildPersistOptions } from './persistence';
+import type { UserResponse } from '../api/schema';
+
+interface SessionState {
+  /** Stored by the token storage adapter, never in AsyncStorage. */
+  token: string | null;
+  user: UserResponse | null;
+  /** True from a 401 until the next sign-in. */
+  isExpired: boolean;
+}
+
+const userIdentitySchema = z.object({ id: z.string(), isOnboarded: z.boolean() });
+const storedSessionSchema = z.object({
+  user: z.custom<UserResponse>((value) => userIdentitySchema.safeParse(value).success).nullable(),
+});
+
+export const useSessionStore = create<SessionState>()(
+  persist(
+    (): SessionState => ({ token: null, user: null, isExpired: false }),
+    buildPersistOptions('session', storedSessionSchema),
+  ),
+);
+
+/** Ignores a late 401 for the token of an earlier session. */
+export function expireToken(rejectedToken: string): void {
+  if (useSessionStore.getState().token !== rejectedToken) return;
+  useSessionStore.setState({ token: null, user: null, isExpired: true });
+}
+
+/** A reviewer needs no phone or area. Anyone else can only browse until onboarding is complete. */
+export function getActiveUser(user: UserResponse | null): UserResponse | null {
+  return user && (user.isOnboarded || user.role === 'reviewer') ? user : null;
+}
+
+/** The signed-in, onboarded user, or null for a guest. */
+export function useCurrentUser(): UserResponse | null {
+  return useSessionStore((state) => getActiveUser(state.user));
+}

@@ -1,0 +1,14 @@
+import { useColorScheme } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from './colors';
+import { usePreferencesStore } from '../stores/preferences';
+
+export function useIsDark(): boolean {
+  const systemScheme = useColorScheme();
+  const preference = usePreferencesStore((state) => state.theme);
+  return (preference === 'system' ? systemScheme : preference) === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}

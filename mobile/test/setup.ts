@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { createFakeAdapters } from './fakeAdapters';
+import { fakeApi } from './fakeApi';
+import { registerAdapters } from '../src/adapters/registry';
+import { queryClient } from '../src/api/queryClient';
+import { initializeI18n } from '../src/i18n';
+import { usePreferencesStore } from '../src/stores/preferences';
+import { useSessionStore } from '../src/stores/session';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock factory cannot use imports */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// Retries and garbage collection would leave timers running after a test.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retry: false, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  registerAdapters(createFakeAdapters());
+  fakeApi.install();
+  onlineManager.setOnline(true);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferencesStore.setState({
+    language: 'en',
+    theme: 'system',
+    location: { cityId: 'nablus', areaId: 'nablus-rafidia' },
+  });
+  await AsyncStorage.clear();
+  await initializeI18n('en');
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});
