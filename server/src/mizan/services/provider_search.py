@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, Text, all_, bindparam, func, select, true, tuple_
+from sqlalchemy import Select, Text, all_, and_, bindparam, false, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -33,6 +33,16 @@ MATCHES_NAME = func.replace(Provider.search_name, " ", "").like(
     all_(bindparam("name_patterns", type_=ARRAY(Text)))
 )
 
+# COALESCE hides the selectivity. The planner underestimates it, and would then read and sort a whole city.
+MATCHES_FILTER = func.coalesce(
+    and_(
+        Provider.fields.contains(bindparam("required_fields")),
+        Provider.area_ids.contains(bindparam("required_area_ids")),
+        MATCHES_NAME,
+    ),
+    false(),
+)
+
 
 def build_name_patterns(query: str | None) -> list[str]:
     """Return the parameter of MATCHES_NAME: one LIKE pattern per word, with wildcards escaped."""
@@ -52,10 +62,7 @@ def build_search_statement(*sort_columns: InstrumentedAttribute[Any]) -> Select[
             IS_PUBLIC_PROVIDER,
             Provider.city_id == city.c.id,
             tuple_(*key) < tuple_(*cursor),
-            # IS TRUE keeps the planner off the routing index, which would fetch and sort every match.
-            Provider.fields.contains(bindparam("required_fields")).is_(True),
-            Provider.area_ids.contains(bindparam("required_area_ids")).is_(True),
-            MATCHES_NAME,
+            MATCHES_FILTER,
         )
         .order_by(*order)
         .limit(ROW_LIMIT)

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Form, Response, UploadFile
 
 from mizan.api.dependencies import Context, CurrentUser, Now, OptionalUser
 from mizan.core.errors import ErrorCode, ValidationError
+from mizan.core.request_limits import MAX_UPLOAD_BYTES
 from mizan.integrations.media_storage import MediaStorage, PhotoSize
 from mizan.models import Media
 from mizan.models.enums import MediaPurpose
@@ -14,8 +15,6 @@ from mizan.services.media_reads import VisiblePhoto, read_visible_photo
 from mizan.services.media_uploads import upload_photo
 
 router = APIRouter(tags=["media"])
-
-MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 
 
 def get_cache_headers(photo: VisiblePhoto) -> dict[str, str]:

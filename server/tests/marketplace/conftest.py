@@ -1,0 +1,21 @@
+import pytest
+
+from mizan.integrations.media_storage import MediaStorage
+from mizan.services.media_cleanup import delete_due_media
+from tests.support.moderation import create_applicant
+
+
+@pytest.fixture
+async def reviewer(factory):
+    return await factory.create_reviewer()
+
+
+@pytest.fixture
+async def applicant(factory):
+    return await create_applicant(factory)
+
+
+@pytest.fixture
+def run_media_cleanup(app, database, clock):
+    storage = MediaStorage(app.state.context.settings.media_directory)
+    return lambda: delete_due_media(database, storage, clock.get_time())

@@ -1,0 +1,236 @@
+from uuid import UUID
+
+import pytest
+from sqlalchemy import text
+
+from mizan.models import Base, ServiceRequest
+from tests.support.assertions import (
+    count_rows,
+    get_error,
+    get_ids,
+    get_notification_types,
+    get_offer_statuses,
+)
+from tests.support.factories import ADDRESS, Job, get_json
+from tests.support.moderation import (
+    add_portfolio_photo,
+    create_applicant,
+    create_report,
+    create_review,
+    send_message,
+    suspend_customer,
+    suspend_provider,
+)
+from tests.support.photos import get_stored_paths, upload_photo
+
+# The tables in which a deleted user's id remains, as the other party's record.
+HISTORY_TABLES = {"users", "providers", "requests", "offers", "threads", "messages", "events", "reviews"}
+ID_ONLY_TABLES = {"audit_entries", "notifications", "reports"}
+
+
+async def find_tables_containing(database, value):
+    tables = set()
+    for table in Base.metadata.sorted_tables:
+        statement = text(
+            f"SELECT 1 FROM {table.name} t WHERE strpos(lower(to_jsonb(t)::text), lower(:value)) > 0"
+        )
+        if (await database.execute(statement, {"value": value})).first():
+            tables.add(table.name)
+    return tables
+
+
+async def delete_account(user):
+    response = await user.delete("/me")
+    assert response.status_code == 204, response.text
+
+
+async def write_in_every_text_column(factory, customer, provider, note):
+    """Both parties write `note` wherever the product takes free text."""
+    photos = [await upload_photo(customer)]
+    request = await factory.create_request(
+        customer, description=note, photos=photos, lat=32.2211, lng=35.2544
+    )
+    offer = await factory.create_offer(provider, request["id"], note=note)
+    job = Job(request["id"], offer["id"], customer, provider)
+    await factory.advance_job(job, "price_set")
+    await provider.post_json(f"{job.path}/price-changes", amount=300, reason=note)
+    await customer.post_json(
+        f"/price-changes/{(await customer.get_json(job.path))['pendingPriceChangeId']}/approve"
+    )
+    for sender, recipient in ((customer, provider), (provider, customer)):
+        message = await send_message(job, sender, text=note, photo=await upload_photo(sender, "message"))
+        await create_report(recipient, "message", message["id"], note=note)
+    await factory.advance_job(job, "done")
+    await customer.post_json(f"{job.path}/reopen", reason=note)
+    await factory.advance_job(job, "closed")
+    review = await customer.post_json("/reviews", requestId=job.id, stars=5, comment=note)
+    get_json(await provider.put(f"/reviews/{review['id']}/reply", json={"reply": note}))
+    await create_report(provider, "review", review["id"], note=note)
+
+    cancelled_job = await factory.create_job(customer=customer, provider=provider)
+    await provider.post_json(f"{cancelled_job.path}/cancel", reason=note)
+    direct_request = await factory.create_request(customer, mode="direct", targetProviderId=provider.id)
+    await provider.post_json(f"/requests/{direct_request['id']}/decline", reason=note)
+    await customer.put(f"/favourites/{provider.id}")
+    await customer.put(f"/blocks/{provider.id}")
+    await provider.put(f"/blocks/{customer.id}")
+    return job
+
+
+def get_identifiers(user, name):
+    return [name, user.phone.removeprefix("+970"), f"{user.subject}@example.com"]
+
+
+async def assert_absent(database, user, values):
+    for value in (*values, user.subject):
+        assert await find_tables_containing(database, value) == set(), value
+    assert await find_tables_containing(database, user.id) <= HISTORY_TABLES | ID_ONLY_TABLES
+
+
+async def test_deleted_customers_personal_data_is_in_no_table(
+    factory, database, customer, provider, reviewer
+):
+    values = [*get_identifiers(customer, "Layla Khalil"), ADDRESS]
+    job = await write_in_every_text_column(factory, customer, provider, " / ".join(values))
+    await suspend_customer(reviewer, job, "Complaints about Layla Khalil")
+    assert len(await find_tables_containing(database, "Layla Khalil")) == 8
+
+    await delete_account(customer)
+
+    await assert_absent(database, customer, [*values, "32.2211", "35.2544"])
+
+
+async def test_deleted_providers_personal_data_is_in_no_table(factory, database, customer, reviewer):
+    provider = await create_applicant(
+        factory, displayName="رامي (أبو أحمد) حمدان", bio="رامي (أبو أحمد) حمدان، سبّاك"
+    )
+    await reviewer.post_json(f"/reviewer/providers/{provider.id}/approve")
+    values = get_identifiers(provider, "رامي (أبو أحمد) حمدان")
+    await write_in_every_text_column(factory, customer, provider, " / ".join(values))
+    await suspend_provider(reviewer, provider, values[0])
+    assert len(await find_tables_containing(database, values[0])) == 9
+
+    await delete_account(provider)
+
+    await assert_absent(database, provider, [*values, "رامي"])
+
+
+async def test_deletion_removes_only_the_users_files(app, customer, applicant):
+    await add_portfolio_photo(applicant)
+    await upload_photo(applicant, "message")
+    kept_path = await upload_photo(customer)
+
+    await delete_account(applicant)
+
+    assert get_stored_paths(app) == {kept_path}
+
+
+async def test_deletion_revokes_every_session(factory, customer):
+    other_device = await factory.sign_in(customer.subject)
+
+    await delete_account(customer)
+
+    assert [(await user.get("/me")).status_code for user in (customer, other_device)] == [401, 401]
+
+
+@pytest.mark.parametrize("status", ["accepted", "in_progress", "done"])
+@pytest.mark.parametrize("party", ["customer", "provider"])
+async def test_active_job_blocks_deletion_and_is_listed(factory, status, party):
+    job = await factory.create_job(status)
+    user = getattr(job, party)
+
+    assert get_error(await user.delete("/me")) == (409, "active_jobs_exist")
+    assert get_ids((await user.get_json("/me/deletion"))["blockingJobs"]) == [job.id]
+
+
+async def test_job_done_for_7_days_blocks_only_its_customer(factory, clock):
+    job = await factory.create_job("done")
+
+    clock.advance(days=7)
+
+    assert [(await user.delete("/me")).status_code for user in (job.customer, job.provider)] == [409, 204]
+
+
+async def test_customer_can_close_the_job_of_a_deleted_provider(factory, clock):
+    job = await factory.create_job("done")
+    clock.advance(days=7)
+    await delete_account(job.provider)
+
+    request = await job.customer.post_json(f"{job.path}/confirm")
+
+    assert (request["status"], request["provider"]["displayName"]) == ("closed", None)
+
+
+async def test_customers_deletion_cancels_open_requests(factory, database):
+    job = await factory.create_job("open")
+
+    await delete_account(job.customer)
+
+    assert (
+        await count_rows(
+            database, ServiceRequest, ServiceRequest.id == UUID(job.id), ServiceRequest.status == "cancelled"
+        )
+        == 1
+    )
+    assert (await get_notification_types(database, job.provider))[-1] == "request_cancelled"
+
+
+async def test_providers_deletion_withdraws_offers(factory):
+    job = await factory.create_job("open")
+
+    await delete_account(job.provider)
+
+    assert await get_offer_statuses(job.customer, job.id) == {job.offer_id: "withdrawn"}
+
+
+async def test_providers_deletion_declines_direct_requests(factory, database, customer, provider):
+    await factory.create_request(customer, mode="direct", targetProviderId=provider.id)
+
+    await delete_account(provider)
+
+    assert await get_notification_types(database, customer) == ["direct_request_declined"]
+
+
+async def test_deleted_provider_is_in_no_list(provider, guest, reviewer):
+    await delete_account(provider)
+
+    assert await guest.get_items("/providers") == []
+    assert await reviewer.get_items("/reviewer/providers") == []
+
+
+async def test_review_of_deleted_customer_stays_without_a_name(factory, customer, provider, guest):
+    await create_review(factory, provider, comment="Arrived on time", customer=customer)
+
+    await delete_account(customer)
+
+    (review,) = await guest.get_items(f"/providers/{provider.id}/reviews")
+    assert (review["customerFirstName"], review["comment"]) == (None, "Arrived on time")
+
+
+async def test_chat_keeps_placeholders_and_the_other_partys_text(factory):
+    job = await factory.create_job("done")
+    await send_message(job, job.customer, text="Thanks")
+    await send_message(job, job.provider, text="You are welcome, layla khalil!")
+    await factory.advance_job(job, "closed")
+
+    await delete_account(job.customer)
+
+    messages = await job.provider.get_items(f"{job.path}/messages")
+    assert {message["text"] for message in messages} == {None, "You are welcome, •••!"}
+
+
+async def test_user_who_has_not_onboarded_can_delete_and_register_again(factory):
+    user = await factory.sign_in()
+
+    await delete_account(user)
+
+    assert (await factory.sign_in(user.subject)).id != user.id
+
+
+async def test_user_deleted_while_suspended_cannot_register_again(provider, reviewer, guest):
+    await suspend_provider(reviewer, provider)
+    await delete_account(provider)
+
+    response = await guest.post("/auth/google", json={"idToken": f"dev:{provider.subject}"})
+
+    assert get_error(response) == (403, "account_suspended")
