@@ -1,0 +1,55 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlockSheet, type BlockTarget } from './BlockSheet';
+import { ReportSheet, type ReportTarget } from './ReportSheet';
+import { UnblockSheet } from './UnblockSheet';
+import { useIsBlocked } from '../../hooks/moderation';
+import { requireAccount } from '../../navigation/signInFlow';
+import type { MenuItem } from '../ui/OverflowMenu';
+
+interface ModerationTargets {
+  report?: ReportTarget;
+  block?: BlockTarget;
+}
+
+interface ModerationMenu {
+  menuItems: MenuItem[];
+  sheet: ReactNode;
+}
+
+type SheetName = 'report' | 'block' | 'unblock';
+
+/** Report and block items for an `OverflowMenu`. Forms and mutations exist only while `sheet` is open. */
+export function useModerationMenu({ report, block }: ModerationTargets): ModerationMenu {
+  const { t } = useTranslation();
+  const isBlocked = useIsBlocked(block?.userId);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const openSheet = (name: SheetName) => requireAccount(() => setSheetName(name));
+  const closeSheet = () => setSheetName(null);
+
+  const menuItems: MenuItem[] = [];
+  if (report) {
+    const title = t(`moderation.report.titles.${report.subjectType}`);
+    menuItems.push({ title, icon: Flag, onPress: () => openSheet('report') });
+  }
+  if (block && isBlocked) {
+    const title = t('moderation.unblock.action');
+    menuItems.push({ title, icon: UserRoundCheck, onPress: () => openSheet('unblock') });
+  } else if (block) {
+    const title = t('moderation.block.action');
+    menuItems.push({ title, icon: Ban, isDestructive: true, onPress: () => openSheet('block') });
+  }
+
+  const sheet = (
+    <>
+      {report && sheetName === 'report' && <ReportSheet target={report} onClose={closeSheet} />}
+      {block && sheetName === 'block' && <BlockSheet target={block} onClose={closeSheet} />}
+      {block && sheetName === 'unblock' && <UnblockSheet target={block} onClose={closeSheet} />}
+    </>
+  );
+  return { menuItems, sheet };
+}
