@@ -19,7 +19,7 @@ from mizan_dev.seed.wording import NAMES, REVIEWS, TRADES
 Row = dict[str, Any]
 
 ARRIVAL_MINUTES = 45
-STAR_WEIGHTS = [{5: 85, 4: 14, 3: 1}, {5: 65, 4: 28, 3: 7}, {5: 45, 4: 35, 3: 14, 2: 6}]
+STAR_WEIGHTS = [{5: 78, 4: 19, 3: 3}, {5: 65, 4: 28, 3: 7}, {5: 45, 4: 35, 3: 14, 2: 6}]
 TIMELINE_STATUSES = (RequestStatus.OPEN, *JOB_STATUSES, RequestStatus.CLOSED)
 
 
