@@ -9,10 +9,10 @@ ARABIC_SOUNDS = str.maketrans("بتطجحهخدضرزسصشعغفقكلمن", "b
 LATIN_SOUNDS = str.maketrans("7692qcgpv", "htskkkjbf")
 DIGRAPHS = {"sh": "4", "ch": "4", "kh": "5", "gh": "8", "th": "t"}
 DOUBLED_CONSONANT = re.compile(r"([^aeiou])(?=\1)")
-ARABIC_CONSONANT = re.compile("[^اوية]")
+ARABIC_CONSONANT = re.compile("[^أاوية]")
 LATIN_CONSONANT = re.compile("[^aeiouwy]")
-DELETE_VOWELS = str.maketrans("", "", "اويةaeiouwy")
-LATIN_VOWELS = {"ا": set("aei"), "و": set("ouw"), "ي": set("iey"), "ة": set("aei")}
+DELETE_VOWELS = str.maketrans("", "", "أاويةaeiouwy")
+LATIN_VOWELS = {"أ": set("aeiou"), "ا": set("a"), "و": set("ouw"), "ي": set("iey"), "ة": set("aei")}
 LONG_VOWEL = re.compile("w|y|ee|oo|ou|aa|ei|ai")
 
 
@@ -23,7 +23,8 @@ def convert_latin_to_sounds(word: str) -> str:
 
 
 def convert_arabic_to_sounds(word: str) -> str:
-    return re.sub("ه$", "ة", word).translate(ARABIC_SOUNDS)
+    """An initial alef can carry any vowel, and a final heh is a vowel."""
+    return re.sub("^ا", "أ", re.sub("ه$", "ة", word)).translate(ARABIC_SOUNDS)
 
 
 def has_matching_vowels(arabic_groups: list[str], latin_groups: list[str]) -> bool:

@@ -7,7 +7,7 @@ from mizan.assistant.scoring import FIELD_LEXICON, Evidence, collect_evidence
 from mizan.assistant.tokens import Token
 from mizan.models.enums import ServiceField
 
-MIN_STRENGTH = 3
+MIN_STRENGTH = 2.5
 MIN_STRENGTH_WITH_INTENT = 1.5
 # A long text on any topic contains some terms by chance, so it needs more of them.
 MIN_STRENGTH_PER_TOKEN = 0.04
@@ -61,7 +61,7 @@ def classify_tokens(tokens: list[Token], context: Context, is_hazard: bool) -> l
     matches = FIELD_LEXICON.find_matches(tokens)
     open_matches = [match for match in matches if match.start not in context.finished]
     has_symptom = any(section == "symptoms" for match in open_matches for _, section in match.labels)
-    has_intent = bool(intents - {"own_labour"})
+    has_intent = bool(intents - {"own_labour"} or context.absent)
     unrelated_factor = 1 if has_intent or has_symptom else UNRELATED_FACTOR_WITHOUT_INTENT
     evidence = collect_evidence(open_matches, tokens, context, unrelated_factor)
     if is_purchase(intents, evidence):
@@ -71,7 +71,7 @@ def classify_tokens(tokens: list[Token], context: Context, is_hazard: bool) -> l
         MIN_STRENGTH_WITH_INTENT if has_intent else MIN_STRENGTH, len(tokens) * MIN_STRENGTH_PER_TOKEN
     )
     fields = select_best_fields(evidence, min_strength, context)
-    if not fields and "fault" in intents:
+    if not fields and not intents.isdisjoint(("fault", "request")):
         # The fault has returned after a repair: "the tap was fixed, but it broke again".
         evidence = collect_evidence(matches, tokens, context, unrelated_factor)
         return select_best_fields(evidence, min_strength, context)

@@ -20,7 +20,8 @@ class Context:
     absent: set[int] = field(default_factory=set)
     rejected: set[int] = field(default_factory=set)
     finished: set[int] = field(default_factory=set)
-    background: set[int] = field(default_factory=set)
+    locations: set[int] = field(default_factory=set)
+    circumstances: set[int] = field(default_factory=set)
     separators: set[int] = field(default_factory=set)
 
     def is_negated(self, index: int) -> bool:
@@ -28,6 +29,18 @@ class Context:
 
     def has_separator(self, first_index: int, last_index: int) -> bool:
         return any(first_index < index <= last_index for index in self.separators)
+
+
+def list_negated_indexes(following: range, fillers: set[int], conjunctions: set[int]) -> list[int]:
+    """A negation covers fillers and one more word, and ends at a conjunction: لا يعمل ويصدر دخان."""
+    indexes = []
+    for index in following:
+        if index in conjunctions and index != following.start:
+            break
+        indexes.append(index)
+        if index not in fillers:
+            break
+    return indexes
 
 
 def analyze_context(tokens: list[Token]) -> Context:
@@ -55,14 +68,13 @@ def analyze_context(tokens: list[Token]) -> Context:
         if continues_absence:
             context.absent.update(range(min(context.absent.intersection(preceding)), start))
         if "absence" in labels or continues_absence:
-            for index in following:
-                context.absent.add(index)
-                if index not in fillers:
-                    break
+            context.absent.update(list_negated_indexes(following, fillers, attached_conjunctions))
         if "rejection" in labels:
             context.rejected.update(following[:SCOPE_LENGTH])
-        if "background" in labels:
-            context.background.update(following[:SCOPE_LENGTH])
+        if "locations" in labels:
+            context.locations.update(following[:SCOPE_LENGTH])
+        if "circumstances" in labels:
+            context.circumstances.update(following[:SCOPE_LENGTH])
         if "conjunctions" in labels:
             context.separators.add(start)
         if "finished" in labels and not context.is_negated(start):

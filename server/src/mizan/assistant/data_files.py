@@ -17,9 +17,8 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
 def parse_terms(text: str) -> set[Term]:
-    """Split `text` at commas and line ends. Lines that start with # are comments."""
-    lines = "\n".join(line for line in text.splitlines() if not line.startswith("#"))
-    return {tuple(split_words(entry)) for entry in TERM_SEPARATOR.split(lines) if entry.strip()}
+    """Split `text` at commas and line ends."""
+    return {tuple(split_words(entry)) for entry in TERM_SEPARATOR.split(text) if entry.strip()}
 
 
 Terms = Annotated[frozenset[Term], BeforeValidator(parse_terms)]
@@ -92,7 +91,8 @@ class ContextFile(DataModel):
     alternatives: Terms
     rejection: Terms
     finished: Terms
-    background: Terms
+    locations: Terms
+    circumstances: Terms
     conjunctions: Terms
     neutral: Terms
 
@@ -122,9 +122,8 @@ INTENTS = read_data_file("intents", IntentFile)
 HAZARDS = read_data_file("hazards", HazardFile)
 LANGUAGES = read_data_file("languages", LanguageFile)
 
-QUESTIONS = [
-    question for file in (*FIELD_QUESTIONS.values(), COMMON_QUESTIONS) for question in file.questions
-]
+QUESTIONS = [question for file in FIELD_QUESTIONS.values() for question in file.questions]
+QUESTIONS += COMMON_QUESTIONS.questions
 
 
 def collect_words(*models: DataModel) -> frozenset[str]:

@@ -13,7 +13,7 @@ HAZARD_LEXICON = Lexicon[frozenset[Term]](
 
 
 def has_pair(pair: HazardPair, indexes_by_list: dict[frozenset[Term], set[int]], context: Context) -> bool:
-    is_exempt = bool(indexes_by_list[pair.unless] - context.background)
+    is_exempt = bool(indexes_by_list[pair.unless] - context.locations)
     return not is_exempt and any(
         index + offset in indexes_by_list[pair.second]
         for index in indexes_by_list[pair.first]

@@ -15,6 +15,11 @@ class Match(NamedTuple, Generic[LabelT]):
     labels: set[LabelT]
 
 
+def is_redundant(match: Match[LabelT], previous: Match[LabelT]) -> bool:
+    """Return whether `match` is inside `previous`, or overlaps it and means the same."""
+    return match.end <= previous.end or (match.start < previous.end and match.labels == previous.labels)
+
+
 class TrieNode(Generic[LabelT]):
     def __init__(self) -> None:
         self.children: dict[str, TrieNode[LabelT]] = {}
@@ -54,6 +59,6 @@ class Lexicon(Generic[LabelT]):
             if self.first_words.isdisjoint(token.stems):
                 continue
             match = self.find_longest_match(tokens, start)
-            if match and (not matches or match.end > matches[-1].end):
+            if match and not (matches and is_redundant(match, matches[-1])):
                 matches.append(match)
         return matches

@@ -48,7 +48,9 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 
 
 def calculate_discount(index: int, context: Context) -> float:
-    return 0.5 ** sum([index in context.absent, index in context.background, index >= OPENING_TOKEN_COUNT])
+    if index in context.circumstances:
+        return 0.25
+    return 0.5 ** sum([index in context.absent, index in context.locations, index >= OPENING_TOKEN_COUNT])
 
 
 def combine_weights(weights: list[float]) -> float:

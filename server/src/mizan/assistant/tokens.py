@@ -7,6 +7,7 @@ from typing import NamedTuple
 from mizan.assistant.arabizi import ArabiziIndex, convert_latin_to_sounds
 from mizan.assistant.data_files import (
     CONTEXT,
+    HAZARDS,
     KEYWORDS,
     KNOWN_WORDS,
     LANGUAGES,
@@ -31,6 +32,8 @@ STANDALONE_WORDS = ORDINARY_WORDS | {
     for term in terms
     if len(term) == 1
 }
+# No longer word may hide these, since a missed hazard costs more than a false warning.
+HAZARD_PAIR_WORDS = collect_words(*HAZARDS.pairs) - STANDALONE_WORDS
 # Latin spellings of short everyday words collide with keywords: "daw" is ضو (light) or دوا (medicine).
 SHORT_UNRELATED_WORDS = {word for word in collect_words(UNRELATED_VOCABULARY) - KEYWORDS if len(word) < 5}
 # Arabizi is dialect, which has no final hamza: "ma" is ما, never ماء.
@@ -53,7 +56,11 @@ def select_longest_stems(candidates: list[str], words: frozenset[str]) -> list[s
 
 def find_arabic_stems(candidates: list[str]) -> list[str]:
     """خزانه (wardrobe) hides خزان (tank), but a word that occurs only in a phrase hides no field term."""
-    return select_longest_stems(candidates, KNOWN_WORDS) + select_longest_stems(candidates, STANDALONE_WORDS)
+    return [
+        *select_longest_stems(candidates, KNOWN_WORDS),
+        *select_longest_stems(candidates, STANDALONE_WORDS),
+        *HAZARD_PAIR_WORDS.intersection(candidates),
+    ]
 
 
 def find_arabizi_stems(word: str) -> list[str]:
