@@ -1,6 +1,6 @@
 import type { FileAdapter } from '@mizan/mobile/src/adapters/types';
 
-async function readFile(uri: string): Promise<Blob> {
+async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
@@ -15,8 +15,24 @@ function convertToDataUri(blob: Blob): Promise<string> {
 
 /** A persisted file is a data URI, which survives a reload and needs no deletion. */
 export const browserFiles: FileAdapter = {
-  persistFile: async (uri) => convertToDataUri(await readFile(uri)),
-  readFile,
+  persistFile: async (uri) => convertToDataUri(await readBlob(uri)),
+  resolveUri: (storedUri) => storedUri,
+  async uploadFile(uri, { url, headers, fields, signal, onProgress }) {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(fields)) body.append(name, value);
+    body.append('file', await readBlob(uri), 'photo.jpg');
+
+    return new Promise((resolve, reject) => {
+      const request = new XMLHttpRequest();
+      request.open('POST', url);
+      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+      request.onload = () => resolve({ status: request.status, body: request.responseText });
+      request.onerror = request.onabort = () => reject(new Error(`No response from url=${url}`));
+      signal.addEventListener('abort', () => request.abort());
+      request.send(body);
+    });
+  },
   deleteFile: async () => undefined,
   deleteAllFiles: async () => undefined,
 };

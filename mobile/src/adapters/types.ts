@@ -12,12 +12,24 @@ export interface TokenStorage {
   deleteToken(): Promise<void>;
 }
 
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  /** The multipart fields besides `file`. */
+  fields: Record<string, string>;
+  signal: AbortSignal;
+  /** `fraction` is between 0 and 1. */
+  onProgress(fraction: number): void;
+}
+
 export interface FileAdapter {
-  /** Copies a file out of the cache directory, which the system may clear, and returns its new URI. */
+  /** Copies a file out of the cache directory, which the system may clear, and returns a URI to store. */
   persistFile(uri: string): Promise<string>;
-  /** Returns the file as a value for `FormData.append`. */
-  readFile(uri: string): Promise<Blob>;
-  deleteFile(uri: string): Promise<void>;
+  /** Returns the current URI of a persisted file, or null if the file no longer exists. */
+  resolveUri(storedUri: string): string | null;
+  /** Posts a JPEG as the multipart field `file`. Rejects only if no response arrives. */
+  uploadFile(uri: string, request: UploadRequest): Promise<{ status: number; body: string }>;
+  deleteFile(storedUri: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }
 
