@@ -157,6 +157,21 @@ async def test_failed_commit_leaves_no_file(app, database, customer, monkeypatch
     assert (list_media_files(app), await count_rows(database, Media)) == ([], 0)
 
 
+async def test_replay_restores_the_files_after_a_lost_commit_acknowledgement(customer, monkeypatch):
+    media_id = str(uuid4())
+    commit = AsyncSession.commit
+
+    async def commit_and_disconnect(session):
+        await commit(session)
+        raise ConnectionResetError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(AsyncSession, "commit", commit_and_disconnect)
+        assert (await post_photo(customer, id=media_id)).status_code == 503
+
+    assert (await customer.get(await upload_photo(customer, id=media_id))).status_code == 200
+
+
 async def test_decoding_holds_no_database_connection(database, customer, monkeypatch):
     connection_counts = []
     encode_photo = media_uploads.encode_photo

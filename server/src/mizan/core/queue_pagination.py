@@ -1,14 +1,13 @@
 """Keyset pagination, oldest first, for the queues that reviewers work through."""
 
-from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import DateTime, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 
-from mizan.core.pagination import ROW_LIMIT, PageRequest, TimeCursor
+from mizan.core.pagination import MIN_CURSOR_TIME, ROW_LIMIT, PageRequest, TimeCursor
 
-FIRST_QUEUE_CURSOR = (datetime(1970, 1, 1, tzinfo=UTC), UUID(int=0))
+FIRST_QUEUE_CURSOR = (MIN_CURSOR_TIME, UUID(int=0))
 
 
 def order_oldest_first(

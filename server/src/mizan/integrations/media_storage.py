@@ -35,6 +35,10 @@ class MediaStorage:
     def get_path(self, media_id: UUID, size: PhotoSize) -> Path:
         return self.directory / media_id.hex[:2] / f"{media_id}.{size}.jpg"
 
+    def has_photo(self, media_id: UUID) -> bool:
+        with translate_os_error():
+            return all(self.get_path(media_id, size).exists() for size in PhotoSize)
+
     def write_photo(self, media_id: UUID, photo: EncodedPhoto) -> None:
         full_path = self.get_path(media_id, PhotoSize.FULL)
         with translate_os_error():

@@ -37,10 +37,14 @@ TEXT_COLUMNS: list[tuple[InstrumentedAttribute[UUID], list[InstrumentedAttribute
     (Offer.request_id, [Offer.note]),
     (PriceChange.request_id, [PriceChange.reason]),
     (Review.request_id, [Review.comment, Review.reply]),
-    (ServiceRequest.id, [ServiceRequest.description, ServiceRequest.address_text]),
     (
         ServiceRequest.id,
-        [ServiceRequest.cancel_reason, ServiceRequest.decline_reason, ServiceRequest.reopen_reason],
+        [
+            ServiceRequest.description,
+            ServiceRequest.cancel_reason,
+            ServiceRequest.decline_reason,
+            ServiceRequest.reopen_reason,
+        ],
     ),
 ]
 

@@ -19,15 +19,17 @@ ENCODER_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image-encod
 SELECT_OWNER = select(Media.owner_id).where(Media.id == bindparam("media_id"))
 
 
-async def is_replay(executor: Executor, media: Media) -> bool:
+async def is_stored(executor: Executor, storage: MediaStorage, media: Media) -> bool:
+    """A row lacks its files if the connection dropped during a commit that succeeded."""
     stored_owner_id: UUID | None = (await executor.execute(SELECT_OWNER, {"media_id": media.id})).scalar()
-    if stored_owner_id is not None:
-        require_same_owner(media.id, stored_owner_id, media.owner_id)
-    return stored_owner_id is not None
+    if stored_owner_id is None:
+        return False
+    require_same_owner(media.id, stored_owner_id, media.owner_id)
+    return await asyncio.to_thread(storage.has_photo, media.id)
 
 
 async def store_photo(database: Database, storage: MediaStorage, media: Media, photo: EncodedPhoto) -> None:
-    """Only the transaction that inserts the row writes the files, and it removes them if it fails."""
+    """Write the files while the insert holds off concurrent replays, and remove them on failure."""
     statement = insert(Media).values(
         id=media.id,
         owner_id=media.owner_id,
@@ -37,8 +39,8 @@ async def store_photo(database: Database, storage: MediaStorage, media: Media, p
     )
     async with database.begin_transaction() as session:
         require_existing_account((await lock_users(session, media.owner_id))[media.owner_id])
-        if await session.scalar(statement.on_conflict_do_nothing().returning(Media.id)) is None:
-            await is_replay(session, media)
+        inserted_id = await session.scalar(statement.on_conflict_do_nothing().returning(Media.id))
+        if inserted_id is None and await is_stored(session, storage, media):
             return
         try:
             await asyncio.to_thread(storage.write_photo, media.id, photo)
@@ -50,7 +52,7 @@ async def store_photo(database: Database, storage: MediaStorage, media: Media, p
 
 async def upload_photo(database: Database, storage: MediaStorage, media: Media, content: bytes) -> None:
     """Open the transaction here, after decoding, so that decoding holds no database connection."""
-    if await is_replay(database, media):
+    if await is_stored(database, storage, media):
         return
     photo = await asyncio.get_running_loop().run_in_executor(ENCODER_POOL, encode_photo, content)
     await store_photo(database, storage, media, photo)
