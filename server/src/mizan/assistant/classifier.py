@@ -11,11 +11,16 @@ MIN_STRENGTH = 2.5
 MIN_STRENGTH_WITH_INTENT = 1.5
 # A long text on any topic contains some terms by chance, so it needs more of them.
 MIN_STRENGTH_PER_TOKEN = 0.04
-# A later mention of buying is part of the history of a repair.
-MAX_INDEX_BY_INTENT = {"purchase": 60, "availability": 20}
 UNRELATED_FACTOR_WITHOUT_INTENT = 2.5
 
 INTENT_LEXICON = Lexicon[str](INTENTS)
+
+
+def is_incidental(intent: str, index: int, context: Context) -> bool:
+    """Return whether buying is mentioned too late in the text to be its subject."""
+    if context.is_in_opening(index):
+        return False
+    return intent == "availability" or (intent == "purchase" and context.title_length is not None)
 
 
 def find_intents(tokens: list[Token], context: Context) -> set[str]:
@@ -25,7 +30,7 @@ def find_intents(tokens: list[Token], context: Context) -> set[str]:
         for start, _, labels in INTENT_LEXICON.find_matches(tokens)
         if not context.is_negated(start) and start not in context.finished
         for label in labels
-        if start < MAX_INDEX_BY_INTENT.get(label, len(tokens))
+        if not is_incidental(label, start, context)
     }
     return intents - {"neutral"}
 

@@ -10,6 +10,10 @@ from mizan.assistant.words import PUNCTUATION
 
 SCOPE_LENGTH = 3
 FINISHED_RADIUS = 4
+# In a long text the opening words name the subject, and the rest is mostly history.
+OPENING_LENGTH = 20
+MIN_TITLE_LENGTH = 3
+MIN_BODY_LENGTH = 25
 CONTEXT_LEXICON = Lexicon[str](CONTEXT)
 
 
@@ -17,6 +21,7 @@ CONTEXT_LEXICON = Lexicon[str](CONTEXT)
 class Context:
     """Sets of token indexes. data/context.toml describes each kind."""
 
+    title_length: int | None
     absent: set[int] = field(default_factory=set)
     rejected: set[int] = field(default_factory=set)
     finished: set[int] = field(default_factory=set)
@@ -24,11 +29,20 @@ class Context:
     circumstances: set[int] = field(default_factory=set)
     separators: set[int] = field(default_factory=set)
 
+    def is_in_opening(self, index: int) -> bool:
+        return index < (self.title_length or OPENING_LENGTH)
+
     def is_negated(self, index: int) -> bool:
         return index in self.absent or index in self.rejected
 
     def has_separator(self, first_index: int, last_index: int) -> bool:
         return any(first_index < index <= last_index for index in self.separators)
+
+
+def find_title_length(tokens: list[Token]) -> int | None:
+    """Return the token count of a short first sentence that a longer body follows."""
+    indexes = range(MIN_TITLE_LENGTH, min(OPENING_LENGTH, len(tokens) - MIN_BODY_LENGTH))
+    return next((index for index in indexes if tokens[index].word in (".", "?", "؟")), None)
 
 
 def list_negated_indexes(following: range, fillers: set[int], conjunctions: set[int]) -> list[int]:
@@ -59,7 +73,7 @@ def analyze_context(tokens: list[Token]) -> Context:
         if token.word.startswith("و") and token.word not in token.stems
     }
 
-    context = Context(separators=boundaries | attached_conjunctions)
+    context = Context(title_length=find_title_length(tokens), separators=boundaries | attached_conjunctions)
     for start, end, labels in matches:
         clause = clause_by_index[end - 1]
         following = range(end, clause.stop)

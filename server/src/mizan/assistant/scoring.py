@@ -19,8 +19,6 @@ WEIGHT_BY_SECTION = {
     "hints": 1,
 }
 TYPO_FACTOR = 0.75
-# In a long text the opening words name the subject, and the rest is mostly history.
-OPENING_TOKEN_COUNT = 20
 
 # A field and a section of its vocabulary. The field None stands for everyday topics.
 FieldLabel = tuple[ServiceField | None, str]
@@ -50,7 +48,7 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 def calculate_discount(index: int, context: Context) -> float:
     if index in context.circumstances:
         return 0.25
-    return 0.5 ** sum([index in context.absent, index in context.locations, index >= OPENING_TOKEN_COUNT])
+    return 0.5 ** sum([index in context.absent, index in context.locations, not context.is_in_opening(index)])
 
 
 def combine_weights(weights: list[float]) -> float:

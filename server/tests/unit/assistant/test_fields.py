@@ -120,6 +120,15 @@ def test_first_term_of_one_phrase_breaks_a_tie():
     assert get_field("ابريز المجلى") == "electric"
 
 
+def test_purchase_in_the_body_of_a_long_text_is_not_its_subject():
+    text = (
+        "Low flow from the kitchen faucet. I need to buy a part, probably, but I am not sure which one. "
+        "Hot and cold are both weak, and the valves under the sink are fully open."
+    )
+
+    assert get_field(text) == "plumbing"
+
+
 def test_opening_of_a_long_text_outweighs_its_history():
     text = (
         "Why does the toilet refill by itself? We moved into this house last spring and have been working "
