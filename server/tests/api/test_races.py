@@ -4,7 +4,6 @@ import asyncio
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
 from mizan.models import ServiceRequest
 from mizan.models.enums import RequestStatus
@@ -18,28 +17,7 @@ from tests.support.assertions import (
     get_status_codes,
 )
 from tests.support.factories import ADDRESS, build_offer_body, build_request_body
-
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_until_blocked(database, connection_count):
-    async with asyncio.timeout(20):
-        blocked_count = 0
-        while blocked_count < connection_count:
-            blocked_count = (await database.execute(COUNT_BLOCKED_CONNECTIONS)).scalar_one()
-
-
-async def run_race(database, lock, *calls):
-    """Start each call while `lock` is held, so that all overlap and obtain the lock in the given order."""
-    tasks = []
-    async with database.begin_transaction() as session:
-        await lock(session)
-        for call in calls:
-            tasks.append(asyncio.create_task(call))
-            await wait_until_blocked(database, len(tasks))
-    return await asyncio.gather(*tasks)
+from tests.support.races import run_race
 
 
 async def race_on_request(database, job, *calls):

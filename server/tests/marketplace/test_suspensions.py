@@ -3,10 +3,10 @@ from uuid import UUID
 import pytest
 
 from mizan.services.locks import lock_users
-from tests.api.test_races import run_race
 from tests.support.assertions import get_error, get_ids, get_notification_types, get_offer_statuses
 from tests.support.factories import build_offer_body, build_request_body
 from tests.support.moderation import suspend_customer, suspend_provider
+from tests.support.races import run_race
 
 
 def post_suspension(reviewer, provider):

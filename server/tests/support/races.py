@@ -1,0 +1,25 @@
+import asyncio
+
+from sqlalchemy import text
+
+COUNT_BLOCKED_CONNECTIONS = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+async def wait_until_blocked(database, connection_count):
+    async with asyncio.timeout(20):
+        blocked_count = 0
+        while blocked_count < connection_count:
+            blocked_count = (await database.execute(COUNT_BLOCKED_CONNECTIONS)).scalar_one()
+
+
+async def run_race(database, lock, *calls):
+    """Start each call while `lock` is held, so that all overlap and obtain the lock in the given order."""
+    tasks = []
+    async with database.begin_transaction() as session:
+        await lock(session)
+        for call in calls:
+            tasks.append(asyncio.create_task(call))
+            await wait_until_blocked(database, len(tasks))
+    return await asyncio.gather(*tasks)
