@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
@@ -6,6 +7,8 @@ import { ApiError } from '../api/errors';
 import { invalidateRequest, invalidateRequestLists, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { BidderRequest, ParticipantRequest, StatusGroup } from '../api/schema';
+import { socketClient } from '../services/realtime';
+import { scheduleRefresh } from '../services/realtime/queryRefresh';
 import { useCurrentUser } from '../stores/session';
 
 export type RequestView = ParticipantRequest | BidderRequest;
@@ -23,7 +26,9 @@ export function useRequestList(statusGroup: StatusGroup) {
   );
 }
 
+/** While it is mounted, the request's events keep this query, its offers and its chats current. */
 export function useRequest(requestId: string) {
+  useEffect(() => socketClient.subscribe(requestId), [requestId]);
   return useQuery({
     queryKey: queryKeys.requestDetail(requestId),
     queryFn: () =>
@@ -42,10 +47,15 @@ export function useRequestAction<Variables = void>(
   send: (variables: Variables) => Promise<RequestView>,
   onSuccess?: (request: RequestView) => void,
 ) {
+  const queryKey = queryKeys.requestDetail(requestId);
   return useMutation({
+    // With this key, the refresh for an event that overtakes the response waits for the response.
+    mutationKey: queryKey,
     mutationFn: send,
     onSuccess: (request) => {
-      queryClient.setQueryData(queryKeys.requestDetail(requestId), request);
+      queryClient.setQueryData(queryKey, request);
+      // An older response that is still in flight will overwrite it.
+      if (queryClient.isFetching({ queryKey })) scheduleRefresh(queryKey);
       void queryClient.invalidateQueries({ queryKey: queryKeys.requestThreads(requestId) });
       invalidateRequestLists();
       onSuccess?.(request);

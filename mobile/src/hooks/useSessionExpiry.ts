@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import { useEffect } from 'react';
 
 import { navigationRef } from '../navigation/navigationRef';
-import { clearCachedAccountData } from '../services/session';
 import { showToast } from '../services/toasts';
 import { useSessionStore } from '../stores/session';
 
@@ -11,7 +10,6 @@ export function useSessionExpiry(): void {
   const isExpired = useSessionStore((state) => state.isExpired);
   useEffect(() => {
     if (!isExpired) return;
-    clearCachedAccountData();
     navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'SignIn' }] });
     showToast('info', t('errors.unauthorized'));
   }, [isExpired]);

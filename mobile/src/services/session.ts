@@ -1,10 +1,13 @@
 import { Image } from 'expo-image';
 
+import { persistQueryCache } from './queryPersistence';
+import { deleteQueuedItems } from './queue/activeQueue';
 import { getAdapters } from '../adapters/registry';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { UserResponse } from '../api/schema';
+import { clearChatDrafts } from '../stores/chatDrafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
 
@@ -28,10 +31,28 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.setState(isComplete ? { token } : { token: null, user: null });
 }
 
-export function clearCachedAccountData(): void {
+function clearCachedAccountData(): void {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.cities[0] });
   void Image.clearMemoryCache();
   void Image.clearDiskCache();
+}
+
+/**
+ * Stores the query cache for the current account, and empties it the moment that account's session ends,
+ * by sign-out or by a 401. Returns a function that stops it.
+ */
+export function startAccountCache(): () => void {
+  let stopPersistence = persistQueryCache();
+  const unsubscribe = useSessionStore.subscribe(({ user }, { user: previousUser }) => {
+    if (user?.id === previousUser?.id) return;
+    stopPersistence();
+    if (previousUser) clearCachedAccountData();
+    stopPersistence = persistQueryCache();
+  });
+  return () => {
+    unsubscribe();
+    stopPersistence();
+  };
 }
 
 /** Resolves to null if the user closes the account picker. */
@@ -49,9 +70,11 @@ export async function signIn(): Promise<UserResponse | null> {
 /** Removes the account's data from this device. */
 export async function clearSession(): Promise<void> {
   const adapters = getAdapters();
+  const { user } = useSessionStore.getState();
   useSessionStore.setState({ token: null, user: null, isExpired: false });
-  clearCachedAccountData();
+  clearChatDrafts();
   await Promise.allSettled([
+    user && deleteQueuedItems(user.id),
     adapters.tokenStorage.deleteToken(),
     adapters.files.deleteAllFiles(),
     adapters.signIn.signOut(),

@@ -3,7 +3,9 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { initializeI18n } from '../i18n';
 import { watchConnectivity } from './connectivity';
 import { applyLayoutDirection } from './language';
+import { restoreQueryCache } from './queryPersistence';
 import { restoreSession } from './session';
+import { useChatDraftStore } from '../stores/chatDrafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { FONT_ASSETS } from '../theme/typography';
 
@@ -16,7 +18,8 @@ export async function startApp(): Promise<StartupResult> {
   watchConnectivity();
   await Promise.allSettled([
     usePreferencesStore.persist.rehydrate(),
-    restoreSession(),
+    restoreSession().then(restoreQueryCache),
+    useChatDraftStore.persist.rehydrate(),
     loadFonts(FONT_ASSETS),
   ]);
   const { language } = usePreferencesStore.getState();

@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { usePagedQuery } from './usePagedQuery';
+import { callApi } from '../api/client';
+import { queryClient } from '../api/queryClient';
+import { notificationKeys } from '../services/notifications/queryKeys';
+import type { NotificationSettings } from '../api/schema';
+import { fetchNotifications, markNotificationsRead, settingsQuery } from '../services/notifications/api';
+import { useCurrentUser } from '../stores/session';
+
+export function useNotifications() {
+  return usePagedQuery(notificationKeys.list, fetchNotifications);
+}
+
+export function useUnreadNotificationCount(): number {
+  const { data } = useQuery({
+    queryKey: notificationKeys.unreadCount,
+    queryFn: () => callApi((api) => api.GET('/notifications/unread-count')),
+    enabled: useCurrentUser() !== null,
+  });
+  return data?.unreadCount ?? 0;
+}
+
+export function useMarkAllRead() {
+  return useMutation({ mutationFn: () => markNotificationsRead() });
+}
+
+export function useNotificationSettings() {
+  return useQuery(settingsQuery);
+}
+
+/** One switch. The response's other values may predate a change of another switch, so they are ignored. */
+export function useUpdateNotificationSetting(name: keyof NotificationSettings) {
+  return useMutation({
+    scope: { id: 'notification-settings' },
+    mutationFn: (isOn: boolean) =>
+      callApi((api) => api.PATCH('/me/notification-settings', { body: { [name]: isOn } })),
+    onSuccess: (saved) => {
+      queryClient.setQueryData(settingsQuery.queryKey, (settings = saved) => ({
+        ...settings,
+        [name]: saved[name],
+      }));
+    },
+  });
+}

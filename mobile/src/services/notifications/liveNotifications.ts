@@ -1,0 +1,61 @@
+import { settingsQuery } from './api';
+import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
+import { getNotificationDetail, getNotificationTitle } from './text';
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import type { NotificationResponse } from '../../api/schema';
+import { useSessionStore } from '../../stores/session';
+import { socketClient } from '../realtime';
+import { refreshRequestAndChats, refreshRequestLists } from '../realtime/cacheUpdates';
+import { scheduleRefresh } from '../realtime/queryRefresh';
+import { showToast } from '../toasts';
+
+function refreshAccount(): void {
+  scheduleRefresh(queryKeys.me);
+  scheduleRefresh(queryKeys.ownProvider);
+}
+
+/** Refreshes what any notification can change, for when some may have been missed. */
+export function refreshNotifiedData(): void {
+  scheduleRefresh(queryKeys.notifications);
+  refreshAccount();
+  refreshRequestLists();
+}
+
+function refreshSubject({ type, category, requestId }: NotificationResponse): void {
+  if (!requestId) return refreshNotifiedData();
+  if (category === 'requests') scheduleRefresh(queryKeys.inbox);
+  else if (category !== 'messages') refreshRequestLists();
+  if (type === 'review_received' || type === 'job_closed') scheduleRefresh(queryKeys.ownProvider);
+  // A subscribed request has events for everything but a suspension.
+  if (!socketClient.isSubscribed(requestId) || type === 'provider_suspended')
+    refreshRequestAndChats(requestId);
+}
+
+async function isMuted({ category }: NotificationResponse): Promise<boolean> {
+  if (!category) return false;
+  const settings = await queryClient
+    .ensureQueryData({ ...settingsQuery, retry: false, revalidateIfStale: false })
+    .catch(() => undefined);
+  return settings?.[category] === false;
+}
+
+async function showNotificationToast(notification: NotificationResponse): Promise<void> {
+  const { token } = useSessionStore.getState();
+  if ((await isMuted(notification)) || useSessionStore.getState().token !== token) return;
+  showToast('info', getNotificationTitle(notification), {
+    detail: getNotificationDetail(notification),
+    onPress: () => openNotification(notification),
+  });
+}
+
+export function handleNotification(notification: NotificationResponse): void {
+  refreshSubject(notification);
+  if (!isSubjectOnScreen(notification)) {
+    scheduleRefresh(queryKeys.notifications);
+    void showNotificationToast(notification);
+  } else if (notification.type !== 'message_received') {
+    // The chat's read receipt already covers a message.
+    readNotification(notification);
+  }
+}

@@ -1,0 +1,77 @@
+import type { EventResponse, MessageResponse, PageEventResponse } from '../../api/schema';
+
+/** `message` is null for an event that was fetched during catch-up. */
+export interface RequestEvent {
+  event: EventResponse;
+  message: MessageResponse | null;
+}
+
+export interface ChannelHandlers {
+  fetchEvents(requestId: string, since: string | null): Promise<PageEventResponse>;
+  onEvent(requestEvent: RequestEvent): void;
+  /** Data that was fetched before this call may lack events that the channel will not deliver. */
+  onFirstJoin(requestId: string): void;
+}
+
+/**
+ * Delivers each event of one request once and in order. The cursor is always a time that the server
+ * assigned, in a fixed-width format that is compared as a string, so the phone's clock plays no part.
+ */
+export class RequestChannel {
+  subscriberCount = 0;
+  private hasJoined = false;
+  private cursor: string | null = null;
+  /** Holds live events from the join until the catch-up has ended. */
+  private buffer: RequestEvent[] | null = [];
+
+  constructor(
+    readonly requestId: string,
+    private readonly handlers: ChannelHandlers,
+  ) {}
+
+  /** Call it with each join frame. It abandons a running catch-up, whose events the next one fetches. */
+  beginJoin(): void {
+    this.buffer = [];
+  }
+
+  /** Rejects if the missed events cannot be fetched. Live events are then held until the next join. */
+  async completeJoin(lastEventAt: string | null): Promise<void> {
+    const { buffer } = this;
+    if (!buffer) return;
+    if (!this.hasJoined) {
+      this.hasJoined = true;
+      this.cursor = lastEventAt;
+      this.handlers.onFirstJoin(this.requestId);
+    }
+    let hasMissedEvents = lastEventAt !== null && this.isAfterCursor(lastEventAt);
+    while (hasMissedEvents) {
+      const page = await this.handlers.fetchEvents(this.requestId, this.cursor);
+      if (this.buffer !== buffer) return;
+      for (const event of page.items) this.deliverEvent({ event, message: null });
+      hasMissedEvents = page.nextCursor !== null;
+    }
+    this.buffer = null;
+    for (const requestEvent of buffer) this.deliverEvent(requestEvent);
+  }
+
+  receiveEvent(requestEvent: RequestEvent): void {
+    if (this.buffer) this.buffer.push(requestEvent);
+    else this.deliverEvent(requestEvent);
+  }
+
+  /** Forgets the cursor, which belongs to one user's view of the request. */
+  reset(): void {
+    this.hasJoined = false;
+    this.beginJoin();
+  }
+
+  private isAfterCursor(time: string): boolean {
+    return this.cursor === null || time > this.cursor;
+  }
+
+  private deliverEvent(requestEvent: RequestEvent): void {
+    if (!this.isAfterCursor(requestEvent.event.occurredAt)) return;
+    this.cursor = requestEvent.event.occurredAt;
+    this.handlers.onEvent(requestEvent);
+  }
+}
