@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserFiles } from './browser/browserFiles';
 import { browserTokenStorage } from './browser/browserTokenStorage';
+import { fakePushGateway } from './fakePushGateway';
 import { fakeSignIn } from './fakeSignIn';
 
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '8000';
@@ -24,4 +25,9 @@ const platformAdapters = isBrowser
   ? { tokenStorage: browserTokenStorage, files: browserFiles, DateTimePicker: BrowserDateTimePicker }
   : { tokenStorage: secureTokenStorage, files: deviceFiles, DateTimePicker: DeviceDateTimePicker };
 
-export const devAdapters: Adapters = { ...platformAdapters, apiUrl: getApiUrl(), signIn: fakeSignIn };
+export const devAdapters: Adapters = {
+  ...platformAdapters,
+  apiUrl: getApiUrl(),
+  signIn: fakeSignIn,
+  pushGateway: fakePushGateway,
+};

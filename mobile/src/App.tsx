@@ -6,6 +6,7 @@ import { registerAdapters } from './adapters/registry';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './AppProviders';
 import { useUserSync } from './hooks/account';
+import { useBackgroundServices } from './hooks/useBackgroundServices';
 import { useSessionExpiry } from './hooks/useSessionExpiry';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startApp, type StartupResult } from './services/startup';
@@ -16,6 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 function AppContent() {
   useUserSync();
   useSessionExpiry();
+  useBackgroundServices();
   return <RootNavigator />;
 }
 

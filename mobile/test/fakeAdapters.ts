@@ -12,7 +12,15 @@ export function createFakeAdapters(): Adapters {
     },
     files: {
       persistFile: jest.fn(async (uri) => `${uri}.persisted`),
-      readFile: jest.fn(async (uri) => new Blob([uri])),
+      resolveUri: jest.fn((storedUri) => storedUri),
+      uploadFile: jest.fn(async (_uri, { url, headers, fields }) => {
+        const response = await fetch(url, {
+          method: 'POST',
+          headers: { ...headers, 'Content-Type': 'application/json' },
+          body: JSON.stringify(fields),
+        });
+        return { status: response.status, body: await response.text() };
+      }),
       deleteFile: jest.fn(async () => undefined),
       deleteAllFiles: jest.fn(async () => undefined),
     },

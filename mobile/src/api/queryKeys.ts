@@ -17,5 +17,6 @@ export const queryKeys = {
   requestDetail: (requestId: string) => ['request', requestId, 'detail'],
   requestOffers: (requestId: string) => ['request', requestId, 'offers'],
   requestThreads: (requestId: string) => ['request', requestId, 'threads'],
+  requestMessages: (requestId: string) => ['messages', requestId],
   messages: (requestId: string, providerId: string) => ['messages', requestId, providerId],
 } as const;

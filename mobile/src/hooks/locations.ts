@@ -19,7 +19,8 @@ export function useCities() {
 export function useLocationNames() {
   const { i18n } = useTranslation();
   const cities = useCities().data ?? [];
-  const getName = (place?: City | Area) => (i18n.language === 'ar' ? place?.nameAr : place?.nameEn) ?? '';
+  const getName = (location?: City | Area) =>
+    (i18n.language === 'ar' ? location?.nameAr : location?.nameEn) ?? '';
   return {
     getName,
     getCityName: (cityId?: string | null) => getName(cities.find((city) => city.id === cityId)),

@@ -5,10 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+import type { Page } from '../api/pagination';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 

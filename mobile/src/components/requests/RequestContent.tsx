@@ -5,6 +5,7 @@ import { StatusTag } from './StatusTag';
 import { formatDateTime } from '../../format/time';
 import { useLocationNames } from '../../hooks/locations';
 import type { RequestView } from '../../hooks/requests';
+import { PhotoGrid } from '../photos/PhotoGrid';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
@@ -26,6 +27,7 @@ export function RequestContent({ request, addressText }: RequestContentProps) {
         <StatusTag status={request.status} />
       </FieldTitle>
       <Text selectable>{request.description || t('requests.content.hidden')}</Text>
+      {request.photos.length > 0 && <PhotoGrid paths={request.photos} />}
       <Divider />
       <DetailRow label={t('requests.content.area')} value={getAreaName(request.areaId)} />
       {addressText ? <DetailRow label={t('requests.content.address')} value={addressText} /> : null}

@@ -12,7 +12,8 @@ interface AvatarProps {
 
 export function Avatar({ name, size = 44 }: AvatarProps) {
   const colors = useColors();
-  const [initial] = Array.from(name?.trim() ?? '');
+  // The Arabic definite article would give most shops the same initial.
+  const [initial] = Array.from(name?.trim().replace(/^ال(?=\S)/, '') ?? '');
   if (!initial) return <IconTile icon={UserRound} size={size} />;
   const shape = { width: size, height: size, borderRadius: size * 0.24, backgroundColor: colors.inset };
   return (

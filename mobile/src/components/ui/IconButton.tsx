@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconProps } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { isolateLtr } from '../../format/text';
 import { radius, TOUCH_TARGET } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 
@@ -49,7 +50,7 @@ export function IconButton({
             allowFontScaling={false}
             style={styles.badgeText}
           >
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)}
+            {badgeCount > MAX_BADGE_COUNT ? isolateLtr(`${MAX_BADGE_COUNT}+`) : String(badgeCount)}
           </Text>
         </View>
       )}

@@ -1,11 +1,9 @@
-import House from 'lucide-react-native/icons/house';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactFields } from '../../components/auth/ContactFields';
+import { RoleChoice } from '../../components/auth/RoleChoice';
 import { Button } from '../../components/ui/Button';
-import { ChoiceCard } from '../../components/ui/ChoiceCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
@@ -15,11 +13,6 @@ import { useContactForm } from '../../hooks/useContactForm';
 import { continueSignIn } from '../../navigation/signInFlow';
 import { openPublicPage } from '../../services/links';
 import { usePreferencesStore } from '../../stores/preferences';
-
-const ROLES = [
-  { value: 'customer', icon: House },
-  { value: 'provider', icon: Wrench },
-] as const;
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -35,21 +28,7 @@ export function OnboardingScreen() {
       }
     >
       <ScrollBody gap="lg">
-        <Column gap="sm">
-          <Text variant="overline">{t('auth.onboarding.role')}</Text>
-          <Row align="stretch" role="radiogroup" aria-label={t('auth.onboarding.role')}>
-            {ROLES.map(({ value, icon }) => (
-              <ChoiceCard
-                key={value}
-                icon={icon}
-                title={t(`auth.onboarding.${value}`)}
-                description={t(`auth.onboarding.${value}Text`)}
-                isSelected={role === value}
-                onPress={() => setRole(value)}
-              />
-            ))}
-          </Row>
-        </Column>
+        <RoleChoice value={role} onChange={setRole} />
         <ContactFields control={form.control} />
         <Column gap="none" grows justify="flex-end">
           <Text variant="secondary" align="center">

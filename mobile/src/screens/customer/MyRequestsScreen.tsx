@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StatusGroup } from '../../api/schema';
 import { GuestState } from '../../components/auth/GuestState';
+import { QueuedRequests } from '../../components/queue/QueuedRequests';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { StatusGroupPills } from '../../components/requests/StatusGroupPills';
 import { Button } from '../../components/ui/Button';
@@ -14,6 +15,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useRequestList } from '../../hooks/requests';
+import { useQueuedItems } from '../../services/queue';
 import { useCurrentUser } from '../../stores/session';
 
 export function MyRequestsScreen() {
@@ -22,6 +24,7 @@ export function MyRequestsScreen() {
   const user = useCurrentUser();
   const [statusGroup, setStatusGroup] = useState<StatusGroup>('active');
   const queries = { active: useRequestList('active'), history: useRequestList('history') };
+  const hasQueuedRequests = useQueuedItems('request').length > 0;
   const headerProps = {
     isTab: true,
     overline: t('requests.list.overline'),
@@ -41,7 +44,8 @@ export function MyRequestsScreen() {
 
   const openNewRequest = () => navigation.navigate('NewRequest');
   const hasHistory = Boolean(queries.history.data?.length);
-  const isCreateActionInBody = statusGroup === 'active' && queries.active.data?.length === 0;
+  const showsQueue = statusGroup === 'active' && hasQueuedRequests;
+  const isCreateActionInBody = statusGroup === 'active' && queries.active.data?.length === 0 && !showsQueue;
   const emptyStates = {
     active: (
       <EmptyState
@@ -83,7 +87,8 @@ export function MyRequestsScreen() {
         key={statusGroup}
         query={queries[statusGroup]}
         renderItem={(request) => <RequestCard request={request} />}
-        empty={emptyStates[statusGroup]}
+        header={showsQueue && <QueuedRequests />}
+        empty={showsQueue ? null : emptyStates[statusGroup]}
       />
     </Screen>
   );

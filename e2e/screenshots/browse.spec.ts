@@ -1,0 +1,47 @@
+import { createCustomer, createProvider, signIn } from '../support/api';
+import { expect, test } from '../support/screenshots';
+
+test('customer', async ({ openApp, capture }) => {
+  const app = await openApp(await signIn('layla'));
+  const { t } = app;
+  await expect(app.getText(t('browse.home.activeRequests'))).toBeVisible();
+  await capture(app, 'browse-home');
+  await app.pressButton(t('common.fields.plumbing'));
+  await expect(app.getByTestId('provider').first()).toBeVisible();
+  await capture(app, 'browse-list');
+  await app.getByTestId('provider').first().click();
+  await expect(app.getByTestId('review').first()).toBeVisible();
+  await capture(app, 'browse-profile');
+  await app.getByTestId('review').nth(4).scrollIntoViewIfNeeded();
+  await capture(app, 'browse-profile-reviews');
+  await app.goBack();
+  await app.goBack();
+  await app.openTab('Favourites');
+  await capture(app, 'browse-favourites');
+});
+
+test('guest', async ({ openApp, capture, fitText }) => {
+  await createProvider(fitText('أحمد الشنار', 60), { bio: fitText('تمديدات صحية وكشف تسريبات.', 1000) });
+  const app = await openApp();
+  const { t } = app;
+  await capture(app, 'browse-guest-home');
+  await app.pressButton(t('browse.search.label'));
+  await app.getField(t('browse.search.label')).fill('%');
+  await expect(app.getText(t('browse.search.noMatchTitle'))).toBeVisible();
+  await capture(app, 'browse-search-empty');
+  await app.getField(t('browse.search.label')).fill('احمد');
+  await expect(app.getByTestId('provider').first()).toBeVisible();
+  await capture(app, 'browse-search');
+  await app.getByTestId('provider').last().click();
+  await capture(app, 'browse-profile-new');
+});
+
+test('empty lists', async ({ openApp, capture }) => {
+  const app = await openApp(await createCustomer());
+  await app.page.route(/\/providers\?/, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await app.pressButton(app.t('common.fields.hvac'));
+  await capture(app, 'browse-list-empty');
+  await app.goBack();
+  await app.openTab('Favourites');
+  await capture(app, 'browse-favourites-empty');
+});

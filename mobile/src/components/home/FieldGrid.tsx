@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ServiceField } from '../../api/schema';
+import { spacing } from '../../theme/layout';
+import { FIELD_ICONS, SERVICE_FIELDS } from '../requests/serviceFields';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export function FieldGrid({ onSelect }: { onSelect(field: ServiceField): void }) {
+  const { t } = useTranslation();
+  return (
+    <Row wraps align="stretch">
+      {SERVICE_FIELDS.map((field) => (
+        <Card key={field} onPress={() => onSelect(field)} style={styles.tile}>
+          <Icon icon={FIELD_ICONS[field]} size={24} />
+          <Text variant="secondary" weight="semibold" color="text" align="center">
+            {t(`common.fields.${field}`)}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+  },
+});
