@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+
+import { InboxCard } from './InboxCard';
+import { OverviewTiles } from './OverviewTiles';
+import { UnavailableNotice } from './UnavailableNotice';
+import { useInbox } from '../../hooks/inbox';
+import { useOwnProvider, useProviderOverview } from '../../hooks/ownProvider';
+import { QueuedOffers } from '../queue/QueuedOffers';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+import { SectionHeader } from '../ui/SectionHeader';
+
+/** The body of an approved provider's inbox. */
+export function InboxList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const inboxQuery = useInbox();
+  const overviewQuery = useProviderOverview();
+  const providerQuery = useOwnProvider();
+  const provider = providerQuery.data;
+  const isUnavailable = provider?.available === false;
+  const requestCount = inboxQuery.data?.length ?? 0;
+
+  const header = (
+    <>
+      <OverviewTiles />
+      {isUnavailable && <UnavailableNotice provider={provider} />}
+      <QueuedOffers />
+      {requestCount > 0 && (
+        <SectionHeader
+          title={t('provider.inbox.title')}
+          trailing={!inboxQuery.hasNextPage && t('provider.inbox.count', { count: requestCount })}
+        />
+      )}
+    </>
+  );
+  const emptyState = (
+    <EmptyState icon={Inbox} title={t('provider.inbox.emptyTitle')} message={t('provider.inbox.emptyText')}>
+      <Button
+        variant="secondary"
+        label={t('provider.inbox.editAreas')}
+        onPress={() => navigation.navigate('ProviderProfileEdit')}
+      />
+    </EmptyState>
+  );
+  return (
+    <PagedList
+      query={inboxQuery}
+      header={header}
+      renderItem={(item) => <InboxCard item={item} />}
+      empty={isUnavailable ? null : emptyState}
+      onRefresh={() => Promise.all([inboxQuery.refetch(), overviewQuery.refetch(), providerQuery.refetch()])}
+    />
+  );
+}

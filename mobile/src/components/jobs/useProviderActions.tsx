@@ -1,0 +1,86 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Lock from 'lucide-react-native/icons/lock';
+import Reply from 'lucide-react-native/icons/reply';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DelaySheet } from './DelaySheet';
+import { FinishJobSheet } from './FinishJobSheet';
+import { PriceSheet } from './PriceSheet';
+import { ProviderCancelSheet } from './ProviderCancelSheet';
+import { ReviewReplySheet } from './ReviewReplySheet';
+import type { ParticipantRequest, RequestAction, RequestStatus } from '../../api/schema';
+import { useAdvanceStage } from '../../hooks/providerActions';
+import { Button } from '../ui/Button';
+import { Hint } from '../ui/Hint';
+
+export type JobSheetName = 'delay' | 'firstPrice' | 'newPrice' | 'finish' | 'cancel' | 'reply';
+
+/** The stages that need input or confirmation before the call. */
+const STAGE_SHEETS: Partial<Record<RequestStatus, JobSheetName>> = {
+  price_set: 'firstPrice',
+  done: 'finish',
+};
+
+/** Turns a job's `allowedActions` and `nextStage` into one main action, the overflow menu and their sheets. */
+export function useProviderActions(request: ParticipantRequest) {
+  const { t } = useTranslation();
+  const advanceStage = useAdvanceStage(request.id);
+  const [sheetName, setSheetName] = useState<JobSheetName | null>(null);
+  const { nextStage, acceptedOffer, review } = request;
+
+  const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
+  const closeSheet = () => setSheetName(null);
+  const startStage = (status: RequestStatus) => {
+    const stageSheet = STAGE_SHEETS[status];
+    if (stageSheet) setSheetName(stageSheet);
+    else advanceStage.mutate({ status });
+  };
+
+  const renderFooter = () => {
+    if (isAllowed('reply_to_review'))
+      return <Button icon={Reply} label={t('provider.review.reply')} onPress={() => setSheetName('reply')} />;
+    if (!nextStage) return null;
+    return (
+      <>
+        {!isAllowed('advance_stage') && <Hint icon={Lock} text={t('provider.job.blocked')} />}
+        <Button
+          label={t(`provider.job.advance.${nextStage}`, { defaultValue: t(`requests.status.${nextStage}`) })}
+          isDisabled={!isAllowed('advance_stage')}
+          isLoading={advanceStage.isPending}
+          onPress={() => startStage(nextStage)}
+        />
+      </>
+    );
+  };
+
+  const menuItems = [
+    isAllowed('propose_price') && {
+      title: t('provider.price.propose'),
+      icon: Banknote,
+      onPress: () => setSheetName('newPrice'),
+    },
+    isAllowed('cancel') && {
+      title: t('provider.cancel.action'),
+      icon: CircleX,
+      isDestructive: true,
+      onPress: () => setSheetName('cancel'),
+    },
+  ];
+
+  const sheets = {
+    delay: <DelaySheet requestId={request.id} onClose={closeSheet} />,
+    firstPrice: acceptedOffer && <PriceSheet offer={acceptedOffer} isFirstPrice onClose={closeSheet} />,
+    newPrice: acceptedOffer && <PriceSheet offer={acceptedOffer} isFirstPrice={false} onClose={closeSheet} />,
+    finish: <FinishJobSheet request={request} onClose={closeSheet} />,
+    cancel: <ProviderCancelSheet requestId={request.id} onClose={closeSheet} />,
+    reply: review && <ReviewReplySheet review={review} onClose={closeSheet} />,
+  };
+  return {
+    footer: renderFooter(),
+    menuItems,
+    sheet: sheetName && sheets[sheetName],
+    openSheet: setSheetName,
+  };
+}

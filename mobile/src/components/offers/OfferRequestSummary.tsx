@@ -1,0 +1,34 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { formatDateTime } from '../../format/time';
+import { useColors } from '../../theme/useColors';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { Card } from '../ui/Card';
+import { Hint } from '../ui/Hint';
+import { Text } from '../ui/Text';
+
+interface OfferRequestSummaryProps {
+  request: { description: string; preferredAt: string | null; photos?: string[] };
+}
+
+/** What the provider is pricing, above the offer form's fields. */
+export function OfferRequestSummary({
+  request: { description, preferredAt, photos = [] },
+}: OfferRequestSummaryProps) {
+  const { t } = useTranslation();
+  return (
+    <Card style={{ backgroundColor: useColors().surface }}>
+      <Text variant="secondary" numberOfLines={4}>
+        {description || t('requests.content.hidden')}
+      </Text>
+      {preferredAt && (
+        <Hint
+          icon={CalendarClock}
+          text={t('provider.inbox.preferredAt', { time: formatDateTime(preferredAt) })}
+        />
+      )}
+      {photos.length > 0 && <PhotoGrid paths={photos} />}
+    </Card>
+  );
+}
