@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { DeviceDateTimePicker } from './src/adapters/DeviceDateTimePicker';
 import { deviceFiles } from './src/adapters/deviceFiles';
 import { createGoogleSignIn } from './src/adapters/googleSignIn';
+import { createMapboxPinMap } from './src/adapters/mapboxPinMap';
 import { secureTokenStorage } from './src/adapters/secureTokenStorage';
 import type { Adapters } from './src/adapters/types';
 import { App } from './src/App';
@@ -20,6 +21,10 @@ const adapters: Adapters = {
   tokenStorage: secureTokenStorage,
   files: deviceFiles,
   DateTimePicker: DeviceDateTimePicker,
+  PinMap: createMapboxPinMap({
+    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+    googleMapsAndroidKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+  }),
 };
 
 registerRootComponent(() => createElement(App, { adapters }));

@@ -36,6 +36,7 @@ export interface FileAdapter {
 export interface DateTimePickerProps {
   initialValue: Date;
   minimumDate: Date;
+  maximumDate: Date;
   onConfirm(value: Date): void;
   onCancel(): void;
 }
@@ -46,9 +47,11 @@ export interface Coordinates {
 }
 
 export interface PinMapProps {
+  /** The map moves when this changes. */
   center: Coordinates;
   pin: Coordinates | null;
   onPinChange(pin: Coordinates): void;
+  /** Called if the map cannot load. */
   onError(): void;
 }
 

@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -31,9 +31,12 @@ interface PhotoFieldProps {
   onChange(photos: PhotoItem[]): void;
   /** The form's own error for this field. */
   error?: string;
+  /** True while picked photos are being compressed and are not yet in `value`. */
+  onProcessingChange?(isProcessing: boolean): void;
 }
 
-export function PhotoField({ label, purpose, limit, value, onChange, error }: PhotoFieldProps) {
+export function PhotoField(props: PhotoFieldProps) {
+  const { label, purpose, limit, value, onChange, error, onProcessingChange } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
@@ -52,6 +55,8 @@ export function PhotoField({ label, purpose, limit, value, onChange, error }: Ph
     limit: limit - value.length,
     onPick: (photo) => updatePhotos((photos) => [...photos, photo]),
   });
+  const isProcessing = pendingCount > 0;
+  useEffect(() => onProcessingChange?.(isProcessing), [isProcessing, onProcessingChange]);
   const { errors, retryUpload } = usePhotoUploads(value, purpose, (photoId, path) =>
     updatePhotos((photos) => photos.map((photo) => (photo.id === photoId ? { ...photo, path } : photo))),
   );
@@ -86,7 +91,7 @@ export function PhotoField({ label, purpose, limit, value, onChange, error }: Ph
             <ActivityIndicator aria-label={t('photos.preparing')} size={20} color={colors.textTertiary} />
           </View>
         ))}
-        {pendingCount === 0 && value.length < limit && (
+        {!isProcessing && value.length < limit && (
           <PressableScale
             aria-label={t('photos.add')}
             onPress={openPicker}

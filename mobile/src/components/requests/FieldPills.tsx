@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { SERVICE_FIELDS } from './serviceFields';
+import type { ServiceField } from '../../api/schema';
+import { PillGroup } from '../ui/PillGroup';
+
+interface FieldPillsProps {
+  fields?: ServiceField[];
+  value: ServiceField | null;
+  onChange(field: ServiceField): void;
+}
+
+export function FieldPills({ fields = SERVICE_FIELDS, value, onChange }: FieldPillsProps) {
+  const { t } = useTranslation();
+  const options = fields.map((field) => ({ value: field, label: t(`common.fields.${field}`) }));
+  return <PillGroup label={t('compose.field')} options={options} value={value} onChange={onChange} />;
+}

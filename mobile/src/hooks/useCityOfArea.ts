@@ -1,0 +1,7 @@
+import { useCities } from './locations';
+import type { City } from '../api/schema';
+
+/** Undefined until the cities have loaded. */
+export function useCityOfArea(areaId: string | null): City | undefined {
+  return useCities().data?.find((city) => city.areas.some((area) => area.id === areaId));
+}

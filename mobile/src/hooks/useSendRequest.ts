@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+
+import type { RequestForm } from './useRequestForm';
+import { invalidateRequestLists, queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
+import { buildRequestBody, getRejectedFields, type RequestValues } from '../forms/requestSchema';
+import { enqueueRequest } from '../services/queue';
+import { showErrorToast } from '../services/toasts';
+
+interface SendRequestOptions {
+  form: RequestForm;
+  /** The failed queue item that this request replaces. */
+  queueItemId?: string;
+  /** Called once the server or the queue holds the request, even if the screen has closed. */
+  onAccepted(): void;
+}
+
+export function useSendRequest({ form, queueItemId, onAccepted }: SendRequestOptions) {
+  const { t } = useTranslation();
+
+  const showRejection = (error: unknown) => {
+    const rejectedFields = getRejectedFields(error);
+    if (rejectedFields.length === 0) showErrorToast(error);
+    if (rejectedFields.includes('photos')) {
+      // The server deletes an upload that stays unattached for a week. Without a path it is uploaded again.
+      const localPhotos = form.getValues('photos').flatMap(({ id, uri }) => (uri ? [{ id, uri }] : []));
+      form.setValue('photos', localPhotos);
+    }
+    for (const name of rejectedFields) {
+      form.setError(name, { message: t(`compose.errors.${name}`) }, { shouldFocus: true });
+    }
+  };
+
+  return useMutation({
+    mutationFn: (values: RequestValues) =>
+      enqueueRequest(buildRequestBody(queueItemId ?? randomUUID(), values), values.photos),
+    onSuccess: (result) => {
+      onAccepted();
+      if (result.status === 'queued') return;
+      queryClient.setQueryData(queryKeys.requestDetail(result.data.id), result.data);
+      invalidateRequestLists();
+    },
+    onError: showRejection,
+    meta: { showsOwnError: true },
+  });
+}
