@@ -105,3 +105,11 @@ export function persistQueryCache(): () => void {
   void persistQueryClientSave(options);
   return persistQueryClientSubscribe(options);
 }
+
+/** For recovery from a crash that cached data may have caused. */
+export async function discardQueryCache(): Promise<void> {
+  queryClient.clear();
+  // Replaces the content of a throttled write that is still pending.
+  void persistQueryClientSave(buildOptions());
+  await persister.removeClient();
+}

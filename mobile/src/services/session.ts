@@ -8,6 +8,7 @@ import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { UserResponse } from '../api/schema';
 import { clearChatDrafts } from '../stores/chatDrafts';
+import { clearDrafts } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
 
@@ -72,6 +73,7 @@ export async function clearSession(): Promise<void> {
   const adapters = getAdapters();
   const { user } = useSessionStore.getState();
   useSessionStore.setState({ token: null, user: null, isExpired: false });
+  clearDrafts();
   clearChatDrafts();
   await Promise.allSettled([
     user && deleteQueuedItems(user.id),
@@ -83,6 +85,7 @@ export async function clearSession(): Promise<void> {
 
 export async function signOut(): Promise<void> {
   // Offline, the device still forgets the token, which then expires on the server.
-  await callApi((api) => api.POST('/auth/sign-out'), SIGN_OUT_TIMEOUT_MS).catch(() => undefined);
-  await clearSession();
+  const revocation = callApi((api) => api.POST('/auth/sign-out'), SIGN_OUT_TIMEOUT_MS);
+  // The session ends first, because the revocation closes the socket with 4401, as an expiry does.
+  await Promise.allSettled([revocation, clearSession()]);
 }

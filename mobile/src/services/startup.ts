@@ -6,6 +6,7 @@ import { applyLayoutDirection } from './language';
 import { restoreQueryCache } from './queryPersistence';
 import { restoreSession } from './session';
 import { useChatDraftStore } from '../stores/chatDrafts';
+import { useDraftsStore } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { FONT_ASSETS } from '../theme/typography';
 
@@ -19,6 +20,7 @@ export async function startApp(): Promise<StartupResult> {
   await Promise.allSettled([
     usePreferencesStore.persist.rehydrate(),
     restoreSession().then(restoreQueryCache),
+    useDraftsStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
     loadFonts(FONT_ASSETS),
   ]);

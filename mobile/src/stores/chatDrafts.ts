@@ -4,26 +4,35 @@ import { persist } from 'zustand/middleware';
 
 import { buildPersistOptions } from './persistence';
 import { useSessionStore } from './session';
+import type { ThreadResponse } from '../api/schema';
 
 const chatDraftsSchema = z.object({ textByKey: z.record(z.string(), z.string()) });
 
 type ChatDrafts = z.infer<typeof chatDraftsSchema>;
+type ThreadKey = Pick<ThreadResponse, 'requestId' | 'providerId'>;
 
 export const useChatDraftStore = create<ChatDrafts>()(
   persist((): ChatDrafts => ({ textByKey: {} }), buildPersistOptions('chat-drafts', chatDraftsSchema)),
 );
 
-function setDraft(key: string, text: string): void {
-  const textByKey = { ...useChatDraftStore.getState().textByKey, [key]: text };
-  if (!text) delete textByKey[key];
+/** Includes the user, because drafts outlive a 401 and another account can sign in next. */
+function buildKey({ requestId, providerId }: ThreadKey): string {
+  return `${useSessionStore.getState().user?.id}/${requestId}/${providerId}`;
+}
+
+export function useChatDraft(thread: ThreadKey): string {
+  return useChatDraftStore(({ textByKey }) => textByKey[buildKey(thread)] ?? '');
+}
+
+export function setChatDraft(thread: ThreadKey, text: string): void {
+  const textByKey = { ...useChatDraftStore.getState().textByKey, [buildKey(thread)]: text };
+  if (!text) delete textByKey[buildKey(thread)];
   useChatDraftStore.setState({ textByKey });
 }
 
-/** The signed-in user's unsent text in one thread, and its setter. */
-export function useChatDraft(requestId: string, providerId: string): [string, (text: string) => void] {
-  const key = useSessionStore(({ user }) => `${user?.id}/${requestId}/${providerId}`);
-  const draft = useChatDraftStore(({ textByKey }) => textByKey[key] ?? '');
-  return [draft, (text) => setDraft(key, text)];
+export function appendToChatDraft(thread: ThreadKey, text: string): void {
+  const draft = useChatDraftStore.getState().textByKey[buildKey(thread)];
+  setChatDraft(thread, draft ? `${draft}\n${text}` : text);
 }
 
 export function clearChatDrafts(): void {

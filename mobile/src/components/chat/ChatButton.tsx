@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
+import { useThread } from '../../hooks/chat';
 import { IconButton } from '../ui/IconButton';
 
 interface ChatButtonProps {
@@ -13,11 +14,13 @@ interface ChatButtonProps {
 export function ChatButton({ requestId, providerId, variant }: ChatButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const thread = useThread(requestId, providerId).data;
   return (
     <IconButton
       icon={MessageCircle}
       variant={variant}
       label={t('requests.contact.chat')}
+      badgeCount={thread?.unreadCount}
       onPress={() => navigation.navigate('Chat', { requestId, providerId })}
     />
   );

@@ -13,7 +13,7 @@ export function refreshRequestLists(): void {
 
 export function refreshRequestAndChats(requestId: string): void {
   scheduleRefresh(queryKeys.request(requestId));
-  scheduleRefresh(['messages', requestId]);
+  scheduleRefresh(queryKeys.requestMessages(requestId));
 }
 
 /** Ignores a message that is already cached, since the sender gets both an ack and an event. */
