@@ -20,6 +20,7 @@ export interface ChannelHandlers {
 export class RequestChannel {
   subscriberCount = 0;
   private hasJoined = false;
+  private pendingJoinCount = 0;
   private cursor: string | null = null;
   /** Holds live events from the join until the catch-up has ended. */
   private buffer: RequestEvent[] | null = [];
@@ -31,13 +32,22 @@ export class RequestChannel {
 
   /** Call it with each join frame. It abandons a running catch-up, whose events the next one fetches. */
   beginJoin(): void {
+    this.pendingJoinCount += 1;
+    this.buffer = [];
+  }
+
+  /** Call it when the pending joins will not complete. */
+  cancelJoins(): void {
+    this.pendingJoinCount = 0;
     this.buffer = [];
   }
 
   /** Rejects if the missed events cannot be fetched. Live events are then held until the next join. */
   async completeJoin(lastEventAt: string | null): Promise<void> {
     const { buffer } = this;
-    if (!buffer) return;
+    this.pendingJoinCount = Math.max(0, this.pendingJoinCount - 1);
+    // Events between a leave and the next join are missed, so only the last join's answer counts.
+    if (!buffer || this.pendingJoinCount > 0) return;
     if (!this.hasJoined) {
       this.hasJoined = true;
       this.cursor = lastEventAt;
@@ -62,7 +72,6 @@ export class RequestChannel {
   /** Forgets the cursor, which belongs to one user's view of the request. */
   reset(): void {
     this.hasJoined = false;
-    this.beginJoin();
   }
 
   private isAfterCursor(time: string): boolean {

@@ -41,7 +41,7 @@ export class SocketClient {
         handlers.onOpen();
       },
       onFrame: (frame) => this.handleFrame(frame, handlers),
-      onClose: () => this.rejectPendingMessages(),
+      onClose: () => this.handleClose(),
       onUnauthorized: handlers.onUnauthorized,
     });
   }
@@ -90,6 +90,7 @@ export class SocketClient {
   }
 
   private joinChannel(channel: RequestChannel): void {
+    if (!this.isOpen) return;
     channel.beginJoin();
     this.connection?.sendFrame({ type: 'join', channel: CHANNEL_PREFIX + channel.requestId });
   }
@@ -118,7 +119,9 @@ export class SocketClient {
   private handleErrorFrame(frame: ErrorFrame): void {
     const error = new ApiError(frame.status, frame.code, frame.message, frame.fieldErrors);
     if (frame.id) this.pendingMessages.get(frame.id)?.reject(error);
-    else if (frame.channel) this.handleJoinFailure(error);
+    if (!frame.channel) return;
+    this.channels.get(frame.channel)?.cancelJoins();
+    this.handleJoinFailure(error);
   }
 
   /** A new connection repeats the join. A request that is no longer visible has no events to miss. */
@@ -126,7 +129,8 @@ export class SocketClient {
     if (this.isOpen && error instanceof ApiError && error.isTransient) this.connection?.reconnectLater();
   }
 
-  private rejectPendingMessages(): void {
+  private handleClose(): void {
+    for (const channel of this.channels.values()) channel.cancelJoins();
     for (const [id, { reject }] of this.pendingMessages) {
       reject(new ApiError(0, 'network_error', `the socket closed before the ack of message id=${id}`));
     }
