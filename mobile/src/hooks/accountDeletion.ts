@@ -5,6 +5,7 @@ import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { navigationRef } from '../navigation/navigationRef';
+import { socketClient } from '../services/realtime';
 import { clearSession } from '../services/session';
 import { showToast } from '../services/toasts';
 
@@ -22,11 +23,16 @@ export function useBlockingJobs() {
 export function useDeleteAccount() {
   return useMutation({
     mutationFn: () => callApi((api) => api.DELETE('/me')),
+    // Deletion closes the socket as unauthorised, which would be reported as an expired session.
+    onMutate: () => socketClient.pause(),
     onSuccess: async () => {
       await clearSession();
       navigationRef.reset({ routes: [{ name: 'Tabs' }] });
       showToast('success', t('settings.deletion.done'));
     },
-    onError: () => void queryClient.invalidateQueries({ queryKey: BLOCKING_JOBS_KEY }),
+    onError: () => {
+      socketClient.resume();
+      void queryClient.invalidateQueries({ queryKey: BLOCKING_JOBS_KEY });
+    },
   });
 }

@@ -3,24 +3,19 @@ import { t } from 'i18next';
 
 import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
+import { fetchAllPages } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ReportInput } from '../api/schema';
 import { showToast } from '../services/toasts';
 import { useCurrentUser } from '../stores/session';
 
-function fetchBlockedUsers(cursor?: string) {
-  return callApi((api) => api.GET('/blocks', { params: { query: { cursor } } }));
-}
-
-async function fetchBlockedUserIds(cursor?: string): Promise<string[]> {
-  const { items, nextCursor } = await fetchBlockedUsers(cursor);
-  const remainingIds = nextCursor ? await fetchBlockedUserIds(nextCursor) : [];
-  return [...items.map((user) => user.id), ...remainingIds];
+function fetchBlockedUsers(query: { cursor?: string; limit?: number }) {
+  return callApi((api) => api.GET('/blocks', { params: { query } }));
 }
 
 export function useBlockedUsers() {
-  return usePagedQuery([...queryKeys.blocks, 'list'], fetchBlockedUsers);
+  return usePagedQuery([...queryKeys.blocks, 'list'], (cursor) => fetchBlockedUsers({ cursor }));
 }
 
 /** Every caller shares one query. */
@@ -28,7 +23,7 @@ export function useIsBlocked(userId: string | undefined): boolean {
   const isSignedIn = useCurrentUser() !== null;
   const { data: blockedUserIds } = useQuery({
     queryKey: [...queryKeys.blocks, 'ids'],
-    queryFn: () => fetchBlockedUserIds(),
+    queryFn: async () => (await fetchAllPages(fetchBlockedUsers)).map((user) => user.id),
     enabled: isSignedIn && userId !== undefined,
   });
   return userId !== undefined && Boolean(blockedUserIds?.includes(userId));

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 
-import { type Page, usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
+import type { Page } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ProviderStatus } from '../api/schema';

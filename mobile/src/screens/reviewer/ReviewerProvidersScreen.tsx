@@ -2,7 +2,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProviderStatus } from '../../api/schema';
 import { ProviderAccountCard } from '../../components/reviewer/ProviderAccountCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
@@ -11,15 +10,15 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { useProviderAccounts } from '../../hooks/reviewerLists';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { SEARCH_DELAY_MS, useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-const SEARCH_DELAY_MS = 300;
-const STATUS_FILTERS = ['all', 'approved', 'suspended', 'rejected', 'pending'] as const;
+// Pending applications have a tab of their own.
+const STATUS_FILTERS = ['all', 'approved', 'suspended', 'rejected'] as const;
 
 export function ReviewerProvidersScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState<ProviderStatus | 'all'>('all');
+  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('all');
   const nameQuery = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const query = useProviderAccounts({
     status: status === 'all' ? undefined : status,
