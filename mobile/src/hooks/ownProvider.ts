@@ -22,6 +22,12 @@ export function useProviderOverview() {
   });
 }
 
+export function invalidateProviderAccount(): Promise<unknown> {
+  return Promise.all(
+    [queryKeys.me, queryKeys.ownProvider].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
+}
+
 /** Stores a write's response and refreshes the queries that depend on the profile. */
 export function storeOwnProvider(provider: ProviderAccount): Promise<void> {
   queryClient.setQueryData(queryKeys.ownProvider, provider);

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useTranslation } from 'react-i18next';
+
+import { ReviewerReason } from './ReviewerReason';
+import { SetupChecklist } from './SetupChecklist';
+import { SwitchRoleButton } from './SwitchRoleButton';
+import type { ProviderStatus, UserResponse } from '../../api/schema';
+import { invalidateProviderAccount, useOwnProvider } from '../../hooks/ownProvider';
+import { openPublicPage } from '../../services/links';
+import { useApplicationDraft } from '../../stores/applicationDraft';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollBody } from '../ui/ScrollBody';
+
+interface ApplicationStatusProps {
+  user: UserResponse;
+  /** Null before the first application. */
+  status: Exclude<ProviderStatus, 'approved'> | null;
+}
+
+const STATUS_APPEARANCES = {
+  pending: { icon: Hourglass, tone: 'accent' },
+  rejected: { icon: FileX, tone: 'neutral' },
+  suspended: { icon: ShieldAlert, tone: 'danger' },
+} as const;
+
+/** The Inbox tab's body for a provider who is not approved. */
+export function ApplicationStatusBody({ user, status }: ApplicationStatusProps) {
+  const { t } = useTranslation();
+  const draft = useApplicationDraft(user.id);
+  const provider = useOwnProvider().data;
+  return (
+    <ScrollBody onRefresh={invalidateProviderAccount}>
+      {status ? (
+        <EmptyState
+          {...STATUS_APPEARANCES[status]}
+          title={t(`application.${status}.title`)}
+          message={t(`application.${status}.text`)}
+        />
+      ) : (
+        <SetupChecklist completedStepCount={draft?.completedStepCount ?? 0} />
+      )}
+      <ReviewerReason reason={status === 'rejected' ? provider?.rejectReason : user.suspensionReason} />
+      {user.canChangeRole && <SwitchRoleButton />}
+    </ScrollBody>
+  );
+}
+
+/** The Inbox tab's main action for a provider who is not approved. */
+export function ApplicationStatusFooter({ user, status }: ApplicationStatusProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useApplicationDraft(user.id);
+  if (status === 'suspended') {
+    return (
+      <>
+        <Button label={t('application.suspended.support')} onPress={() => openPublicPage('support')} />
+        <Button
+          isCompact
+          variant="link"
+          label={t('application.suspended.jobs')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Jobs' })}
+        />
+      </>
+    );
+  }
+  const setupLabel = t(draft ? 'application.setup.resume' : 'application.setup.start');
+  return (
+    <Button
+      variant={status === 'pending' ? 'secondary' : 'primary'}
+      label={status ? t(`application.${status}.edit`) : setupLabel}
+      onPress={() => navigation.navigate('ProviderApplication')}
+    />
+  );
+}
