@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserFiles } from './browser/browserFiles';
 import { browserTokenStorage } from './browser/browserTokenStorage';
+import { FakePinMap } from './FakePinMap';
 import { fakePushGateway } from './fakePushGateway';
 import { fakeSignIn } from './fakeSignIn';
 
@@ -29,5 +30,6 @@ export const devAdapters: Adapters = {
   ...platformAdapters,
   apiUrl: getApiUrl(),
   signIn: fakeSignIn,
+  PinMap: FakePinMap,
   pushGateway: fakePushGateway,
 };

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 
-// Inputs draw their own focus border.
-const PAGE_STYLE = 'body { background: #777 } input, textarea { outline: none }';
+// Inputs draw their own focus border, and a multiline input grows with its text as on a phone.
+const PAGE_STYLE =
+  'body { background: #777 } input, textarea { outline: none } textarea { field-sizing: content }';
 
 /** Holds the app at a phone's width, and passes the layout direction to react-native-web. */
 export function BrowserFrame({ children }: { children: ReactNode }) {

@@ -28,7 +28,7 @@ export type RootRoutes = {
   ProviderList: { field: ServiceField; cityId?: string };
   ProviderSearch: undefined;
   ProviderProfile: { providerId: string };
-  Assistant: undefined;
+  Assistant: { text?: string } | undefined;
   NewRequest: { prefill?: RequestPrefill; queueItemId?: string } | undefined;
   Request: { requestId: string };
   Chat: { requestId: string; providerId: string };

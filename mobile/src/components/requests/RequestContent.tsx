@@ -24,7 +24,7 @@ export function RequestContent({ request, addressText }: RequestContentProps) {
   return (
     <Card>
       <FieldTitle field={request.field}>
-        <StatusTag status={request.status} />
+        {request.view === 'participant' && <StatusTag status={request.status} />}
       </FieldTitle>
       <Text selectable>{request.description || t('requests.content.hidden')}</Text>
       {request.photos.length > 0 && <PhotoGrid paths={request.photos} />}

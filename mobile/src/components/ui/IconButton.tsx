@@ -27,6 +27,7 @@ export function IconButton({
   ...iconProps
 }: IconButtonProps) {
   const colors = useColors();
+  const badgeText = isolateLtr(badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount));
   const variantStyle = {
     square: { borderColor: colors.border, backgroundColor: colors.card },
     round: { borderColor: colors.borderStrong, borderRadius: radius.pill },
@@ -35,7 +36,7 @@ export function IconButton({
   }[variant];
   return (
     <PressableScale
-      aria-label={badgeCount > 0 ? `${label} (${badgeCount})` : label}
+      aria-label={badgeCount > 0 ? `${label} (${badgeText})` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, variantStyle, isDisabled && styles.disabled]}
@@ -50,7 +51,7 @@ export function IconButton({
             allowFontScaling={false}
             style={styles.badgeText}
           >
-            {badgeCount > MAX_BADGE_COUNT ? isolateLtr(`${MAX_BADGE_COUNT}+`) : String(badgeCount)}
+            {badgeText}
           </Text>
         </View>
       )}
