@@ -1,5 +1,6 @@
 import { createCustomer, createJob, createOffer, createProvider, createRequest } from '../support/api';
 import { openCustomerChat, pickLibraryPhoto, postMessage, pressBell, sendMessage } from '../support/chat';
+import { fillRequestForm, openNewRequest, pickPhotos } from '../support/requestForm';
 import { expect, test } from '../support/screenshots';
 
 test('chat during a job', async ({ openApp, capture, fitText }) => {
@@ -41,6 +42,24 @@ test('chat before acceptance', async ({ openApp, capture }) => {
   await sendMessage(app, 'رقمي 0599123456');
   await expect(app.getText(app.t('common.masked.title'))).toBeVisible();
   await capture(app, 'messaging-chat-masked');
+});
+
+test('queued requests', async ({ openApp, capture, fitText }) => {
+  const app = await openApp(await createCustomer());
+  const { t, page } = app;
+  await openNewRequest(app);
+  await fillRequestForm(app, fitText('في مي بتنقط تحت المجلى والتسريب مستمر', 1000));
+  await page.context().setOffline(true);
+  await pickPhotos(app, 1);
+  await app.pressButton(t('compose.submit'));
+  await expect(app.getByTestId('queued-item')).toBeVisible();
+  await capture(app, 'messaging-queue-waiting');
+
+  await page.route('**/media', (route) => route.fulfill({ status: 422, json: { code: 'invalid_image' } }));
+  await page.context().setOffline(false);
+  await expect(app.getButton(t('queue.sendWithoutPhotos'))).toBeVisible();
+  await page.getByRole('alert').getByText(t('queue.notSent.request')).click();
+  await capture(app, 'messaging-queue-failed');
 });
 
 test('notifications', async ({ openApp, capture, fitText }) => {

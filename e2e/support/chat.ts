@@ -42,6 +42,7 @@ export async function waitUntilCached({ page }: AppPage, text: string): Promise<
 export interface ApiLink {
   disconnect(): Promise<void>;
   reconnect(): void;
+  waitUntilSocketOpen(): Promise<void>;
 }
 
 /** Switches the API and its socket only, so that the app's own files still load. It reloads the app. */
@@ -63,6 +64,9 @@ export async function interceptApi({ page }: AppPage): Promise<ApiLink> {
     },
     reconnect() {
       isConnected = true;
+    },
+    async waitUntilSocketOpen() {
+      await expect.poll(() => sockets.length).toBeGreaterThan(0);
     },
   };
 }

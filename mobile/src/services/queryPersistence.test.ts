@@ -102,6 +102,9 @@ test('the oldest data is dropped to stay under 1 MB', async () => {
 test.each(['{"buster":', 'null', '{"clientState":{"queries":[{}]}}'])(
   'corrupt data %s is deleted',
   async (text) => {
+    // The persister logs the error in development.
+    for (const method of ['error', 'warn'] as const)
+      jest.spyOn(console, method).mockImplementationOnce(() => undefined);
     await closeApp();
     await AsyncStorage.setItem(CACHE_STORAGE_KEY, text);
 

@@ -16,7 +16,7 @@ import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { IconTile } from '../ui/IconTile';
 import { PressableScale } from '../ui/PressableScale';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export const CATEGORY_ICONS: Record<NotificationCategory, LucideIcon> = {
@@ -43,13 +43,17 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         tone={readAt ? 'neutral' : 'accent'}
       />
       <Column gap="none" grows>
-        <Text weight={readAt ? 'regular' : 'semibold'}>{getNotificationTitle(notification)}</Text>
-        {detail ? (
-          <Text variant="secondary" numberOfLines={2}>
-            {detail}
-          </Text>
-        ) : null}
-        <Text variant="caption">{formatTimeAgo(createdAt)}</Text>
+        <Text weight={readAt ? 'regular' : 'semibold'} style={styles.title}>
+          {getNotificationTitle(notification)}
+        </Text>
+        <Row wraps gap="xs" align="baseline" justify="space-between">
+          {detail ? (
+            <Text variant="secondary" numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
+          <Text variant="caption">{formatTimeAgo(createdAt)}</Text>
+        </Row>
       </Column>
       {!readAt && (
         <View
@@ -64,5 +68,6 @@ export function NotificationRow({ notification }: { notification: NotificationRe
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md, borderBottomWidth: 1 },
-  dot: { width: 8, height: 8, marginTop: spacing.sm, borderRadius: radius.pill },
+  title: { paddingEnd: spacing.lg },
+  dot: { width: 8, height: 8, position: 'absolute', top: spacing.page, end: 0, borderRadius: radius.pill },
 });
