@@ -5,6 +5,8 @@ import { useEffect, useState } from 'react';
 import { registerAdapters } from './adapters/registry';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/system/ErrorBoundary';
+import { UpdateGate } from './components/system/UpdateGate';
 import { useUserSync } from './hooks/account';
 import { useBackgroundServices } from './hooks/useBackgroundServices';
 import { useSessionExpiry } from './hooks/useSessionExpiry';
@@ -38,7 +40,11 @@ export function App({ adapters }: { adapters: Adapters }) {
   if (!startup) return null;
   return (
     <AppProviders>
-      <AppContent />
+      <ErrorBoundary>
+        <UpdateGate>
+          <AppContent />
+        </UpdateGate>
+      </ErrorBoundary>
     </AppProviders>
   );
 }

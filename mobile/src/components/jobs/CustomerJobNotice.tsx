@@ -16,13 +16,9 @@ import { Quote } from '../ui/Quote';
 function CancellationNotice({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { cancelledBy, cancelReason, acceptedOffer, isInspectionFeeOwed } = request;
-  const titles = {
-    customer: t('requests.ended.cancelledByYou'),
-    provider: t('requests.ended.cancelledByProvider'),
-    reviewer: t('requests.content.hidden'),
-  };
+  const title = t(cancelledBy === 'provider' ? 'requests.ended.cancelledByProvider' : 'requests.ended.cancelledByYou');
   return (
-    <Notice icon={CircleX} title={titles[cancelledBy ?? 'reviewer']}>
+    <Notice icon={CircleX} title={title}>
       <Quote text={cancelReason} />
       {acceptedOffer && isInspectionFeeOwed && (
         <DetailRow

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { formatPercent } from './reliability';
 import type { ProviderProfile } from '../../api/schema';
 import { formatName } from '../../format/names';
-import { useCities, useLocationNames } from '../../hooks/locations';
+import { useLocationNames } from '../../hooks/locations';
+import { useServiceAreaNames } from '../../hooks/useServiceAreaNames';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Avatar } from '../ui/Avatar';
 import { Hint } from '../ui/Hint';
@@ -43,12 +44,8 @@ function Statistics({ provider }: { provider: ProviderProfile }) {
 /** Everything on a profile above its reviews. */
 export function ProfileSummary({ provider }: { provider: ProviderProfile }) {
   const { t } = useTranslation();
-  const { getCityName, getAreaName } = useLocationNames();
-  const city = useCities().data?.find(({ id }) => id === provider.cityId);
-  const servesWholeCity = provider.areaIds.length === city?.areas.length;
-  const areaNames = servesWholeCity
-    ? t('browse.list.wholeCity')
-    : provider.areaIds.map(getAreaName).join(t('common.listSeparator'));
+  const { getCityName } = useLocationNames();
+  const areaNames = useServiceAreaNames(provider);
   return (
     <Column gap="lg">
       <Row gap="md">

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../test/fakeAdapters';
+import { fakeApi } from '../test/fakeApi';
+import { App } from './App';
+
+jest.mock('expo-constants', () => ({ __esModule: true, ...jest.requireActual('expo-constants'), default: { expoConfig: { version: '1.9.0' } } }));
+
+// React and the cache persister log the failures that these tests cause.
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
+function launchApp() {
+  render(<App adapters={createFakeAdapters()} />);
+}
+
+test.each(['{"state":', '{"state":{"user":7,"language":"xx","location":1},"version":1}'])('starts when every persisted value is %s', async (value) => {
+  const names = ['preferences', 'session', 'query-cache', 'drafts', 'chat-drafts', 'application-draft'];
+  await AsyncStorage.multiSet(names.map((name) => [`mizan.${name}`, value]));
+
+  launchApp();
+
+  expect(await screen.findByText('What needs fixing?')).toBeOnTheScreen();
+});
+
+test('an app below the minimum version asks for an update', async () => {
+  fakeApi.stubRoute('GET /health', { status: 'ok', minimumAppVersion: '1.10.0' });
+
+  launchApp();
+
+  expect(await screen.findByText('Update Mizan to continue')).toBeOnTheScreen();
+});
+
+test('a render error shows the recovery screen', async () => {
+  fakeApi.stubRoute('GET /cities', { items: [null] });
+
+  launchApp();
+
+  expect(await screen.findByRole('button', { name: 'Restart' })).toBeOnTheScreen();
+});

@@ -1,0 +1,31 @@
+import { buildJob, CREATED_AT } from '../../test/builders';
+import { buildReceipt, formatReceiptText } from './receipt';
+import { removeDirectionMarks } from './text';
+
+function buildPrice(amount, status) {
+  return { id: `price-${amount}`, amount, totalPrice: amount + 50, reason: null, status, createdAt: CREATED_AT, decidedAt: CREATED_AT };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(CREATED_AT), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+test('the text lists the fee, each approved price with its time, and the total', () => {
+  const priceChanges = [buildPrice(150, 'approved'), buildPrice(900, 'rejected'), buildPrice(350, 'approved')];
+  const job = buildJob({ status: 'closed', finalPrice: 350, totalPrice: 400, priceChanges });
+
+  const text = removeDirectionMarks(formatReceiptText(job, buildReceipt(job)));
+
+  expect(text.split('\n')).toEqual([
+    'Mizan receipt · Plumbing',
+    'Provider: Samer Odeh',
+    'Completed: 10 Jan 2027',
+    'Inspection fee: ₪50.00',
+    'Earlier price · 10 Jan, 12:00 pm: ₪150.00',
+    'Repair · 10 Jan, 12:00 pm: ₪350.00',
+    'Total: ₪400.00',
+  ]);
+});
+
+test('a job has no receipt before it is closed', () => {
+  expect(buildReceipt(buildJob({ status: 'done', finalPrice: 150, totalPrice: 200 }))).toBeNull();
+});

@@ -1,0 +1,6 @@
+/** Compares versions of the form major.minor.patch. */
+export function isOlderVersion(version: string, otherVersion: string): boolean {
+  const otherParts = otherVersion.split('.').map(Number);
+  const differences = version.split('.').map((part, index) => Number(part) - (otherParts[index] ?? 0));
+  return (differences.find((difference) => difference !== 0) ?? 0) < 0;
+}

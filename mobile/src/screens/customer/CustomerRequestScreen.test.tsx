@@ -1,0 +1,97 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildJob, buildReceivedOffer, buildRequest, CREATED_AT } from '../../../test/builders';
+import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { CustomerRequestScreen } from './CustomerRequestScreen';
+
+const PENDING_PRICE = { id: 'change-1', amount: 350, totalPrice: 400, reason: 'Corroded pipe', status: 'pending', createdAt: CREATED_AT, decidedAt: null };
+
+function renderRequest(request, offers = []) {
+  fakeApi.stubRoute('GET /requests/request-1', request);
+  fakeApi.stubRoute('GET /requests/request-1/offers', buildPage(offers));
+  renderScreen(() => <CustomerRequestScreen requestId="request-1" />);
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('says how many providers were notified', async () => {
+  renderRequest(buildRequest({ notifiedCount: 3 }));
+
+  expect(await screen.findByText('Sent to 3 providers')).toBeOnTheScreen();
+});
+
+test("offers the city's providers when nobody was notified", async () => {
+  renderRequest(buildRequest({ notifiedCount: 0 }));
+
+  expect(await screen.findByRole('button', { name: "Browse the city's providers" })).toBeOnTheScreen();
+});
+
+test('explains a withdrawn offer in place', async () => {
+  renderRequest(buildRequest(), [buildReceivedOffer({ status: 'withdrawn' })]);
+
+  expect(await screen.findByText(/Samer Odeh.* withdrew this offer/)).toBeOnTheScreen();
+});
+
+test('warns about a wide estimate', async () => {
+  renderRequest(buildRequest({ offerCount: 1 }), [buildReceivedOffer({ estMin: 50, estMax: 400 })]);
+
+  expect(await screen.findByText(/This estimate is very wide/)).toBeOnTheScreen();
+});
+
+test('shows an error when an acceptance has no connection', async () => {
+  renderRequest(buildRequest({ offerCount: 1, allowedActions: ['accept_offer'] }), [buildReceivedOffer()]);
+
+  await pressButton('Accept');
+  await pressButton('Accept offer');
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
+
+test("dials the provider's local number", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderRequest(buildJob());
+
+  await pressButton('Call');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:0599123456');
+});
+
+test('approves the price change that is on screen', async () => {
+  renderRequest(buildJob({ status: 'price_set', pendingPrice: 350, priceChanges: [PENDING_PRICE], allowedActions: ['decide_price'] }));
+  fakeApi.stubRoute('POST /price-changes/change-1/approve', buildJob({ status: 'price_set', finalPrice: 350, totalPrice: 400 }));
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Total, paid to the provider directly')).toBeOnTheScreen();
+});
+
+test('shows the fee that a cancelled job owes', async () => {
+  renderRequest(buildJob({ status: 'cancelled', cancelledBy: 'customer', isInspectionFeeOwed: true }));
+
+  expect(await screen.findByText('Inspection fee owed')).toBeOnTheScreen();
+});
+
+test('a rating needs stars', async () => {
+  renderRequest(buildJob({ status: 'closed', allowedActions: ['review'] }));
+
+  await pressButton('Rate the provider');
+  await pressButton('Send rating');
+
+  expect(await screen.findByText('Choose a number of stars.')).toBeOnTheScreen();
+});
+
+test('a repost that is retried keeps its id', async () => {
+  renderRequest(buildRequest({ status: 'expired', allowedActions: ['repost'] }));
+  await pressButton('Post again');
+  await screen.findByText(/No connection/);
+
+  await pressButton('Post again');
+
+  await waitFor(() => expect(fakeApi.getCalls('POST /requests')).toHaveLength(2));
+  const [first, second] = fakeApi.getCalls('POST /requests');
+  expect(second.body.id).toBe(first.body.id);
+});
