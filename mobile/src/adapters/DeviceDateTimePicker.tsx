@@ -11,7 +11,13 @@ import { useIsDark } from '../theme/useColors';
 const ARABIC_LOCALE = 'ar_PS@numbers=latn';
 
 /** Android has no combined picker, so the time dialog follows the date dialog. */
-function AndroidPicker({ initialValue, minimumDate, maximumDate, onConfirm, onCancel }: DateTimePickerProps) {
+export function AndroidPicker({
+  initialValue,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
   const openDialogs = useEffectEvent(() => {
     const cancellation = { onDismiss: onCancel, onError: onCancel };
     DateTimePickerAndroid.open({
@@ -34,7 +40,13 @@ function AndroidPicker({ initialValue, minimumDate, maximumDate, onConfirm, onCa
   return null;
 }
 
-function IosPicker({ initialValue, minimumDate, maximumDate, onConfirm, onCancel }: DateTimePickerProps) {
+export function IosPicker({
+  initialValue,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
   const { i18n } = useTranslation();
   const isDark = useIsDark();
   const [value, setValue] = useState(initialValue);

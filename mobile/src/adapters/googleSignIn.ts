@@ -12,6 +12,8 @@ export function createGoogleSignIn(clientIds: GoogleClientIds): SignInAdapter {
   return {
     async requestIdToken() {
       await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
+      // Android otherwise reuses the previous account without showing the picker.
+      await GoogleSignin.signOut();
       const response = await GoogleSignin.signIn();
       if (!isSuccessResponse(response)) return null;
       if (!response.data.idToken)

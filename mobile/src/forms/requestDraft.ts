@@ -4,6 +4,8 @@ import type { RequestInput } from '../api/schema';
 import { SERVICE_FIELDS } from '../components/requests/serviceFields';
 import { buildUploadedPhoto, photoItemSchema } from '../services/photos';
 
+const TEXT_FIELDS = ['description', 'addressText'] as const;
+
 /** The values of the New Request form, complete or not. */
 export const requestDraftSchema = z.object({
   field: z.enum(SERVICE_FIELDS).nullable(),
@@ -51,9 +53,8 @@ export function applyPrefill(draft: RequestDraft, prefill: Partial<RequestInput>
   };
 }
 
-/** Whether `next` lacks text that was typed into `previous`. */
-export function losesText(previous: RequestDraft, next: RequestDraft): boolean {
-  return (['description', 'addressText'] as const).some(
-    (name) => !next[name].includes(previous[name].trim()),
-  );
+/** The first text typed into `previous` that `next` no longer contains. */
+export function findReplacedText(previous: RequestDraft, next: RequestDraft): string | undefined {
+  const name = TEXT_FIELDS.find((textField) => !next[textField].includes(previous[textField].trim()));
+  return name && previous[name];
 }

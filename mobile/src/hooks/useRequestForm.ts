@@ -7,7 +7,7 @@ import {
   applyPrefill,
   buildEmptyDraft,
   hasContent,
-  losesText,
+  findReplacedText,
   type RequestDraft,
 } from '../forms/requestDraft';
 import { requestSchema, type RequestValues } from '../forms/requestSchema';
@@ -20,13 +20,19 @@ export type RequestForm = UseFormReturn<RequestDraft, unknown, RequestValues>;
 export type RequestControl = RequestForm['control'];
 
 /** `replaced` holds the values whose text a prefill replaced, so that the user can restore them. */
-export type DraftStatus = { kind: 'new' | 'restored' } | { kind: 'replaced'; previous: RequestDraft };
+export type DraftStatus =
+  { kind: 'new' | 'restored' } | { kind: 'replaced'; previous: RequestDraft; text: string };
 
 interface RequestFormOptions {
   user: UserResponse;
   prefill?: RequestPrefill;
   /** Editing a queued request leaves the stored draft unchanged. */
   queueItemId?: string;
+}
+
+function getReplacedStatus(previous: RequestDraft, next: RequestDraft): DraftStatus | undefined {
+  const text = findReplacedText(previous, next);
+  return text ? { kind: 'replaced', previous, text } : undefined;
 }
 
 function buildInitialState({ user, prefill, queueItemId }: RequestFormOptions): [RequestDraft, DraftStatus] {
@@ -41,8 +47,7 @@ function buildInitialState({ user, prefill, queueItemId }: RequestFormOptions): 
   const draft = storedDraft ?? buildEmptyDraft(user.areaId);
   // With a prefill, the screen that opened the form decides between a direct and an open request.
   const values = prefill ? applyPrefill({ ...draft, targetProviderId: null }, prefill) : draft;
-  if (losesText(draft, values)) return [values, { kind: 'replaced', previous: draft }];
-  return [values, { kind: storedDraft ? 'restored' : 'new' }];
+  return [values, getReplacedStatus(draft, values) ?? { kind: storedDraft ? 'restored' : 'new' }];
 }
 
 /** The New Request form, which is stored as the user's draft at every change. */
@@ -75,7 +80,7 @@ export function useRequestForm(options: RequestFormOptions) {
   const handlePrefill = useEffectEvent((nextPrefill: RequestPrefill) => {
     const previous = form.getValues();
     const values = applyPrefill(previous, nextPrefill);
-    replaceValues(values, losesText(previous, values) ? { kind: 'replaced', previous } : { kind: 'new' });
+    replaceValues(values, getReplacedStatus(previous, values) ?? { kind: 'new' });
   });
   useEffect(() => {
     if (prefill && prefill !== appliedPrefill.current) handlePrefill(prefill);

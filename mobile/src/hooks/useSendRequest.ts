@@ -3,8 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import type { RequestForm } from './useRequestForm';
-import { invalidateRequestLists, queryClient } from '../api/queryClient';
-import { queryKeys } from '../api/queryKeys';
 import { buildRequestBody, getRejectedFields, type RequestValues } from '../forms/requestSchema';
 import { enqueueRequest } from '../services/queue';
 import { showErrorToast } from '../services/toasts';
@@ -36,12 +34,7 @@ export function useSendRequest({ form, queueItemId, onAccepted }: SendRequestOpt
   return useMutation({
     mutationFn: (values: RequestValues) =>
       enqueueRequest(buildRequestBody(queueItemId ?? randomUUID(), values), values.photos),
-    onSuccess: (result) => {
-      onAccepted();
-      if (result.status === 'queued') return;
-      queryClient.setQueryData(queryKeys.requestDetail(result.data.id), result.data);
-      invalidateRequestLists();
-    },
+    onSuccess: onAccepted,
     onError: showRejection,
     meta: { showsOwnError: true },
   });

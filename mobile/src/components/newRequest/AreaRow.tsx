@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PickerRow } from './PickerRow';
-import { useCityOfArea } from '../../hooks/useCityOfArea';
 import { useLocationNames } from '../../hooks/locations';
+import { useCityOfArea } from '../../hooks/useCityOfArea';
 import type { RequestControl } from '../../hooks/useRequestForm';
 import { LocationPicker } from '../locations/LocationPicker';
 import { Sheet } from '../ui/Sheet';

@@ -21,11 +21,11 @@ export function DraftNotice({ status, onRestore, onDiscard }: DraftNoticeProps) 
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   if (status.kind === 'replaced') {
-    const { previous } = status;
+    const { previous, text } = status;
     return (
       <Notice icon={History} title={t('compose.draft.replaced')}>
         <Text variant="secondary" numberOfLines={2}>
-          {previous.description || previous.addressText}
+          {text}
         </Text>
         <Button
           isCompact

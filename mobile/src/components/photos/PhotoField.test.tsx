@@ -1,0 +1,154 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+
+import { getIndexAfterSwipe } from './paging';
+import { PhotoField } from './PhotoField';
+import { fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { getAdapters } from '../../adapters/registry';
+import type { PhotoItem } from '../../services/photos';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('../../services/photoCompression', () => ({
+  importPhoto: async (uri: string) => {
+    if (uri === 'corrupt') throw new Error('cannot decode');
+    return { id: uri, uri: `file:///${uri}` };
+  },
+}));
+
+function StatefulPhotoField() {
+  const [photos, setPhotos] = useState<PhotoItem[]>([]);
+  return <PhotoField label="Photos" purpose="request" limit={2} value={photos} onChange={setPhotos} />;
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+async function pickFrom(sourceName: string) {
+  renderScreen(StatefulPhotoField);
+  fireEvent.press(await findButton('Add a photo'));
+  const sourceButton = await findButton(sourceName);
+  await act(async () => fireEvent.press(sourceButton));
+}
+
+function pickFromLibrary(...uris: string[]) {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: uris.map((uri) => ({ uri })) } as never);
+  return pickFrom('Choose from library');
+}
+
+function takePhoto({ granted }: { granted: boolean }) {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
+  return pickFrom('Take a photo');
+}
+
+beforeEach(() => fakeApi.stubRoute('POST /media', { path: '/media/uploaded' }));
+
+test('uploads each picked photo', async () => {
+  await pickFromLibrary('a', 'b');
+
+  await findButton('Photo 2 of 2');
+  expect(fakeApi.getCalls('POST /media').map(({ body }) => body)).toMatchObject([{ id: 'a' }, { id: 'b' }]);
+});
+
+test('keeps no more photos than the limit', async () => {
+  await pickFromLibrary('a', 'b', 'c');
+
+  expect(await findButton('Photo 2 of 2')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+});
+
+test('keeps the other photos when one cannot be decoded', async () => {
+  await pickFromLibrary('corrupt', 'b');
+
+  expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('shows the progress of an upload', async () => {
+  let failUpload = () => {};
+  jest.mocked(getAdapters().files.uploadFile).mockImplementation((_uri, { onProgress }) => {
+    onProgress(0.4);
+    return new Promise((_resolve, reject) => (failUpload = reject));
+  });
+
+  await pickFromLibrary('a');
+
+  expect(await findButton(/uploading 40%/)).toBeOnTheScreen();
+  await act(async () => failUpload());
+});
+
+test('retries a failed upload on a press', async () => {
+  fakeApi.stubError('POST /media', 503, 'storage_unavailable');
+  await pickFromLibrary('a');
+  const failedPhoto = await findButton(/upload failed/);
+
+  fakeApi.stubRoute('POST /media', { path: '/media/a' });
+  fireEvent.press(failedPhoto);
+
+  expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('uploads a photo picked offline once the connection returns', async () => {
+  onlineManager.setOnline(false);
+  await pickFromLibrary('a');
+  await findButton(/waiting for connection/);
+
+  act(() => onlineManager.setOnline(true));
+
+  expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('deletes the file of a removed photo', async () => {
+  await pickFromLibrary('a');
+
+  fireEvent.press(await findButton('Remove: Photo 1 of 1'));
+
+  expect(getAdapters().files.deleteFile).toHaveBeenCalledWith('file:///a');
+});
+
+test('opens the settings after camera access is denied', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await takePhoto({ granted: false });
+
+  fireEvent.press(await findButton('Open settings'));
+
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('adds nothing when the camera is cancelled', async () => {
+  jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await takePhoto({ granted: true });
+
+  expect(screen.getByText(/0 \/ 2/)).toBeOnTheScreen();
+});
+
+test('pages through the photos in the viewer', async () => {
+  await pickFromLibrary('a', 'b');
+  fireEvent.press(await findButton('Photo 1 of 2'));
+
+  fireEvent.press(await findButton('Next photo'));
+
+  expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a left swipe advances in LTR', -200, 0, 390, 2],
+  ['a right swipe advances in RTL', 200, 0, -390, 2],
+  ['a left swipe goes back in RTL', -200, 0, -390, 0],
+  ['a short drag keeps the page', -40, 0, 390, 1],
+  ['a short fling advances', -40, -900, 390, 2],
+])('%s', (_name, translationX, velocityX, pageOffset, expectedIndex) => {
+  expect(getIndexAfterSwipe({ translationX, velocityX }, 1, 3, pageOffset)).toBe(expectedIndex);
+});
+
+test('a swipe stops at the last page', () => {
+  expect(getIndexAfterSwipe({ translationX: -300, velocityX: 0 }, 2, 3, 390)).toBe(2);
+});
