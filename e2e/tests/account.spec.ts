@@ -25,6 +25,19 @@ test('an active job blocks deletion until it is cancelled', async ({ openApp }) 
   await expect(customer.get('/me')).rejects.toThrow('status=401');
 });
 
+test('a new customer changes their phone number and becomes a provider', async ({ openApp }) => {
+  const app = await openApp(await createCustomer());
+  await app.openTab('Account');
+
+  await app.pressButton('Edit my details');
+  await app.getField('Mobile number').fill('٠٥٦٩ ١٢٣ ٤٥٦');
+  await app.selectOption('I offer services');
+  await app.pressButton('Save');
+
+  await expect(app.getText('0569 123 456')).toBeVisible();
+  await expect(app.page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+});
+
 test('signing out returns to the guest account tab', async ({ openApp }) => {
   const customer = await createCustomer();
   const app = await openApp(customer);

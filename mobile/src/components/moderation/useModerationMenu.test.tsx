@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useModerationMenu } from './useModerationMenu';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigationRef';
 import { OverflowMenu } from '../ui/OverflowMenu';
@@ -19,20 +20,16 @@ function Menu() {
   );
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function selectMenuItem(name: string) {
-  await pressButton('More options');
-  await pressButton(name);
+  await pressLastButton('More options');
+  await pressLastButton(name);
 }
 
 async function submitReport() {
   await selectMenuItem('Report message');
   fireEvent.press(screen.getByRole('radio', { name: 'Spam' }));
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), ' Advertises a shop ');
-  await pressButton('Send report');
+  await pressLastButton('Send report');
 }
 
 beforeEach(() => fakeApi.stubRoute('GET /blocks', buildPage([])));
@@ -53,7 +50,7 @@ test('requires a reason for a report', async () => {
   renderScreen(Menu);
 
   await selectMenuItem('Report message');
-  await pressButton('Send report');
+  await pressLastButton('Send report');
 
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
@@ -75,7 +72,7 @@ test('blocks only after the confirmation', async () => {
   await selectMenuItem('Block');
   await screen.findByText('Pending offers between you end.');
   expect(fakeApi.getCalls('PUT /blocks/provider-1')).toHaveLength(0);
-  await pressButton('Block');
+  await pressLastButton('Block');
 
   await waitFor(() => expect(fakeApi.getCalls('PUT /blocks/provider-1')).toHaveLength(1));
 });
@@ -88,7 +85,7 @@ test('unblocks a user who is on a later page of the blocks', async () => {
   renderScreen(Menu);
 
   await selectMenuItem('Unblock');
-  await pressButton('Unblock');
+  await pressLastButton('Unblock');
 
   expect(await screen.findByText('User unblocked')).toBeOnTheScreen();
 });

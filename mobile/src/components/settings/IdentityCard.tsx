@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UserResponse } from '../../api/schema';
 import { formatPhone } from '../../format/phone';
-import { joinWithDots } from '../../format/text';
+import { isolateLtr } from '../../format/text';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -14,18 +14,18 @@ import { Text } from '../ui/Text';
 export function IdentityCard({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const roleName = t(`settings.roles.${user.role ?? 'customer'}`);
   return (
     <Card>
       <Row gap="md">
         <Avatar name={user.displayName} size={56} />
         <Column gap="none" grows>
+          <Text variant="overline">{t(`settings.roles.${user.role ?? 'customer'}`)}</Text>
           <Text variant="cardTitle" weight="bold" numberOfLines={2}>
             {user.displayName}
           </Text>
-          <Text variant="secondary">{joinWithDots(roleName, user.phone && formatPhone(user.phone))}</Text>
+          {user.phone && <Text variant="secondary">{formatPhone(user.phone)}</Text>}
           <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {user.email}
+            {user.email && isolateLtr(user.email)}
           </Text>
         </Column>
         <IconButton

@@ -8,16 +8,12 @@ import { ReviewerReportScreen } from './ReviewerReportScreen';
 import { SuspendedCustomersScreen } from './SuspendedCustomersScreen';
 import { buildUser, CREATED_AT } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildApplication, buildQueuedReport } from '../../../test/reviewerBuilders';
 
 const user = buildUser({ id: 'reviewer-1', role: 'reviewer' });
 const PROVIDER_PATH = '/reviewer/providers/provider-1';
-
-/** A sheet's button comes after the footer button of the same name. */
-async function pressLastButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-}
 
 function renderProvider(overrides = {}) {
   fakeApi.stubRoute(`GET ${PROVIDER_PATH}`, buildApplication(overrides));

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { ContactFields } from '../../components/auth/ContactFields';
 import { RoleChoice, type SelectableRole } from '../../components/auth/RoleChoice';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +12,6 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { Column } from '../../components/ui/Stack';
 import { useDiscardConfirmation } from '../../components/ui/useDiscardConfirmation';
-import { queryKeys } from '../../api/queryKeys';
 import { useContactForm } from '../../hooks/useContactForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../stores/session';

@@ -7,15 +7,11 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { EditAccountScreen } from './EditAccountScreen';
 import { buildProviderUser, buildUser, CREATED_AT, REQUEST_BASE } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { enqueueFavourite } from '../../services/queue';
 import { usePreferencesStore } from '../../stores/preferences';
 import { useSessionStore } from '../../stores/session';
-
-/** A sheet's button comes after the screen's button of the same name. */
-async function pressLastButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-}
 
 describe('the account tab', () => {
   test('offers a guest sign-in and no account actions', async () => {
