@@ -7,6 +7,7 @@ import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { UserResponse } from '../api/schema';
+import { clearApplicationDraft } from '../stores/applicationDraft';
 import { clearChatDrafts } from '../stores/chatDrafts';
 import { clearDrafts } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
@@ -74,6 +75,7 @@ export async function clearSession(): Promise<void> {
   const { user } = useSessionStore.getState();
   useSessionStore.setState({ token: null, user: null, isExpired: false });
   clearDrafts();
+  clearApplicationDraft();
   clearChatDrafts();
   await Promise.allSettled([
     user && deleteQueuedItems(user.id),

@@ -5,6 +5,7 @@ import { watchConnectivity } from './connectivity';
 import { applyLayoutDirection } from './language';
 import { restoreQueryCache } from './queryPersistence';
 import { restoreSession } from './session';
+import { useApplicationDraftStore } from '../stores/applicationDraft';
 import { useChatDraftStore } from '../stores/chatDrafts';
 import { useDraftsStore } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
@@ -20,6 +21,7 @@ export async function startApp(): Promise<StartupResult> {
   await Promise.allSettled([
     usePreferencesStore.persist.rehydrate(),
     restoreSession().then(restoreQueryCache),
+    useApplicationDraftStore.persist.rehydrate(),
     useDraftsStore.persist.rehydrate(),
     useChatDraftStore.persist.rehydrate(),
     loadFonts(FONT_ASSETS),

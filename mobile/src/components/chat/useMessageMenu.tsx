@@ -25,26 +25,26 @@ export function useMessageMenu(): MessageMenu {
     setMessage(selectedMessage);
     setIsOpen(true);
   };
+  const actionRows = moderation.menuItems.map((item) => (
+    <ListRow
+      key={item.title}
+      {...item}
+      trailing={null}
+      onPress={() => {
+        setIsOpen(false);
+        item.onPress();
+      }}
+    />
+  ));
   const sheets = (
     <>
       {isOpen && (
-        <Sheet title={t('chat.messageOptions')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('chat.messageOptions')} onClose={() => setIsOpen(false)} footer={actionRows}>
           {message?.text ? (
             <Text selectable color="textSecondary">
               {message.text}
             </Text>
           ) : null}
-          {moderation.menuItems.map((item) => (
-            <ListRow
-              key={item.title}
-              {...item}
-              trailing={null}
-              onPress={() => {
-                setIsOpen(false);
-                item.onPress();
-              }}
-            />
-          ))}
         </Sheet>
       )}
       {moderation.sheet}

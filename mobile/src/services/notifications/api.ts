@@ -1,7 +1,7 @@
 import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 
-import { callApi } from '../../api/client';
 import { notificationKeys } from './queryKeys';
+import { callApi } from '../../api/client';
 import type { NotificationResponse, PageNotificationResponse, UnreadCount } from '../../api/schema';
 import { patchQueryData } from '../realtime/queryRefresh';
 

@@ -1,5 +1,6 @@
 import { settingsQuery } from './api';
 import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
+import { notificationKeys } from './queryKeys';
 import { getNotificationDetail, getNotificationTitle } from './text';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
@@ -57,5 +58,6 @@ export function handleNotification(notification: NotificationResponse): void {
   } else if (notification.type !== 'message_received') {
     // The chat's read receipt already covers a message.
     readNotification(notification);
+    scheduleRefresh(notificationKeys.list);
   }
 }

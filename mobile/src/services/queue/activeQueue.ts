@@ -7,6 +7,7 @@ import { OfflineQueue } from './OfflineQueue';
 import { deleteStoredItems } from './storage';
 import type { ApiError } from '../../api/errors';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { navigationRef } from '../../navigation/navigationRef';
 import { useQueueStore } from '../../stores/queue';
 import { useSessionStore } from '../../stores/session';
 import { getRetryDelayMs } from '../backoff';
@@ -31,13 +32,24 @@ function handleDelivered(item: QueueItem, response: unknown): void {
   void deletePhotoFiles(item.photos);
 }
 
+function showFailedItem({ kind, body }: QueueItem): void {
+  const options = { pop: true };
+  if (kind === 'request') navigationRef.navigate('Tabs', { screen: 'MyRequests' }, options);
+  if (kind === 'offer') navigationRef.navigate('Tabs', { screen: 'MyOffers' }, options);
+  if (kind === 'message')
+    navigationRef.navigate('Chat', { requestId: body.requestId, providerId: body.providerId }, options);
+}
+
 function handleRejected(item: QueueItem, error: ApiError): void {
   refreshAfterRejection(item);
   // A favourite has no card on which to edit or delete it.
   if (item.kind === 'favourite') void activeQueue?.removeItem(item.id);
   const listener = outcomeListeners.get(item.id);
-  if (listener) listener({ error });
-  else showToast('error', t(`queue.notSent.${item.kind}`), { detail: getErrorMessage(error) });
+  if (listener) return listener({ error });
+  showToast('error', t(`queue.notSent.${item.kind}`), {
+    detail: getErrorMessage(error),
+    onPress: () => showFailedItem(item),
+  });
 }
 
 function handleDeferred(item: QueueItem): void {
