@@ -13,7 +13,7 @@ const DESCRIPTION = 'في مي بتنقط تحت المجلى. التسريب م
 test('request lists', async ({ openApp, capture }) => {
   const app = await openApp(await signIn('layla'));
   await app.openTab('MyRequests');
-  await expect(app.getText(app.t('requests.list.compare'))).toBeVisible();
+  await expect(app.getButton(new RegExp(app.t('requests.list.compare')))).toBeVisible();
   await capture(app, 'requests-active');
   await app.selectOption(app.t('requests.list.history'));
   await capture(app, 'requests-history');

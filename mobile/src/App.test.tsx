@@ -5,7 +5,11 @@ import { createFakeAdapters } from '../test/fakeAdapters';
 import { fakeApi } from '../test/fakeApi';
 import { App } from './App';
 
-jest.mock('expo-constants', () => ({ __esModule: true, ...jest.requireActual('expo-constants'), default: { expoConfig: { version: '1.9.0' } } }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: { expoConfig: { version: '1.9.0' } },
+}));
 
 // React and the cache persister log the failures that these tests cause.
 beforeAll(() => {
@@ -17,14 +21,17 @@ function launchApp() {
   render(<App adapters={createFakeAdapters()} />);
 }
 
-test.each(['{"state":', '{"state":{"user":7,"language":"xx","location":1},"version":1}'])('starts when every persisted value is %s', async (value) => {
-  const names = ['preferences', 'session', 'query-cache', 'drafts', 'chat-drafts', 'application-draft'];
-  await AsyncStorage.multiSet(names.map((name) => [`mizan.${name}`, value]));
+test.each(['{"state":', '{"state":{"user":7,"language":"xx","location":1},"version":1}'])(
+  'starts when every persisted value is %s',
+  async (value) => {
+    const names = ['preferences', 'session', 'query-cache', 'drafts', 'chat-drafts', 'application-draft'];
+    await AsyncStorage.multiSet(names.map((name) => [`mizan.${name}`, value]));
 
-  launchApp();
+    launchApp();
 
-  expect(await screen.findByText('What needs fixing?')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('What needs fixing?')).toBeOnTheScreen();
+  },
+);
 
 test('an app below the minimum version asks for an update', async () => {
   fakeApi.stubRoute('GET /health', { status: 'ok', minimumAppVersion: '1.10.0' });

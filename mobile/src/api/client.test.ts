@@ -8,7 +8,10 @@ const getMe = (timeoutMs) => callApi((api) => api.GET('/me'), timeoutMs);
 test('an error response rejects with its code and field errors', async () => {
   fakeApi.stubError('GET /me', 422, 'validation_failed', { phone: 'invalid' });
 
-  await expect(getMe()).rejects.toMatchObject({ code: 'validation_failed', fieldErrors: { phone: 'invalid' } });
+  await expect(getMe()).rejects.toMatchObject({
+    code: 'validation_failed',
+    fieldErrors: { phone: 'invalid' },
+  });
 });
 
 test("a proxy's error page is a transient error", async () => {
@@ -18,7 +21,8 @@ test("a proxy's error page is a transient error", async () => {
 });
 
 test('a call that gets no response ends as a network error', async () => {
-  globalThis.fetch = (request) => new Promise((_, reject) => request.signal.addEventListener('abort', () => reject(new Error('aborted'))));
+  globalThis.fetch = (request) =>
+    new Promise((_, reject) => request.signal.addEventListener('abort', () => reject(new Error('aborted'))));
 
   await expect(getMe(1)).rejects.toMatchObject({ code: 'network_error' });
 });

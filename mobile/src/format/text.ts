@@ -1,3 +1,7 @@
+import { I18nManager } from 'react-native';
+
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
@@ -42,9 +46,11 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+/** Orders the parts in the direction of the interface, whatever the language of each. */
 export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
-  return parts
+  const text = parts
     .filter((part): part is string => Boolean(part))
     .map(isolateText)
     .join(' · ');
+  return text && `${I18nManager.isRTL ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK}${text}`;
 }

@@ -5,7 +5,9 @@ import { en } from './en';
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 function flatten(tree, prefix = '') {
-  return Object.entries(tree).flatMap(([key, value]) => (typeof value === 'string' ? [[`${prefix}${key}`, value]] : flatten(value, `${prefix}${key}.`)));
+  return Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[`${prefix}${key}`, value]] : flatten(value, `${prefix}${key}.`),
+  );
 }
 
 const TEXTS = { ar: Object.fromEntries(flatten(ar)), en: Object.fromEntries(flatten(en)) };
@@ -26,7 +28,9 @@ test.each(['ar', 'en'])('%s has every plural form of each counted text', (langua
   const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
   const pluralKeys = Object.keys({ ...TEXTS.ar, ...TEXTS.en }).filter((key) => PLURAL_SUFFIX.test(key));
 
-  const expectedKeys = pluralKeys.flatMap((key) => forms.map((form) => key.replace(PLURAL_SUFFIX, `_${form}`)));
+  const expectedKeys = pluralKeys.flatMap((key) =>
+    forms.map((form) => key.replace(PLURAL_SUFFIX, `_${form}`)),
+  );
 
   expect(expectedKeys.filter((key) => !TEXTS[language][key])).toEqual([]);
 });
@@ -38,7 +42,11 @@ test.each(['ar', 'en'])('%s translates every error code of the server', (languag
 });
 
 test('both languages use the same placeholders', () => {
-  const differingKeys = Object.keys(TEXTS.en).filter((key) => !PLURAL_SUFFIX.test(key) && String(getPlaceholders(TEXTS.en[key])) !== String(getPlaceholders(TEXTS.ar[key])));
+  const differingKeys = Object.keys(TEXTS.en).filter(
+    (key) =>
+      !PLURAL_SUFFIX.test(key) &&
+      String(getPlaceholders(TEXTS.en[key])) !== String(getPlaceholders(TEXTS.ar[key])),
+  );
 
   expect(differingKeys).toEqual([]);
 });

@@ -1,9 +1,18 @@
 import { buildReceivedOffer } from '../../test/builders';
 import { getLeadingCriteria, isWideEstimate, selectLatestOffers, sortOffers } from './offerComparison';
 
-const cheapest = buildReceivedOffer({ id: 'cheapest', maxTotal: 180, arrivalMinutes: 120 }, { ratingAverage: null, ratingCount: 0 });
-const fastest = buildReceivedOffer({ id: 'fastest', maxTotal: 280, arrivalMinutes: 20 }, { ratingAverage: 4.5 });
-const bestRated = buildReceivedOffer({ id: 'bestRated', maxTotal: 250, arrivalMinutes: 45 }, { ratingAverage: 4.9 });
+const cheapest = buildReceivedOffer(
+  { id: 'cheapest', maxTotal: 180, arrivalMinutes: 120 },
+  { ratingAverage: null, ratingCount: 0 },
+);
+const fastest = buildReceivedOffer(
+  { id: 'fastest', maxTotal: 280, arrivalMinutes: 20 },
+  { ratingAverage: 4.5 },
+);
+const bestRated = buildReceivedOffer(
+  { id: 'bestRated', maxTotal: 250, arrivalMinutes: 45 },
+  { ratingAverage: 4.9 },
+);
 const offers = [fastest, bestRated, cheapest];
 
 test.each([
@@ -15,7 +24,11 @@ test.each([
 });
 
 test('each offer leads in the criterion that it wins', () => {
-  expect(offers.map((offer) => getLeadingCriteria(offer, offers))).toEqual([['arrival'], ['rating'], ['total']]);
+  expect(offers.map((offer) => getLeadingCriteria(offer, offers))).toEqual([
+    ['arrival'],
+    ['rating'],
+    ['total'],
+  ]);
 });
 
 test('a single offer leads in nothing', () => {
@@ -23,7 +36,9 @@ test('a single offer leads in nothing', () => {
 });
 
 test('a withdrawn offer does not take the lead', () => {
-  expect(getLeadingCriteria(bestRated, [{ ...cheapest, status: 'withdrawn' }, bestRated, fastest])).toContain('total');
+  expect(getLeadingCriteria(bestRated, [{ ...cheapest, status: 'withdrawn' }, bestRated, fastest])).toContain(
+    'total',
+  );
 });
 
 test.each([

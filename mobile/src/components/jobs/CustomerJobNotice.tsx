@@ -16,7 +16,9 @@ import { Quote } from '../ui/Quote';
 function CancellationNotice({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { cancelledBy, cancelReason, acceptedOffer, isInspectionFeeOwed } = request;
-  const title = t(cancelledBy === 'provider' ? 'requests.ended.cancelledByProvider' : 'requests.ended.cancelledByYou');
+  const title = t(
+    cancelledBy === 'provider' ? 'requests.ended.cancelledByProvider' : 'requests.ended.cancelledByYou',
+  );
   return (
     <Notice icon={CircleX} title={title}>
       <Quote text={cancelReason} />

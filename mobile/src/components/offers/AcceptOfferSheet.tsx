@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DetailRow } from '../ui/DetailRow';
 import { Hint } from '../ui/Hint';
+import { Quote } from '../ui/Quote';
 
 export function AcceptOfferSheet({ offer, onClose }: { offer: ReceivedOffer; onClose(): void }) {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function AcceptOfferSheet({ offer, onClose }: { offer: ReceivedOffer; onC
         <DetailRow label={t('requests.offers.arrivesIn')} value={formatDuration(offer.arrivalMinutes)} />
         <OfferTerms offer={offer} />
       </Card>
+      <Quote text={offer.note} />
       <Hint text={t('requests.offers.acceptText')} />
     </ConfirmSheet>
   );

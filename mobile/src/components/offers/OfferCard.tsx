@@ -91,7 +91,7 @@ export function OfferCard({ offer, leadingCriteria, canAccept }: OfferCardProps)
         <Term label={t('requests.price.estimate')} value={formatMoneyRange(offer.estMin, offer.estMax)} />
         <Term label={t('requests.offers.arrivesIn')} value={formatDuration(offer.arrivalMinutes)} />
       </Row>
-      <Quote text={offer.note} />
+      <Quote text={offer.note} numberOfLines={2} />
       {isWideEstimate(offer) && <Hint tone="warning" text={t('requests.offers.wideEstimate')} />}
       <Divider />
       <Row wraps justify="space-between">

@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { formatName } from '../../format/names';
 import { formatPhone } from '../../format/phone';
@@ -11,6 +12,9 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+
+/** On a narrower screen the phone number would wrap. */
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface ContactCardProps {
   requestId: string;
@@ -27,11 +31,13 @@ export function ContactCard({
   children,
 }: ContactCardProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   return (
     <Card>
       <Row>
         <Row gap="md" grows>
-          <Avatar name={displayName} />
+          {hasRoomForAvatar && <Avatar name={displayName} />}
           <Column gap="none" grows>
             <Text variant="cardTitle" numberOfLines={2}>
               {formatName(displayName)}

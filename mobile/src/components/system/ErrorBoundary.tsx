@@ -18,7 +18,12 @@ function RecoveryScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={null}>
-      <EmptyState icon={TriangleAlert} tone="neutral" title={t('common.crash.title')} message={t('common.crash.message')}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="neutral"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      >
         <Button label={t('common.crash.restart')} onPress={() => void restartApp()} />
       </EmptyState>
     </Screen>

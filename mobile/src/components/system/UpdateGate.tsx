@@ -18,7 +18,11 @@ const HEALTH_STALE_TIME_MS = 60 * 60 * 1000;
 /** Replaces the app with an update screen when the server no longer supports this version. */
 export function UpdateGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { data: health } = useQuery({ queryKey: queryKeys.health, queryFn: () => callApi((api) => api.GET('/health')), staleTime: HEALTH_STALE_TIME_MS });
+  const { data: health } = useQuery({
+    queryKey: queryKeys.health,
+    queryFn: () => callApi((api) => api.GET('/health')),
+    staleTime: HEALTH_STALE_TIME_MS,
+  });
   const { version, ios, android } = Constants.expoConfig ?? {};
   if (!health || !version || !isOlderVersion(version, health.minimumAppVersion)) return children;
 

@@ -4,7 +4,11 @@ import { Text } from './Text';
 import { isolateText } from '../../format/text';
 
 /** Another user's words, such as a note or a reason. */
-export function Quote({ text }: { text: string | null }) {
+export function Quote({ text, numberOfLines }: { text: string | null; numberOfLines?: number }) {
   const { t } = useTranslation();
-  return text ? <Text variant="secondary">{t('common.quote', { text: isolateText(text) })}</Text> : null;
+  return text ? (
+    <Text variant="secondary" numberOfLines={numberOfLines}>
+      {t('common.quote', { text: isolateText(text) })}
+    </Text>
+  ) : null;
 }

@@ -60,5 +60,6 @@ const alignments = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // A user's text keeps its own direction in either interface language.
+  text: { flexShrink: 1, writingDirection: 'auto' },
 });

@@ -10,7 +10,13 @@ import { ProviderListScreen } from './ProviderListScreen';
 import { ProviderProfileScreen } from './ProviderProfileScreen';
 
 function buildProfile(overrides = {}) {
-  const details = { bio: 'Pipes and taps', fields: ['plumbing'], cityId: 'nablus', areaIds: ['nablus-rafidia'], portfolio: [] };
+  const details = {
+    bio: 'Pipes and taps',
+    fields: ['plumbing'],
+    cityId: 'nablus',
+    areaIds: ['nablus-rafidia'],
+    portfolio: [],
+  };
   return { ...buildProviderSummary(), ...details, ...overrides };
 }
 
@@ -45,7 +51,9 @@ test('the list sorts by jobs on the server', async () => {
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Most jobs' }));
 
-  await waitFor(() => expect(getLastListQuery()).toEqual({ field: 'plumbing', area: 'nablus-rafidia', sort: 'jobs' }));
+  await waitFor(() =>
+    expect(getLastListQuery()).toEqual({ field: 'plumbing', area: 'nablus-rafidia', sort: 'jobs' }),
+  );
 });
 
 test('an empty area widens to the whole city', async () => {

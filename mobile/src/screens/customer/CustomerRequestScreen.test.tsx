@@ -6,7 +6,15 @@ import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { CustomerRequestScreen } from './CustomerRequestScreen';
 
-const PENDING_PRICE = { id: 'change-1', amount: 350, totalPrice: 400, reason: 'Corroded pipe', status: 'pending', createdAt: CREATED_AT, decidedAt: null };
+const PENDING_PRICE = {
+  id: 'change-1',
+  amount: 350,
+  totalPrice: 400,
+  reason: 'Corroded pipe',
+  status: 'pending',
+  createdAt: CREATED_AT,
+  decidedAt: null,
+};
 
 function renderRequest(request, offers = []) {
   fakeApi.stubRoute('GET /requests/request-1', request);
@@ -61,8 +69,18 @@ test("dials the provider's local number", async () => {
 });
 
 test('approves the price change that is on screen', async () => {
-  renderRequest(buildJob({ status: 'price_set', pendingPrice: 350, priceChanges: [PENDING_PRICE], allowedActions: ['decide_price'] }));
-  fakeApi.stubRoute('POST /price-changes/change-1/approve', buildJob({ status: 'price_set', finalPrice: 350, totalPrice: 400 }));
+  renderRequest(
+    buildJob({
+      status: 'price_set',
+      pendingPrice: 350,
+      priceChanges: [PENDING_PRICE],
+      allowedActions: ['decide_price'],
+    }),
+  );
+  fakeApi.stubRoute(
+    'POST /price-changes/change-1/approve',
+    buildJob({ status: 'price_set', finalPrice: 350, totalPrice: 400 }),
+  );
 
   await pressButton('Approve');
 
