@@ -11,7 +11,8 @@ DIGRAPHS = {"sh": "4", "ch": "4", "kh": "5", "gh": "8", "th": "t"}
 DOUBLED_CONSONANT = re.compile(r"([^aeiou])(?=\1)")
 ARABIC_CONSONANT = re.compile("[^أاوية]")
 LATIN_CONSONANT = re.compile("[^aeiouwy]")
-DELETE_VOWELS = str.maketrans("", "", "أاويةaeiouwy")
+VOWELS = "أاويةaeiouwy"
+DELETE_VOWELS = str.maketrans("", "", VOWELS)
 LATIN_VOWELS = {"أ": set("aeiou"), "ا": set("a"), "و": set("ouw"), "ي": set("iey"), "ة": set("aei")}
 LONG_VOWEL = re.compile("w|y|ee|oo|ou|aa|ei|ai")
 
@@ -27,30 +28,36 @@ def convert_arabic_to_sounds(word: str) -> str:
     return re.sub("^ا", "أ", re.sub("ه$", "ة", word)).translate(ARABIC_SOUNDS)
 
 
+def create_index_key(sounds: str) -> tuple[str, bool]:
+    """Return what both scripts always write: the consonants, and whether the word ends in a vowel."""
+    return sounds.translate(DELETE_VOWELS), sounds[-1] in VOWELS
+
+
 def has_matching_vowels(arabic_groups: list[str], latin_groups: list[str]) -> bool:
-    """Compare the vowels between consonants. Arabic omits only short vowels inside a word."""
-    if latin_groups[-1] and not arabic_groups[-1]:
-        return False
-    for arabic, latin in zip(arabic_groups, latin_groups, strict=True):
-        if latin and not arabic and LONG_VOWEL.search(latin):
-            return False
+    """Compare the vowels between consonants. Arabic omits only short vowels."""
+    for index, arabic in enumerate(arabic_groups):
+        latin = latin_groups[index]
         for vowel in arabic:
             if LATIN_VOWELS[vowel].isdisjoint(latin):
                 return False
+        if latin and not arabic and LONG_VOWEL.search(latin):
+            return False
+        # A lone alef is no diphthong: "may" is مي (water), not the negation ما.
+        if arabic == "ا" and latin[-1] in "iy":
+            return False
     return True
 
 
 class ArabiziIndex:
     def __init__(self, arabic_words: Iterable[str]) -> None:
-        self.entries_by_consonants: dict[str, list[tuple[str, list[str]]]] = defaultdict(list)
+        self.entries_by_key: dict[tuple[str, bool], list[tuple[str, list[str]]]] = defaultdict(list)
         for word in arabic_words:
             sounds = convert_arabic_to_sounds(word)
-            entry = (word, ARABIC_CONSONANT.split(sounds))
-            self.entries_by_consonants[sounds.translate(DELETE_VOWELS)].append(entry)
+            self.entries_by_key[create_index_key(sounds)].append((word, ARABIC_CONSONANT.split(sounds)))
 
     def find_words(self, sounds: str) -> list[str]:
         """Return the words that match `sounds`, a result of `convert_latin_to_sounds`."""
-        entries = self.entries_by_consonants.get(sounds.translate(DELETE_VOWELS))
+        entries = self.entries_by_key.get(create_index_key(sounds))
         if not entries:
             return []
         latin_groups = LATIN_CONSONANT.split(sounds)

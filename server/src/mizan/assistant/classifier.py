@@ -1,5 +1,7 @@
 """Chooses the field from the scores and from what the user asks for."""
 
+from itertools import pairwise
+
 from mizan.assistant.context import Context
 from mizan.assistant.data_files import INTENTS
 from mizan.assistant.lexicon import Lexicon
@@ -20,28 +22,36 @@ def is_incidental(intent: str, index: int, context: Context) -> bool:
     """Return whether buying is mentioned too late in the text to be its subject."""
     if context.is_in_opening(index):
         return False
-    return intent == "availability" or (intent == "purchase" and context.title_length is not None)
+    return intent in ("availability", "price") or (intent == "purchase" and context.title_length is not None)
 
 
 def find_intents(tokens: list[Token], context: Context) -> set[str]:
     """Return the names of the matching lists of data/intents.toml."""
+    matches = [
+        match
+        for match in INTENT_LEXICON.find_matches(tokens)
+        if not context.is_negated(match.start) and match.start not in context.finished
+    ]
     intents = {
-        label
-        for start, _, labels in INTENT_LEXICON.find_matches(tokens)
-        if not context.is_negated(start) and start not in context.finished
-        for label in labels
-        if not is_incidental(label, start, context)
+        label for start, _, labels in matches for label in labels if not is_incidental(label, start, context)
     }
-    return intents - {"neutral"}
+    wants_goods = any(
+        "wanting" in first.labels and "goods" in second.labels and first.end == second.start
+        for first, second in pairwise(matches)
+        if context.is_in_opening(first.start)
+    )
+    return (intents - {"neutral", "wanting", "goods"}) | ({"price"} if wants_goods else set())
 
 
-def is_purchase(intents: set[str], evidence: list[Evidence]) -> bool:
+def is_purchase(intents: set[str], evidence: list[Evidence], has_symptom: bool) -> bool:
     needs_labour = "labour" in intents or any(item.names_trade for item in evidence)
     if needs_labour and "own_labour" not in intents:
         return False
     if not evidence:
         return "purchase" in intents
-    return evidence[0].field is not None and not intents.isdisjoint(("purchase", "availability"))
+    asks_item_price = "price" in intents and "fault" not in intents and not has_symptom
+    wants_item = asks_item_price or not intents.isdisjoint(("purchase", "availability"))
+    return evidence[0].field is not None and wants_item
 
 
 def select_best_fields(evidence: list[Evidence], min_strength: float, context: Context) -> list[ServiceField]:
@@ -69,7 +79,7 @@ def classify_tokens(tokens: list[Token], context: Context, is_hazard: bool) -> l
     has_intent = bool(intents - {"own_labour"} or context.absent)
     unrelated_factor = 1 if has_intent or has_symptom else UNRELATED_FACTOR_WITHOUT_INTENT
     evidence = collect_evidence(open_matches, tokens, context, unrelated_factor)
-    if is_purchase(intents, evidence):
+    if is_purchase(intents, evidence, has_symptom):
         return [ServiceField.SUPPLIES]
 
     min_strength = max(

@@ -77,6 +77,7 @@ def read_data_file(name: str, model: type[ModelT]) -> ModelT:
 class VocabularyFile(DataModel):
     trades: Terms = frozenset()
     decisive: Terms = frozenset()
+    main_objects: Terms = frozenset()
     materials: Terms = frozenset()
     objects: Terms = frozenset()
     symptoms: Terms = frozenset()
@@ -100,6 +101,9 @@ class ContextFile(DataModel):
 class IntentFile(DataModel):
     purchase: Terms
     availability: Terms
+    price: Terms
+    wanting: Terms
+    goods: Terms
     labour: Terms
     own_labour: Terms
     request: Terms

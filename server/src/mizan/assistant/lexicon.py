@@ -12,7 +12,7 @@ LabelT = TypeVar("LabelT")
 class Match(NamedTuple, Generic[LabelT]):
     start: int
     end: int
-    labels: set[LabelT]
+    labels: frozenset[LabelT]
 
 
 def is_redundant(match: Match[LabelT], previous: Match[LabelT]) -> bool:
@@ -23,7 +23,7 @@ def is_redundant(match: Match[LabelT], previous: Match[LabelT]) -> bool:
 class TrieNode(Generic[LabelT]):
     def __init__(self) -> None:
         self.children: dict[str, TrieNode[LabelT]] = {}
-        self.labels: set[LabelT] = set()
+        self.labels: frozenset[LabelT] = frozenset()
 
 
 class Lexicon(Generic[LabelT]):
@@ -34,23 +34,23 @@ class Lexicon(Generic[LabelT]):
                 node = self.root
                 for word in term:
                     node = node.children.setdefault(word, TrieNode())
-                node.labels.add(label)
+                node.labels |= {label}
         self.first_words = frozenset(self.root.children)
 
     def find_longest_match(self, tokens: list[Token], start: int) -> Match[LabelT] | None:
-        match = None
-        nodes = [self.root]
-        end = start
-        while nodes and end < len(tokens):
-            stems = tokens[end].stems
-            end += 1
-            nodes = [node.children[stem] for node in nodes for stem in stems if stem in node.children]
-            labels: set[LabelT] = set()
-            for node in nodes:
-                labels |= node.labels
-            if labels:
-                match = Match(start, end, labels)
-        return match
+        """Search the trie breadth-first, since a token can have several stems."""
+        longest_end = start
+        labels: frozenset[LabelT] = frozenset()
+        pending = [(self.root, start)]
+        for node, index in pending:
+            if node.labels:
+                labels = labels | node.labels if index == longest_end else node.labels
+                longest_end = index
+            if node.children and index < len(tokens):
+                for stem in tokens[index].stems:
+                    if child := node.children.get(stem):
+                        pending.append((child, index + 1))
+        return Match(start, longest_end, labels) if labels else None
 
     def find_matches(self, tokens: list[Token]) -> list[Match[LabelT]]:
         """A term hides the terms inside it: "water heater" does not also match "heater"."""

@@ -12,13 +12,15 @@ from mizan.models.enums import ServiceField
 WEIGHT_BY_SECTION = {
     "trades": 12,
     "decisive": 10,
+    "main_objects": 8,
     "materials": 5,
     "objects": 4,
     "symptoms": 3,
     "related": 2,
     "hints": 1,
 }
-TYPO_FACTOR = 0.75
+TYPO_FACTOR = 0.7
+BODY_FACTOR = 0.25
 
 # A field and a section of its vocabulary. The field None stands for everyday topics.
 FieldLabel = tuple[ServiceField | None, str]
@@ -46,9 +48,10 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 
 
 def calculate_discount(index: int, context: Context) -> float:
+    position_factor = 1 if context.is_in_opening(index) else BODY_FACTOR
     if index in context.circumstances:
-        return 0.25
-    return 0.5 ** sum([index in context.absent, index in context.locations, not context.is_in_opening(index)])
+        return position_factor * 0.25
+    return position_factor * 0.5 ** sum([index in context.absent, index in context.locations])
 
 
 def combine_weights(weights: list[float]) -> float:

@@ -21,7 +21,8 @@ from mizan.assistant.words import ARABIC_AFFIXES, ARABIZI_AFFIXES, ENGLISH_AFFIX
 MAX_WORD_LENGTH = 20
 MAX_TYPO_STEM_COUNT = 3
 MIN_TYPO_STEM_LENGTH = 5
-ARABIZI_DIGIT = re.compile(r"[a-z][23578][a-z]|\b[357][a-z]{3}")
+ARABIZI_SPELLING = re.compile(r"[a-z][23578][a-z]|\b[357][a-z]{3}|\b[eia]l\b")
+ENGLISH_SPELLING = re.compile(r"ck|wh|tion|ing\b|ment\b")
 ENGLISH_WORDS = frozenset(word for (word,) in LANGUAGES.english)
 ARABIZI_WORDS = frozenset(word for (word,) in LANGUAGES.arabizi)
 ORDINARY_WORDS = ENGLISH_WORDS | {word for (word,) in LANGUAGES.ordinary}
@@ -49,18 +50,10 @@ class Token(NamedTuple):
     is_typo: bool = False
 
 
-def select_longest_stems(candidates: list[str], words: frozenset[str]) -> list[str]:
-    stems = [stem for stem in candidates if stem in words]
-    return [stem for stem in stems if len(stem) == len(stems[0])]
-
-
-def find_arabic_stems(candidates: list[str]) -> list[str]:
-    """خزانه (wardrobe) hides خزان (tank), but a word that occurs only in a phrase hides no field term."""
-    return [
-        *select_longest_stems(candidates, KNOWN_WORDS),
-        *select_longest_stems(candidates, STANDALONE_WORDS),
-        *HAZARD_PAIR_WORDS.intersection(candidates),
-    ]
+def select_arabic_stems(stems: list[str]) -> list[str]:
+    """A word with a meaning by itself hides shorter stems: خزانه (wardrobe) is not خزان (tank)."""
+    min_length = max((len(stem) for stem in stems if stem in STANDALONE_WORDS), default=0)
+    return [stem for stem in stems if len(stem) >= min_length or stem in HAZARD_PAIR_WORDS]
 
 
 def find_arabizi_stems(word: str) -> list[str]:
@@ -77,15 +70,15 @@ def find_arabizi_stems(word: str) -> list[str]:
 def create_token(word: str, is_english: bool) -> Token:
     if word in ORDINARY_WORDS:
         return Token(word, frozenset([word]))
-    if word.isascii():
-        candidates = ENGLISH_AFFIXES.list_stems(word)
-        stems = [stem for stem in candidates if stem in KNOWN_WORDS]
-        if not is_english:
-            stems += find_arabizi_stems(word)
-    else:
-        candidates = ARABIC_AFFIXES.list_stems(word)
-        stems = find_arabic_stems(candidates)
-    if stems:
+    is_latin = word.isascii()
+    candidates = (ENGLISH_AFFIXES if is_latin else ARABIC_AFFIXES).list_stems(word)
+    stems = [stem for stem in candidates if stem in KNOWN_WORDS]
+    if is_latin and not is_english:
+        stems += find_arabizi_stems(word)
+    elif not is_latin and len(stems) > 1:
+        stems = select_arabic_stems(stems)
+    # A word with a digit is a number, or Arabizi that was already matched by its sounds.
+    if stems or not word.isalpha():
         return Token(word, frozenset(stems))
     corrections = TYPO_INDEX.find_corrections(word)
     for stem in candidates[1:MAX_TYPO_STEM_COUNT]:
@@ -94,8 +87,14 @@ def create_token(word: str, is_english: bool) -> Token:
     return Token(word, frozenset(corrections), is_typo=True)
 
 
+def is_english_text(text: str, words: list[str]) -> bool:
+    lowercase = text.lower()
+    english_count = sum(word in ENGLISH_WORDS for word in words) + len(ENGLISH_SPELLING.findall(lowercase))
+    arabizi_count = sum(word in ARABIZI_WORDS for word in words) + len(ARABIZI_SPELLING.findall(lowercase))
+    return english_count > arabizi_count
+
+
 def tokenize_text(text: str) -> list[Token]:
     words = [word[:MAX_WORD_LENGTH] for word in split_words(text)]
-    english_count = sum(word in ENGLISH_WORDS for word in words)
-    arabizi_count = sum(word in ARABIZI_WORDS for word in words) + len(ARABIZI_DIGIT.findall(" ".join(words)))
-    return [create_token(word, english_count > arabizi_count) for word in words]
+    is_english = is_english_text(text, words)
+    return [create_token(word, is_english) for word in words]

@@ -10,7 +10,7 @@ from mizan.core.text import normalize_search_text
 DIALECT_LETTERS = str.maketrans(
     {"ث": "ت", "ذ": "د", "ظ": "ض", "ڤ": "ف", "پ": "ب", "چ": "ج", "'": None, "’": None}
 )
-ELONGATION = re.compile(r"([^\W\d])\1{2,}")
+ELONGATION = re.compile(r"(\D)\1\1+")
 CONJUNCTION_BEFORE_ARTICLE = re.compile(r"\bو(?=(?:[بفعه]?ال|لل)\w\w)")
 ARTICLE = re.compile(r"\b(?:(?:[بفعه]?ال|لل)(?=\w\w))+|\b(?:[eia]l|l)\b")
 WORD_OR_PUNCTUATION = re.compile(r"[ء-ي]+|[a-z0-9]+|[^\W_]+|[.,;:!?،؛؟()]")

@@ -24,7 +24,5 @@ def normalize_search_text(text: str) -> str:
     """Remove differences of case, spacing, diacritics, tatweel and Arabic letter variants."""
     # NFKD splits a hamza or madda from its letter, so that it is removed with the other marks.
     decomposed = unicodedata.normalize("NFKD", text).casefold()
-    letters = "".join(
-        character for character in decomposed if unicodedata.category(character) not in ("Mn", "Cf")
-    )
-    return collapse_whitespace(normalize_digits(letters.translate(LETTER_VARIANTS)))
+    marks = {ord(mark): None for mark in set(decomposed) if unicodedata.category(mark) in ("Mn", "Cf")}
+    return collapse_whitespace(normalize_digits(decomposed.translate(LETTER_VARIANTS | marks)))

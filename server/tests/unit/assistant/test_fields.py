@@ -44,6 +44,10 @@ def test_ordinary_word_is_not_corrected_into_a_keyword(text):
     assert get_field(text) is None
 
 
+def test_corrected_related_term_is_too_weak_to_choose_a_field():
+    assert get_field("I need a valv") is None
+
+
 @pytest.mark.parametrize("text", ["7anafiye", "hanafiyeh", "el7anafeye", "7anafiyet el matba5"])
 def test_arabizi_spellings_match_the_arabic_vocabulary(text):
     assert get_field(text) == "plumbing"
@@ -52,6 +56,10 @@ def test_arabizi_spellings_match_the_arabic_vocabulary(text):
 @pytest.mark.parametrize(("text", "expected"), [("خزانتي", "carpentry"), ("خزاننا", "plumbing")])
 def test_longest_arabic_stem_is_used(text, expected):
     assert get_field(text) == expected
+
+
+def test_phrase_matches_a_conjugated_verb():
+    assert get_field("بدي اركب مطبخ") == "carpentry"
 
 
 @pytest.mark.parametrize("text", ["المكيف بنزل مي", "Water is leaking from the AC", "بدي تنظيف للمكيف"])
@@ -73,7 +81,12 @@ def test_door_goes_by_its_material(text, expected):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected"), [("بوابة الحديد بدها دهان", "painting"), ("خزان المي بدو تعقيم", "cleaning")]
+    ("text", "expected"),
+    [
+        ("بوابة الحديد بدها دهان", "painting"),
+        ("Metal gate needs painting", "painting"),
+        ("خزان المي بدو تعقيم", "cleaning"),
+    ],
 )
 def test_action_outweighs_its_object(text, expected):
     assert get_field(text) == expected
@@ -82,6 +95,19 @@ def test_action_outweighs_its_object(text, expected):
 @pytest.mark.parametrize("text", ["بدي اشتري مكيف", "I want to buy a tap and I will fit it myself"])
 def test_purchase_without_labour_is_supplies(text):
     assert get_field(text) == "supplies"
+
+
+@pytest.mark.parametrize("text", ["بدي اسمنت", "لازمنا لمبات", "I need screws"])
+def test_wanting_consumables_is_supplies(text):
+    assert get_field(text) == "supplies"
+
+
+def test_price_of_an_item_is_supplies():
+    assert get_field("قديش سعر الحنفية") == "supplies"
+
+
+def test_price_of_a_fault_goes_to_the_trade():
+    assert get_field("الحنفية بتنقط قديش السعر") == "plumbing"
 
 
 def test_purchase_with_labour_goes_to_the_trade():

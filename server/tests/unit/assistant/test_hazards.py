@@ -22,6 +22,7 @@ def is_hazard(text):
         "fi ri7et ghaz",
         "el breez bitalle3 sharar",
         "aslak makshofe",
+        "الحنفية فيها كهربا",
         "The switch is arcing",
         "It smells like something is burning",
         "I got a shock from the oven",
@@ -67,9 +68,15 @@ def test_negated_hazard_is_not_flagged(text):
         "No power and smoke from the panel",
         "No sparks, just smoke",
         "It does not stop sparking",
+        "The outlet won't stop smoking",
     ],
 )
 def test_negation_of_something_else_does_not_hide_a_hazard(text):
+    assert is_hazard(text)
+
+
+@pytest.mark.parametrize("text", ["الفيش بطلع شرار", "el may btkahreb"])
+def test_word_that_resembles_a_negation_does_not_hide_a_hazard(text):
     assert is_hazard(text)
 
 
