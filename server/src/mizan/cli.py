@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import json
 import sys
 from collections.abc import Awaitable, Callable, Iterator
@@ -24,6 +25,8 @@ from mizan.integrations.adapters import create_production_adapters, create_produ
 from mizan.main import create_api, create_app
 from mizan.services import reviewer_roles
 from mizan.tasks.worker import create_worker_app
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 RoleChange = Callable[[AsyncSession, str, datetime], Awaitable[None]]
@@ -80,6 +83,9 @@ def serve_api() -> None:
     if settings.metrics_port is not None:
         start_http_server(settings.metrics_port, settings.metrics_host)
     api = create_app(settings, create_production_adapters(settings))
+    # Keep start-up objects out of every collection, and let most of a call's objects die before the next.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     create_http_server(api, settings.host, settings.port).run()
 
 

@@ -48,6 +48,7 @@ def create_api() -> FastAPI:
         version=version("mizan"),
         lifespan=run_background_tasks,
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )

@@ -8,7 +8,7 @@ from sqlalchemy import func, text
 
 from mizan.models import ServiceRequest
 from mizan.schemas.events import EventResponse
-from mizan.services.broadcasts import EventRecorded, send_broadcast
+from mizan.services.broadcasts import EventRecorded, queue_broadcasts
 from mizan.services.locks import lock_request
 from tests.faults.processes import HOST
 from tests.support.assertions import get_notification_types, update_row
@@ -49,7 +49,7 @@ async def test_slow_reader_is_closed_while_another_socket_receives_everything(de
         # 2,000 frames of 8 kB overflow the kernel's buffers and the outbox.
         for _ in range(40):
             async with database.begin_transaction() as session:
-                await send_broadcast(session, *batch)
+                queue_broadcasts(session, *batch)
             for _ in batch:
                 await fast.receive_frame("message")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from mizan.models import Delivery, UserSession
+from mizan.models import Delivery, Notification, UserSession
 from mizan.tasks.timers import run_timers
 from tests.support.assertions import count_rows
 
@@ -53,3 +53,11 @@ async def test_no_push_is_stored_without_a_gateway(app, factory, database, custo
     await run_timers(app.state.context)
 
     assert await count_rows(database, Delivery) == 0
+
+
+async def test_notification_of_a_user_without_a_token_has_no_push_deadline(factory, database, customer):
+    await factory.create_provider()
+
+    await factory.create_request(customer)
+
+    assert await count_rows(database, Notification, Notification.push_due_at.is_(None)) == 1

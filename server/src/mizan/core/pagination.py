@@ -63,7 +63,7 @@ def order_newest_first(
 
 def format_timestamp(value: datetime) -> str:
     """Format in UTC with a Z suffix, since a plus sign would need escaping in a query string."""
-    return value.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%S.%fZ")
+    return value.astimezone(UTC).isoformat(timespec="microseconds").replace("+00:00", "Z")
 
 
 def format_cursor(*values: object) -> str:

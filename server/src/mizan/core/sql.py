@@ -10,6 +10,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     bindparam,
+    false,
     func,
     literal_column,
 )
@@ -21,6 +22,14 @@ NOW = bindparam("now", type_=DateTime(timezone=True))
 def has_value(column: SQLColumnExpression[Any], *members: StrEnum) -> ColumnElement[bool]:
     """Compare with inlined enum values: a generic plan cannot use a partial index for a parameter."""
     return column.in_([literal_column(f"'{member.value}'") for member in members])
+
+
+def hide_selectivity(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Make `condition` a plain filter, which the planner expects half of the rows to pass.
+
+    When it expects very few, it reads and sorts every candidate instead of walking an index in page order.
+    """
+    return func.coalesce(condition, false())
 
 
 def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:

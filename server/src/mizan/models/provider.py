@@ -23,7 +23,8 @@ class Provider(Base):
         Index(
             "ix_providers_routing", "area_ids", "fields", postgresql_using="gin", postgresql_where=IS_APPROVED
         ),
-        Index("ix_providers_by_submission", "status", "submitted_at", "user_id"),
+        Index("ix_providers_by_status", "status", "submitted_at", "user_id"),
+        Index("ix_providers_by_submission", "submitted_at", "user_id"),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)

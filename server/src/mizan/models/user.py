@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mizan.models.base import Base, PrimaryKey, UserId
@@ -11,6 +11,9 @@ class User(Base):
     """A deleted user keeps an emptied row, with display_name=None, for messages and reviews."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index("ix_users_suspended", "suspended_at", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     google_subject: Mapped[str | None] = mapped_column(unique=True)

@@ -51,7 +51,7 @@ async def decline_offers_of(
     request_ids = select_requests_with_pending_offer(provider_id)
     for request in await lock_requests(session, request_ids, ServiceRequest.customer_id == customer_id):
         for offer in await get_pending_offers(session, request.id, provider_id):
-            await change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
+            change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
             await notify_providers(session, request, NotificationType.OFFER_DECLINED, [provider_id], now)
 
 

@@ -40,5 +40,5 @@ async def withdraw_pending_offer(
     session: AsyncSession, request: ServiceRequest, provider_id: UUID, now: datetime
 ) -> None:
     for offer in await get_pending_offers(session, request.id, provider_id):
-        await change_offer_status(session, request, offer, OfferStatus.WITHDRAWN, now)
+        change_offer_status(session, request, offer, OfferStatus.WITHDRAWN, now)
         await notify_customer(session, request, NotificationType.OFFER_WITHDRAWN, provider_id, now)

@@ -27,13 +27,13 @@ async def end_open_request(
     provider_ids = set(await decline_pending_offers(session, request, now))
     if request.target_provider_id is not None and request.declined_at is None:
         provider_ids.add(request.target_provider_id)
-    await change_status(session, request, status, now)
+    change_status(session, request, status, now)
     await notify_providers(session, request, END_NOTIFICATIONS[status], list(provider_ids), now)
 
 
 async def cancel_job(session: AsyncSession, request: ServiceRequest, now: datetime) -> None:
     await supersede_pending_price(session, request, now)
-    await change_status(session, request, RequestStatus.CANCELLED, now)
+    change_status(session, request, RequestStatus.CANCELLED, now)
     if request.cancelled_by is Role.PROVIDER:
         await notify_customer(session, request, NotificationType.REQUEST_CANCELLED, request.provider_id, now)
         return

@@ -42,7 +42,7 @@ async def confirm_job(session: AsyncSession, request_id: UUID, customer_id: UUID
     locked.require_action(RequestAction.CONFIRM)
     request.closed_at = now
     request.reminder_at = None
-    await change_status(session, request, RequestStatus.CLOSED, now)
+    change_status(session, request, RequestStatus.CLOSED, now)
     await count_closed_job(session, request)
     await notify_accepted_provider(session, request, NotificationType.JOB_CLOSED, now)
 
@@ -58,5 +58,5 @@ async def reopen_job(
     locked.require_action(RequestAction.REOPEN)
     request.reopen_reason = reason
     request.reminder_at = None
-    await change_status(session, request, RequestStatus.IN_PROGRESS, now)
+    change_status(session, request, RequestStatus.IN_PROGRESS, now)
     await notify_accepted_provider(session, request, NotificationType.JOB_REOPENED, now)

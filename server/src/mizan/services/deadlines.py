@@ -12,7 +12,7 @@ from mizan.core.sql import NOW, has_value
 from mizan.models import ServiceRequest, UserSession
 from mizan.models.enums import RequestStatus
 from mizan.models.notification import NotificationType
-from mizan.services.broadcasts import SessionsRevoked, send_broadcast
+from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
 from mizan.services.cancellation import end_open_request
 from mizan.services.notifications import notify_customer
 from mizan.services.stages import SECOND_REMINDER_DELAY
@@ -76,7 +76,7 @@ async def delete_expired_sessions(session: AsyncSession, now: datetime) -> int:
     expired = (await session.scalars(CLAIM_EXPIRED_SESSIONS, {"now": now})).all()
     if expired:
         await session.execute(delete(UserSession).where(UserSession.id.in_([item.id for item in expired])))
-        await send_broadcast(
+        queue_broadcasts(
             session, *(SessionsRevoked(user_id=item.user_id, session_id=item.id) for item in expired)
         )
     return len(expired)

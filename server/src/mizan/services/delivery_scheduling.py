@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.sql import NOW
@@ -16,6 +16,11 @@ from mizan.services.notification_policy import ACCOUNT_TYPES, URGENT_TYPES, is_m
 DIGEST_INTERVAL = timedelta(hours=1)
 EMAIL_BATCH_SIZE = 100
 PUSH_BATCH_SIZE = 500
+
+
+def has_push_token(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return exists().where(UserSession.user_id == user_id, UserSession.push_token.is_not(None))
+
 
 IS_EMAIL_DUE = Notification.email_due_at <= NOW
 
@@ -47,7 +52,7 @@ CLAIM_DUE_PUSHES = (
 )
 SELECT_PUSH_RECIPIENTS = select(User).where(
     User.id.in_(bindparam("user_ids", expanding=True)),
-    exists().where(UserSession.user_id == User.id, UserSession.push_token.is_not(None)),
+    has_push_token(User.id),
 )
 
 

@@ -8,7 +8,7 @@ from mizan.core.pagination import format_timestamp
 from mizan.models import Event, ServiceRequest
 from mizan.models.enums import EventType, RequestStatus
 from mizan.schemas.events import EventResponse
-from mizan.services.broadcasts import EventRecorded, send_broadcast
+from mizan.services.broadcasts import EventRecorded, queue_broadcasts
 
 TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
 
@@ -30,7 +30,7 @@ def get_next_event_time(request: ServiceRequest, now: datetime) -> datetime:
     return now if request.last_event_at is None else max(now, request.last_event_at + TIMESTAMP_RESOLUTION)
 
 
-async def record_event(
+def record_event(
     session: AsyncSession,
     request: ServiceRequest,
     event_type: EventType,
@@ -53,20 +53,20 @@ async def record_event(
         occurred_at=occurred_at,
     )
     session.add(event)
-    await send_broadcast(
+    queue_broadcasts(
         session, EventRecorded(customer_id=request.customer_id, event=build_event_response(event))
     )
     return event
 
 
-async def change_status(
+def change_status(
     session: AsyncSession, request: ServiceRequest, status: RequestStatus, now: datetime
 ) -> None:
     request.status = status
     request.direct_notice_at = None
     # Competing providers learn that the request was taken, and nothing after that.
     provider_id = None if status is RequestStatus.ACCEPTED else request.provider_id
-    await record_event(
+    record_event(
         session,
         request,
         EventType.STATUS,

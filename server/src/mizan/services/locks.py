@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError, UnauthorizedError
@@ -14,7 +15,7 @@ from mizan.services.request_detail import get_request_view
 
 SELECT_USERS = (
     select(User)
-    .where(User.id.in_(bindparam("user_ids", expanding=True)))
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
     .order_by(User.id)
     .execution_options(populate_existing=True)
 )

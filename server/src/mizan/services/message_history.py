@@ -18,7 +18,7 @@ from mizan.models import Message
 from mizan.schemas.base import Page
 from mizan.schemas.chat import MessageResponse
 from mizan.services.columns import map_columns
-from mizan.services.threads import require_visible_thread
+from mizan.services.threads import SELECT_THREAD_KEY, require_visible_thread
 
 SELECT_MESSAGES = select(
     *label_columns(
@@ -31,7 +31,8 @@ SELECT_MESSAGES = select(
 SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(Message.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 SELECT_THREAD_MESSAGES = order_newest_first(
     SELECT_MESSAGES.where(
-        Message.request_id == bindparam("request_id"), Message.provider_id == bindparam("provider_id")
+        Message.request_id == bindparam("request_id"),
+        Message.provider_id == SELECT_THREAD_KEY.scalar_subquery(),
     ),
     Message.sent_at,
     Message.id,
@@ -45,12 +46,13 @@ def get_message_cursor(row: RowDict) -> str:
 async def list_messages(
     executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID, page: PageRequest
 ) -> Page[MessageResponse]:
-    provider_id = await require_visible_thread(executor, request_id, provider_id, viewer_id)
-    result = await executor.execute(
-        SELECT_THREAD_MESSAGES,
-        {"request_id": request_id, "provider_id": provider_id, **page.get_time_parameters()},
-    )
-    return Page[MessageResponse].model_validate(build_page(result, page, get_message_cursor))
+    parameters = {"request_id": request_id, "provider_id": provider_id, "viewer_id": viewer_id}
+    result = await executor.execute(SELECT_THREAD_MESSAGES, parameters | page.get_time_parameters())
+    messages = Page[MessageResponse].model_validate(build_page(result, page, get_message_cursor))
+    # A visible message implies a visible thread, so only an empty page needs the check.
+    if not messages.items:
+        await require_visible_thread(executor, request_id, provider_id, viewer_id)
+    return messages
 
 
 async def load_messages(executor: Executor, message_ids: Sequence[UUID]) -> dict[UUID, MessageResponse]:

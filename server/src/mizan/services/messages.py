@@ -55,7 +55,7 @@ async def create_message(
     session.add(message)
     if sender_id == request.target_provider_id:
         request.direct_notice_at = None
-    await record_event(
+    record_event(
         session, request, EventType.MESSAGE, subject_id=message.id, provider_id=thread.provider_id, now=now
     )
     await notify_users(
@@ -78,7 +78,7 @@ async def mark_thread_read(
     if view.unread_count == 0:
         return view
 
-    event = await record_event(
+    event = record_event(
         session, request, EventType.READ, subject_id=reader_id, provider_id=view.provider_id, now=now
     )
     thread = await session.get_one(Thread, (request_id, view.provider_id))

@@ -2,27 +2,35 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, bindparam, func, insert, select
+from sqlalchemy import Uuid, bindparam, case, func, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.sql import NOW
 from mizan.models import Notification, ServiceRequest
 from mizan.models.notification import NotificationType
-from mizan.services.broadcasts import NotificationsCreated, send_broadcast
+from mizan.services.broadcasts import NotificationsCreated, queue_broadcasts
+from mizan.services.delivery_scheduling import has_push_token
 from mizan.services.notification_policy import get_email_delay
 
 # A NOTIFY payload holds 7,999 bytes, and one recipient takes 78.
 RECIPIENTS_PER_BROADCAST = 100
 
+RECIPIENTS = (
+    func.unnest(bindparam("ids", type_=ARRAY(Uuid)), bindparam("user_ids", type_=ARRAY(Uuid)))
+    .table_valued("notification_id", "user_id")
+    .render_derived("recipients")
+)
+
 NOTIFICATION_VALUES = {
-    Notification.id: func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
-    Notification.user_id: func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+    Notification.id: RECIPIENTS.c.notification_id,
+    Notification.user_id: RECIPIENTS.c.user_id,
     Notification.type: bindparam("notification_type", type_=Notification.type.type),
     Notification.request_id: bindparam("cause_request_id", type_=Uuid),
     Notification.actor_id: bindparam("cause_actor_id", type_=Uuid),
     Notification.created_at: NOW,
-    Notification.push_due_at: NOW,
+    # Without a push token there is no deadline, which saves the timer a rewrite of the row.
+    Notification.push_due_at: case((has_push_token(RECIPIENTS.c.user_id), NOW)),
     Notification.email_due_at: bindparam("email_time", type_=Notification.email_due_at.type),
 }
 INSERT_NOTIFICATIONS = (
@@ -62,7 +70,7 @@ async def notify_users(
         NotificationsCreated(notification_id_by_user_id=dict(pairs[index : index + RECIPIENTS_PER_BROADCAST]))
         for index in range(0, len(pairs), RECIPIENTS_PER_BROADCAST)
     ]
-    await send_broadcast(session, *broadcasts)
+    queue_broadcasts(session, *broadcasts)
 
 
 async def notify_customer(

@@ -48,7 +48,7 @@ async def create_offer(session: AsyncSession, body: OfferInput, provider_id: UUI
     require_replacement_of(pending_offer, body.replaces_offer_id)
     if pending_offer is not None:
         pending_offer.is_replaced = True
-        await change_offer_status(session, request, pending_offer, OfferStatus.WITHDRAWN, now)
+        change_offer_status(session, request, pending_offer, OfferStatus.WITHDRAWN, now)
 
     await session.execute(
         insert(Thread).values(request_id=request.id, provider_id=provider_id).on_conflict_do_nothing()
@@ -61,6 +61,6 @@ async def create_offer(session: AsyncSession, body: OfferInput, provider_id: UUI
     )
     session.add(offer)
     request.direct_notice_at = None
-    await change_offer_status(session, request, offer, OfferStatus.PENDING, now)
+    change_offer_status(session, request, offer, OfferStatus.PENDING, now)
     notification_type = NotificationType.OFFER_REVISED if pending_offer else NotificationType.OFFER_RECEIVED
     await notify_customer(session, request, notification_type, provider_id, now)

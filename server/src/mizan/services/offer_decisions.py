@@ -54,9 +54,9 @@ async def accept_offer(session: AsyncSession, offer_id: UUID, customer_id: UUID,
     request.provider_id = offer.provider_id
     request.accepted_offer_id = offer.id
     request.promised_arrival_at = request.expected_arrival_at = arrival_at
-    await change_offer_status(session, request, offer, OfferStatus.ACCEPTED, now)
+    change_offer_status(session, request, offer, OfferStatus.ACCEPTED, now)
     declined_provider_ids = await decline_pending_offers(session, request, now)
-    await change_status(session, request, RequestStatus.ACCEPTED, now)
+    change_status(session, request, RequestStatus.ACCEPTED, now)
     await notify_providers(session, request, NotificationType.OFFER_ACCEPTED, [offer.provider_id], now)
     await notify_providers(session, request, NotificationType.OFFER_DECLINED, declined_provider_ids, now)
     return request.id
@@ -68,7 +68,7 @@ async def decline_offer(session: AsyncSession, offer_id: UUID, customer_id: UUID
         return
     require_pending(offer)
     locked.require_action(RequestAction.DECLINE_OFFER, ErrorCode.REQUEST_NOT_OPEN)
-    await change_offer_status(session, locked.request, offer, OfferStatus.DECLINED, now)
+    change_offer_status(session, locked.request, offer, OfferStatus.DECLINED, now)
     await notify_providers(session, locked.request, NotificationType.OFFER_DECLINED, [offer.provider_id], now)
 
 
@@ -78,5 +78,5 @@ async def withdraw_offer(session: AsyncSession, offer_id: UUID, provider_id: UUI
         return
     require_pending(offer)
     locked.require_action(RequestAction.WITHDRAW_OFFER)
-    await change_offer_status(session, locked.request, offer, OfferStatus.WITHDRAWN, now)
+    change_offer_status(session, locked.request, offer, OfferStatus.WITHDRAWN, now)
     await notify_customer(session, locked.request, NotificationType.OFFER_WITHDRAWN, provider_id, now)

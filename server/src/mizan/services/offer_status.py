@@ -13,11 +13,11 @@ from mizan.models.enums import EventType, OfferStatus
 from mizan.services.events import record_event
 
 
-async def change_offer_status(
+def change_offer_status(
     session: AsyncSession, request: ServiceRequest, offer: Offer, status: OfferStatus, now: datetime
 ) -> None:
     offer.status = status
-    await record_event(
+    record_event(
         session,
         request,
         EventType.OFFER,
@@ -43,5 +43,5 @@ async def decline_pending_offers(session: AsyncSession, request: ServiceRequest,
     """Return the ids of the providers whose offers were declined."""
     offers = await get_pending_offers(session, request.id)
     for offer in offers:
-        await change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
+        change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
     return [offer.provider_id for offer in offers]

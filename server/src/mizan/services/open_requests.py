@@ -49,9 +49,7 @@ async def decline_request(
     request.decline_reason = reason
     request.direct_notice_at = None
     await remove_from_inbox(session, request_id, provider_id)
-    await record_event(
-        session, request, EventType.DECLINE, subject_id=request.id, provider_id=provider_id, now=now
-    )
+    record_event(session, request, EventType.DECLINE, subject_id=request.id, provider_id=provider_id, now=now)
     await notify_customer(session, request, NotificationType.DIRECT_REQUEST_DECLINED, provider_id, now)
 
 
@@ -78,5 +76,5 @@ async def convert_request(session: AsyncSession, request_id: UUID, customer_id: 
     request.target_provider_id = request.declined_at = request.decline_reason = None
     request.expires_at = now + REQUEST_LIFETIME
     await delete_unused_thread(session, request_id)
-    await change_status(session, request, RequestStatus.OPEN, now)
+    change_status(session, request, RequestStatus.OPEN, now)
     await notify_routed_providers(session, request, now)

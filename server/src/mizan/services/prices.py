@@ -22,7 +22,7 @@ DECISION_NOTIFICATIONS = {
 }
 
 
-async def change_price_status(
+def change_price_status(
     session: AsyncSession,
     request: ServiceRequest,
     change: PriceChange,
@@ -35,7 +35,7 @@ async def change_price_status(
     request.pending_price_change_id = change.id if is_pending else None
     if status is PriceChangeStatus.APPROVED:
         request.final_price = change.amount
-    await record_event(
+    record_event(
         session,
         request,
         EventType.PRICE_CHANGE,
@@ -49,7 +49,7 @@ async def change_price_status(
 async def supersede_pending_price(session: AsyncSession, request: ServiceRequest, now: datetime) -> None:
     if request.pending_price_change_id is not None:
         change = await session.get_one(PriceChange, request.pending_price_change_id)
-        await change_price_status(session, request, change, PriceChangeStatus.SUPERSEDED, now)
+        change_price_status(session, request, change, PriceChangeStatus.SUPERSEDED, now)
 
 
 async def add_price(
@@ -62,7 +62,7 @@ async def add_price(
     change.request_id = request.id
     change.created_at = get_next_event_time(request, now)
     session.add(change)
-    await change_price_status(session, request, change, status, now)
+    change_price_status(session, request, change, status, now)
     is_pending = status is PriceChangeStatus.PENDING
     notification_type = NotificationType.PRICE_CHANGE_PROPOSED if is_pending else NotificationType.PRICE_SET
     await notify_customer(session, request, notification_type, request.provider_id, now)
@@ -131,6 +131,6 @@ async def decide_price(
             f"price_change_id={change_id} has status={change.status}, expected pending",
         )
     locked.require_action(RequestAction.DECIDE_PRICE)
-    await change_price_status(session, locked.request, change, decision, now)
+    change_price_status(session, locked.request, change, decision, now)
     await notify_accepted_provider(session, locked.request, DECISION_NOTIFICATIONS[decision], now)
     return request_id

@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, Text, all_, and_, bindparam, false, func, select, true, tuple_
+from sqlalchemy import Select, Text, all_, and_, bindparam, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -13,7 +13,7 @@ from mizan.core.database import Executor
 from mizan.core.errors import ValidationError
 from mizan.core.locations import CITIES, resolve_city_id
 from mizan.core.pagination import ROW_LIMIT, PageRequest, RowDict, build_page, format_cursor
-from mizan.core.sql import label_columns
+from mizan.core.sql import hide_selectivity, label_columns
 from mizan.core.text import normalize_search_text
 from mizan.models import Provider, User
 from mizan.models.enums import ServiceField
@@ -33,14 +33,12 @@ MATCHES_NAME = func.replace(Provider.search_name, " ", "").like(
     all_(bindparam("name_patterns", type_=ARRAY(Text)))
 )
 
-# COALESCE hides the selectivity. The planner underestimates it, and would then read and sort a whole city.
-MATCHES_FILTER = func.coalesce(
+MATCHES_FILTER = hide_selectivity(
     and_(
         Provider.fields.contains(bindparam("required_fields")),
         Provider.area_ids.contains(bindparam("required_area_ids")),
         MATCHES_NAME,
-    ),
-    false(),
+    )
 )
 
 

@@ -60,7 +60,7 @@ async def hide_review(session: AsyncSession, review_id: UUID, now: datetime) -> 
     if not review.is_hidden:
         review.is_hidden = True
         await adjust_rating(session, review.provider_id, sum_delta=-review.stars, count_delta=-1)
-        await record_review_event(session, request, review, now)
+        record_review_event(session, request, review, now)
 
 
 async def hide_request(session: AsyncSession, request_id: UUID, now: datetime) -> None:

@@ -6,31 +6,30 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
 from mizan.core.locations import resolve_city_id
-from mizan.core.sql import NOW, has_value
+from mizan.core.sql import has_value
 from mizan.models import Provider, ServiceRequest, Thread, User
-from mizan.models.enums import MediaPurpose, RequestMode, RequestStatus, Role
+from mizan.models.enums import EventType, MediaPurpose, RequestMode, RequestStatus, Role
 from mizan.models.notification import NotificationType
 from mizan.schemas.request_inputs import RequestInput
 from mizan.services.attachments import attach_photos
-from mizan.services.events import change_status
+from mizan.services.events import record_event
 from mizan.services.idempotency import require_same_owner
 from mizan.services.locks import lock_users, require_active_account
 from mizan.services.notifications import notify_providers
-from mizan.services.routing import REQUEST_LIFETIME, notify_routed_providers
+from mizan.services.routing import IS_UNEXPIRED, REQUEST_LIFETIME, notify_routed_providers
 from mizan.services.visibility import IS_PUBLIC_PROVIDER, is_blocked_between
 
 MAX_OPEN_REQUESTS = 10
 DIRECT_NOTICE_DELAY = timedelta(hours=24)
 MAX_PREFERRED_TIME_AHEAD = timedelta(days=365)
 
-SELECT_STORED_CUSTOMER = select(ServiceRequest.customer_id).where(
-    ServiceRequest.id == bindparam("request_id")
-)
-COUNT_OPEN_REQUESTS = select(func.count()).where(
+STORED_CUSTOMER_ID = select(ServiceRequest.customer_id).where(ServiceRequest.id == bindparam("request_id"))
+OPEN_REQUEST_COUNT = select(func.count()).where(
     ServiceRequest.customer_id == bindparam("customer_id"),
     has_value(ServiceRequest.status, RequestStatus.OPEN),
-    ServiceRequest.expires_at > NOW,
+    IS_UNEXPIRED,
 )
+SELECT_PRECONDITIONS = select(STORED_CUSTOMER_ID.scalar_subquery(), OPEN_REQUEST_COUNT.scalar_subquery())
 
 
 def validate_input(body: RequestInput, now: datetime) -> None:
@@ -67,9 +66,8 @@ async def require_available_target(session: AsyncSession, body: RequestInput, cu
         )
 
 
-async def require_open_request_quota(session: AsyncSession, customer_id: UUID, now: datetime) -> None:
-    result = await session.execute(COUNT_OPEN_REQUESTS, {"customer_id": customer_id, "now": now})
-    if result.scalar_one() >= MAX_OPEN_REQUESTS:
+def require_open_request_quota(customer_id: UUID, open_request_count: int) -> None:
+    if open_request_count >= MAX_OPEN_REQUESTS:
         raise ConflictError(
             ErrorCode.TOO_MANY_OPEN_REQUESTS,
             f"customer_id={customer_id} has {MAX_OPEN_REQUESTS} open requests",
@@ -103,7 +101,8 @@ async def create_request(session: AsyncSession, body: RequestInput, customer_id:
     target_id = body.target_provider_id
     # Exclusive, so that a customer's concurrent sends see each other in the replay and quota checks.
     users = await lock_users(session, customer_id, target_id or customer_id, is_exclusive=True)
-    stored_customer_id = await session.scalar(SELECT_STORED_CUSTOMER, {"request_id": body.id})
+    parameters = {"request_id": body.id, "customer_id": customer_id, "now": now}
+    stored_customer_id, open_request_count = (await session.execute(SELECT_PRECONDITIONS, parameters)).one()
     if stored_customer_id is not None:
         require_same_owner(body.id, stored_customer_id, customer_id)
         return
@@ -112,15 +111,23 @@ async def create_request(session: AsyncSession, body: RequestInput, customer_id:
     require_customer_role(users[customer_id])
     validate_input(body, now)
     request = build_request(body, users[customer_id], now)
-    await require_open_request_quota(session, customer_id, now)
+    require_open_request_quota(customer_id, open_request_count)
     if target_id is not None:
         await require_available_target(session, body, customer_id)
     await attach_photos(session, body.photos, customer_id, MediaPurpose.REQUEST, "photos")
 
     session.add(request)
     await session.flush()
-    await change_status(session, request, RequestStatus.OPEN, now)
     if target_id is None:
         await notify_routed_providers(session, request, now)
     else:
         await send_to_target(session, request, target_id, now)
+    record_event(
+        session,
+        request,
+        EventType.STATUS,
+        subject_id=request.id,
+        provider_id=None,
+        status=request.status,
+        now=now,
+    )

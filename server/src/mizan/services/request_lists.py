@@ -6,15 +6,21 @@ from sqlalchemy import ColumnElement, Select, and_, func, select, union_all
 
 from mizan.core.database import Executor
 from mizan.core.pagination import ROW_LIMIT, PageRequest, build_page, order_newest_first
-from mizan.core.sql import NOW, VIEWER_ID, has_value, label_columns
+from mizan.core.sql import VIEWER_ID, has_value, hide_selectivity, label_columns
 from mizan.models import Offer, Provider, Review, ServiceRequest, User
 from mizan.models.enums import RequestStatus, Role
 from mizan.schemas.base import Page
 from mizan.schemas.request_views import InboxItem, RequestSummary, StatusGroup
 from mizan.services.columns import PENDING_OFFER_COUNT, REQUEST_BASE_COLUMNS
-from mizan.services.routing import IS_HIDDEN_BY_PROVIDER
+from mizan.services.routing import IS_HIDDEN_BY_PROVIDER, IS_UNEXPIRED
 from mizan.services.state_machine import ACTIVE_STATUSES, FINAL_STATUSES
-from mizan.services.visibility import IS_PUBLIC_PROVIDER, IS_ROUTED, get_first_name, is_blocked_between
+from mizan.services.visibility import (
+    IS_OPEN_TO_PROVIDER,
+    IS_PUBLIC_PROVIDER,
+    MATCHES_AREA_AND_FIELD,
+    get_first_name,
+    is_blocked_between,
+)
 
 STATUSES_BY_GROUP = {
     StatusGroup.ACTIVE: ACTIVE_STATUSES,
@@ -75,7 +81,7 @@ def select_inbox_ids(reaches_provider: ColumnElement[bool]) -> Select[Any]:
     """The lateral join makes PostgreSQL walk an index in page order and stop at the limit."""
     ids = order_newest_first(
         select(ServiceRequest.id)
-        .where(reaches_provider, ServiceRequest.expires_at > NOW, ~IS_HIDDEN_BY_PROVIDER)
+        .where(reaches_provider, IS_UNEXPIRED, ~IS_HIDDEN_BY_PROVIDER)
         .correlate(Provider),
         ServiceRequest.created_at,
         ServiceRequest.id,
@@ -83,7 +89,10 @@ def select_inbox_ids(reaches_provider: ColumnElement[bool]) -> Select[Any]:
     return select(ids.c.id).join_from(Provider, ids, Provider.user_id == VIEWER_ID)
 
 
-INBOX_IDS = union_all(select_inbox_ids(IS_ROUTED), select_inbox_ids(IS_ADDRESSED)).subquery("inbox")
+INBOX_IDS = union_all(
+    select_inbox_ids(IS_OPEN_TO_PROVIDER & hide_selectivity(MATCHES_AREA_AND_FIELD)),
+    select_inbox_ids(IS_ADDRESSED),
+).subquery("inbox")
 
 SELECT_INBOX = (
     select(

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from mizan.core.database import Executor
 from mizan.core.pagination import PageRequest, build_page, format_cursor, order_newest_first
 from mizan.core.queue_pagination import get_queue_parameters, order_oldest_first
-from mizan.core.sql import has_value, label_columns
+from mizan.core.sql import has_value, hide_selectivity, label_columns
 from mizan.models import Provider, User
 from mizan.models.enums import ProviderStatus, Role
 from mizan.schemas.base import Page
@@ -13,7 +13,7 @@ from mizan.services.columns import map_columns
 from mizan.services.provider_profiles import SELECT_ACCOUNTS
 from mizan.services.provider_search import MATCHES_NAME, build_name_patterns
 
-SELECT_MATCHING_ACCOUNTS = SELECT_ACCOUNTS.where(MATCHES_NAME)
+SELECT_MATCHING_ACCOUNTS = SELECT_ACCOUNTS.where(hide_selectivity(MATCHES_NAME))
 SELECT_ACCOUNTS_BY_STATUS = {
     status: order_oldest_first(
         SELECT_MATCHING_ACCOUNTS.where(has_value(Provider.status, status))
@@ -28,7 +28,7 @@ SELECT_ACCOUNTS_BY_STATUS = {
 SELECT_SUSPENDED_CUSTOMERS = order_newest_first(
     select(
         *label_columns(**map_columns(User.id, User.display_name, User.suspension_reason, User.suspended_at))
-    ).where(has_value(User.role, Role.CUSTOMER)),
+    ).where(has_value(User.role, Role.CUSTOMER), User.suspended_at.is_not(None)),
     User.suspended_at,
     User.id,
 )

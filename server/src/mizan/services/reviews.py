@@ -23,10 +23,10 @@ async def adjust_rating(session: AsyncSession, provider_id: UUID, sum_delta: int
     )
 
 
-async def record_review_event(
+def record_review_event(
     session: AsyncSession, request: ServiceRequest, review: Review, now: datetime
 ) -> None:
-    await record_event(
+    record_event(
         session, request, EventType.REVIEW, subject_id=review.id, provider_id=review.provider_id, now=now
     )
 
@@ -63,7 +63,7 @@ async def create_review(session: AsyncSession, body: ReviewInput, customer_id: U
     )
     session.add(review)
     await adjust_rating(session, review.provider_id, sum_delta=review.stars, count_delta=1)
-    await record_review_event(session, request, review, now)
+    record_review_event(session, request, review, now)
     await notify_accepted_provider(session, request, NotificationType.REVIEW_RECEIVED, now)
     return review
 
@@ -79,7 +79,7 @@ async def update_review(
         review.stars = body.stars
     if "comment" in body.model_fields_set:
         review.comment = body.comment
-    await record_review_event(session, locked.request, review, now)
+    record_review_event(session, locked.request, review, now)
     return review
 
 
@@ -92,6 +92,6 @@ async def reply_to_review(
         return review
     locked.require_action(RequestAction.REPLY_TO_REVIEW, ErrorCode.ALREADY_REPLIED)
     review.reply = reply
-    await record_review_event(session, locked.request, review, now)
+    record_review_event(session, locked.request, review, now)
     await notify_customer(session, locked.request, NotificationType.REVIEW_REPLIED, provider_id, now)
     return review

@@ -18,7 +18,7 @@ from mizan.integrations.google import GoogleIdentity
 from mizan.models import BannedSubject, User, UserSession
 from mizan.models.enums import Role
 from mizan.schemas.base import MAX_NAME_LENGTH
-from mizan.services.broadcasts import SessionsRevoked, send_broadcast
+from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -75,11 +75,15 @@ async def register_user(session: AsyncSession, identity: GoogleIdentity, now: da
     return result.scalar_one()
 
 
+def encode_session_token(user_session: UserSession, secret: str) -> str:
+    claims = {"sub": str(user_session.user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
+    return jwt.encode(claims, load_signing_key(secret), TOKEN_ALGORITHM)
+
+
 def create_session_token(session: AsyncSession, user_id: UUID, secret: str, now: datetime) -> str:
     user_session = UserSession(id=uuid4(), user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
-    claims = {"sub": str(user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, load_signing_key(secret), TOKEN_ALGORITHM)
+    return encode_session_token(user_session, secret)
 
 
 async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
@@ -103,9 +107,9 @@ async def authenticate_token(executor: Executor, token: str, secret: str, now: d
 
 async def revoke_session(session: AsyncSession, caller: Caller) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == caller.session_id))
-    await send_broadcast(session, SessionsRevoked(user_id=caller.id, session_id=caller.session_id))
+    queue_broadcasts(session, SessionsRevoked(user_id=caller.id, session_id=caller.session_id))
 
 
 async def revoke_all_sessions(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
-    await send_broadcast(session, SessionsRevoked(user_id=user_id, session_id=None))
+    queue_broadcasts(session, SessionsRevoked(user_id=user_id, session_id=None))

@@ -51,7 +51,7 @@ async def advance_stage(
     locked.require_action(RequestAction.ADVANCE_STAGE, ErrorCode.PRICE_APPROVAL_REQUIRED)
 
     if body.status is RequestStatus.PRICE_SET:
-        await change_status(session, request, body.status, now)
+        change_status(session, request, body.status, now)
         await set_first_price(session, request, body.price, body.reason, now)
         return
     if body.price is not None:
@@ -61,7 +61,7 @@ async def advance_stage(
     if body.status is RequestStatus.DONE:
         request.done_at = now
         request.reminder_at = now + FIRST_REMINDER_DELAY
-    await change_status(session, request, body.status, now)
+    change_status(session, request, body.status, now)
     await notify_customer(session, request, STAGE_NOTIFICATIONS[body.status], provider_id, now)
 
 
@@ -81,7 +81,5 @@ async def announce_delay(
         minutes=body.minutes
     )
     request.delay_reason = body.reason
-    await record_event(
-        session, request, EventType.DELAY, subject_id=body.id, provider_id=provider_id, now=now
-    )
+    record_event(session, request, EventType.DELAY, subject_id=body.id, provider_id=provider_id, now=now)
     await notify_customer(session, request, NotificationType.PROVIDER_DELAYED, provider_id, now)

@@ -137,11 +137,8 @@ async def require_thread_row(
 
 async def require_visible_thread(
     executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID
-) -> UUID:
-    """Return the thread's provider id."""
-    row = await require_thread_row(executor, SELECT_THREAD_KEY, request_id, provider_id, viewer_id)
-    thread_provider_id: UUID = row["provider_id"]
-    return thread_provider_id
+) -> None:
+    await require_thread_row(executor, SELECT_THREAD_KEY, request_id, provider_id, viewer_id)
 
 
 async def get_thread(

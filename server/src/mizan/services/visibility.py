@@ -39,18 +39,21 @@ def get_first_name(display_name: SQLColumnExpression[str | None]) -> ColumnEleme
 
 IS_PUBLIC_PROVIDER = has_value(Provider.status, ProviderStatus.APPROVED)
 
-# Joins a ServiceRequest to each Provider to whom it is routed.
-IS_ROUTED = and_(
+IS_OPEN_TO_PROVIDER = and_(
     has_value(ServiceRequest.status, RequestStatus.OPEN),
     has_value(ServiceRequest.mode, RequestMode.OPEN),
     ~ServiceRequest.is_hidden,
     IS_PUBLIC_PROVIDER,
     Provider.available,
     Provider.city_id == ServiceRequest.city_id,
-    Provider.area_ids.contains(array([ServiceRequest.area_id])),
-    Provider.fields.contains(array([func.text(ServiceRequest.field)])),
     ~is_blocked_between(Provider.user_id, ServiceRequest.customer_id),
 )
+MATCHES_AREA_AND_FIELD = and_(
+    Provider.area_ids.contains(array([ServiceRequest.area_id])),
+    Provider.fields.contains(array([func.text(ServiceRequest.field)])),
+)
+# Joins a ServiceRequest to each Provider to whom it is routed.
+IS_ROUTED = and_(IS_OPEN_TO_PROVIDER, MATCHES_AREA_AND_FIELD)
 
 HAS_THREAD = (
     exists()

@@ -117,6 +117,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["suspended_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -283,8 +290,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
-        "ix_providers_by_submission", "providers", ["status", "submitted_at", "user_id"], unique=False
+        "ix_providers_by_status", "providers", ["status", "submitted_at", "user_id"], unique=False
     )
+    op.create_index("ix_providers_by_submission", "providers", ["submitted_at", "user_id"], unique=False)
     op.create_index(
         "ix_providers_routing",
         "providers",
@@ -743,6 +751,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'approved'"),
     )
     op.drop_index("ix_providers_by_submission", table_name="providers")
+    op.drop_index("ix_providers_by_status", table_name="providers")
     op.drop_index(
         "ix_providers_by_rating", table_name="providers", postgresql_where=sa.text("status = 'approved'")
     )
@@ -765,6 +774,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
     op.drop_index("ix_audit_entries_by_time", table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_users_suspended", table_name="users", postgresql_where=sa.text("suspended_at IS NOT NULL")
+    )
     op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
     op.drop_index(
