@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ReviewerReason } from './ReviewerReason';
 import { SetupChecklist } from './SetupChecklist';
@@ -14,6 +15,7 @@ import { useApplicationDraft } from '../../stores/applicationDraft';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
+import { Column } from '../ui/Stack';
 
 interface ApplicationStatusProps {
   user: UserResponse;
@@ -35,15 +37,20 @@ export function ApplicationStatusBody({ user, status }: ApplicationStatusProps) 
   return (
     <ScrollBody onRefresh={invalidateProviderAccount}>
       {status ? (
-        <EmptyState
-          {...STATUS_APPEARANCES[status]}
-          title={t(`application.${status}.title`)}
-          message={t(`application.${status}.text`)}
-        />
+        <Column justify="center" style={styles.status}>
+          <View>
+            {' '}
+            <EmptyState
+              {...STATUS_APPEARANCES[status]}
+              title={t(`application.${status}.title`)}
+              message={t(`application.${status}.text`)}
+            />
+          </View>
+          <ReviewerReason reason={status === 'rejected' ? provider?.rejectReason : user.suspensionReason} />
+        </Column>
       ) : (
         <SetupChecklist completedStepCount={draft?.completedStepCount ?? 0} />
       )}
-      <ReviewerReason reason={status === 'rejected' ? provider?.rejectReason : user.suspensionReason} />
       {user.canChangeRole && <SwitchRoleButton />}
     </ScrollBody>
   );
@@ -76,3 +83,7 @@ export function ApplicationStatusFooter({ user, status }: ApplicationStatusProps
     />
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1 },
+});

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InboxCard } from './InboxCard';
@@ -23,6 +24,10 @@ export function InboxList() {
   const provider = providerQuery.data;
   const isUnavailable = provider?.available === false;
   const requestCount = inboxQuery.data?.length ?? 0;
+
+  // Only bidders are notified when a request ends, so the list can hold requests that are already taken.
+  const refetchInbox = inboxQuery.refetch;
+  useFocusEffect(useCallback(() => void refetchInbox({ cancelRefetch: false }), [refetchInbox]));
 
   const header = (
     <>
@@ -52,7 +57,7 @@ export function InboxList() {
       header={header}
       renderItem={(item) => <InboxCard item={item} />}
       empty={isUnavailable ? null : emptyState}
-      onRefresh={() => Promise.all([inboxQuery.refetch(), overviewQuery.refetch(), providerQuery.refetch()])}
+      onRefresh={() => Promise.all([refetchInbox(), overviewQuery.refetch(), providerQuery.refetch()])}
     />
   );
 }

@@ -12,10 +12,14 @@ import { ProviderCancelSheet } from './ProviderCancelSheet';
 import { ReviewReplySheet } from './ReviewReplySheet';
 import type { ParticipantRequest, RequestAction, RequestStatus } from '../../api/schema';
 import { useAdvanceStage } from '../../hooks/providerActions';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';
 
 export type JobSheetName = 'delay' | 'firstPrice' | 'newPrice' | 'finish' | 'cancel' | 'reply';
+
+/** The stage button ignores presses for this long after a stage change, so a double tap advances once. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The stages that need input or confirmation before the call. */
 const STAGE_SHEETS: Partial<Record<RequestStatus, JobSheetName>> = {
@@ -29,6 +33,7 @@ export function useProviderActions(request: ParticipantRequest) {
   const advanceStage = useAdvanceStage(request.id);
   const [sheetName, setSheetName] = useState<JobSheetName | null>(null);
   const { nextStage, acceptedOffer, review } = request;
+  const hasStageJustChanged = useDebouncedValue(nextStage, DOUBLE_TAP_INTERVAL_MS) !== nextStage;
 
   const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
   const closeSheet = () => setSheetName(null);
@@ -48,7 +53,7 @@ export function useProviderActions(request: ParticipantRequest) {
         <Button
           label={t(`provider.job.advance.${nextStage}`, { defaultValue: t(`requests.status.${nextStage}`) })}
           isDisabled={!isAllowed('advance_stage')}
-          isLoading={advanceStage.isPending}
+          isLoading={advanceStage.isPending || hasStageJustChanged}
           onPress={() => startStage(nextStage)}
         />
       </>

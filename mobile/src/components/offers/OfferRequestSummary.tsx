@@ -3,19 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../format/time';
 import { useColors } from '../../theme/useColors';
-import { PhotoGrid } from '../photos/PhotoGrid';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
 import { Text } from '../ui/Text';
 
 interface OfferRequestSummaryProps {
-  request: { description: string; preferredAt: string | null; photos?: string[] };
+  request: { description: string; preferredAt: string | null };
 }
 
 /** What the provider is pricing, above the offer form's fields. */
-export function OfferRequestSummary({
-  request: { description, preferredAt, photos = [] },
-}: OfferRequestSummaryProps) {
+export function OfferRequestSummary({ request: { description, preferredAt } }: OfferRequestSummaryProps) {
   const { t } = useTranslation();
   return (
     <Card style={{ backgroundColor: useColors().surface }}>
@@ -28,7 +25,6 @@ export function OfferRequestSummary({
           text={t('provider.inbox.preferredAt', { time: formatDateTime(preferredAt) })}
         />
       )}
-      {photos.length > 0 && <PhotoGrid paths={photos} />}
     </Card>
   );
 }

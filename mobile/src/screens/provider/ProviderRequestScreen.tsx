@@ -54,9 +54,12 @@ function RequestPreview({ request }: { request: BidderRequest }) {
   );
 }
 
-function getJobTitle({ status, pendingPrice }: ParticipantRequest, t: TFunction): string {
+function getJobTitle({ status, pendingPrice, finalPrice }: ParticipantRequest, t: TFunction): string {
   if (pendingPrice !== null) return t('provider.job.pricePendingTitle');
-  return status === 'accepted' ? t('provider.job.acceptedTitle') : t(`requests.status.${status}`);
+  if (status === 'price_set' && finalPrice === null) return t('provider.job.priceRejectedTitle');
+  if (status === 'accepted') return t('provider.job.acceptedTitle');
+  if (status === 'closed' || status === 'cancelled') return t(`requests.job.title.${status}`);
+  return t(`requests.status.${status}`);
 }
 
 function Job({ request }: { request: ParticipantRequest }) {
