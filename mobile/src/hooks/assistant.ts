@@ -8,7 +8,7 @@ import { LIMITS } from '../forms/limits';
 import { type AnswerIndexes, buildDescription, joinSentences } from '../services/assistantDescription';
 import { usePreferencesStore } from '../stores/preferences';
 
-export const ASSISTANT_TIMEOUT_MS = 8000;
+const ASSISTANT_TIMEOUT_MS = 8000;
 const HAZARD_DEBOUNCE_MS = 700;
 
 function fetchSuggestion(text: string): Promise<AssistantResponse> {

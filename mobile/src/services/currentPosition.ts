@@ -2,7 +2,7 @@ import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } 
 
 import type { Coordinates } from '../adapters/types';
 
-export const POSITION_TIMEOUT_MS = 20_000;
+const POSITION_TIMEOUT_MS = 20_000;
 
 /** Resolves to null if the permission is denied. Rejects if location services are off or find no position. */
 export async function requestCurrentPosition(): Promise<Coordinates | null> {

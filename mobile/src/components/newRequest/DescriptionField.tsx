@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../forms/limits';
 import { useIsHazard } from '../../hooks/assistant';
 import type { RequestControl } from '../../hooks/useRequestForm';
+import { showToast } from '../../services/toasts';
 import { spacing, TOUCH_TARGET } from '../../theme/layout';
 import { SafetyAdvice } from '../assistant/SafetyAdvice';
 import { Icon } from '../ui/Icon';
@@ -20,6 +22,10 @@ export function DescriptionField({ control }: { control: RequestControl }) {
   const navigation = useNavigation();
   const description = useWatch({ control, name: 'description' });
   const isHazard = useIsHazard(description);
+  // The keyboard can cover the advice.
+  useEffect(() => {
+    if (isHazard) showToast('error', t('compose.hazardToast'));
+  }, [isHazard, t]);
   return (
     <Column gap="none">
       <Column>

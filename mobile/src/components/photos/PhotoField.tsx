@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { PhotoTile } from './PhotoTile';
@@ -22,6 +22,9 @@ import { PressableScale } from '../ui/PressableScale';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
 
+/** In a narrower window, the remove button would cover the centre of a tile. */
+const MIN_FOUR_COLUMN_WIDTH = 375;
+
 interface PhotoFieldProps {
   label: string;
   purpose: MediaPurpose;
@@ -39,6 +42,7 @@ export function PhotoField(props: PhotoFieldProps) {
   const { label, purpose, limit, value, onChange, error, onProcessingChange } = props;
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < MIN_FOUR_COLUMN_WIDTH;
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   // Compression and uploads finish after the render that started them.
@@ -73,7 +77,7 @@ export function PhotoField(props: PhotoFieldProps) {
   return (
     <Column gap="sm" role="group" aria-label={label}>
       <SectionHeader title={label} trailing={limit > 1 && isolateLtr(`${value.length} / ${limit}`)} />
-      <TileGrid columnCount={limit === 1 ? 3 : 4}>
+      <TileGrid columnCount={limit === 1 || isNarrow ? 3 : 4}>
         {value.map((photo, index) => (
           <PhotoTile
             key={photo.id}

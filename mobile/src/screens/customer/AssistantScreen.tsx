@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import type { ServiceField } from '../../api/schema';
 import { AssistantBubble } from '../../components/assistant/AssistantBubble';
@@ -21,6 +21,7 @@ import { requireAccount } from '../../navigation/signInFlow';
 import { spacing } from '../../theme/layout';
 
 const EXAMPLE_FIELDS = ['plumbing', 'electric', 'hvac'] as const;
+const MAX_VISIBLE_MESSAGE_HEIGHT = 100;
 
 export function AssistantScreen({ navigation, route }: ScreenProps<'Assistant'>) {
   const { t } = useTranslation();
@@ -29,10 +30,12 @@ export function AssistantScreen({ navigation, route }: ScreenProps<'Assistant'>)
 
   // Scrolling to the last message instead of the end keeps the start of a long reply visible.
   const scrollView = useRef<ScrollView>(null);
-  const [lastMessageY, setLastMessageY] = useState(0);
+  const [scrollY, setScrollY] = useState(0);
+  const measureLastMessage = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setScrollY(layout.y + Math.max(0, layout.height - MAX_VISIBLE_MESSAGE_HEIGHT));
   useEffect(() => {
-    scrollView.current?.scrollTo({ y: lastMessageY });
-  }, [lastMessageY, status]);
+    scrollView.current?.scrollTo({ y: scrollY });
+  }, [scrollY, status]);
 
   // popTo returns to an open form, and otherwise replaces this screen with a new one.
   const fillForm = (field: ServiceField) =>
@@ -62,9 +65,7 @@ export function AssistantScreen({ navigation, route }: ScreenProps<'Assistant'>)
             key={index}
             isFromUser
             text={message}
-            onLayout={({ nativeEvent }) =>
-              index === messages.length - 1 && setLastMessageY(nativeEvent.layout.y)
-            }
+            onLayout={index === messages.length - 1 ? measureLastMessage : undefined}
           />
         ))}
         {status === 'idle' ? (
