@@ -1,6 +1,7 @@
 import { createJob, type Job } from '../support/api';
 import type { AppPage } from '../support/AppPage';
 import { expect, test } from '../support/fixtures';
+import { createIsolatedProvider } from '../support/isolatedProvider';
 
 async function openJob(provider: AppPage, job: Job): Promise<void> {
   await provider.openTab('Jobs');
@@ -10,7 +11,7 @@ async function openJob(provider: AppPage, job: Job): Promise<void> {
 test('a provider announces a checkpoint delay and cancels, and the customer reposts in one tap', async ({
   openApp,
 }) => {
-  const job = await createJob('on_the_way');
+  const job = await createJob('on_the_way', await createIsolatedProvider());
   const [customer, provider] = await Promise.all([openApp(job.customer), openApp(job.provider)]);
   const { t } = customer;
   await customer.openRequest(job.description);
@@ -38,7 +39,7 @@ test('a provider announces a checkpoint delay and cancels, and the customer repo
 test('a job that is not fixed returns to the provider, and ends with a receipt at the same price', async ({
   openApp,
 }) => {
-  const job = await createJob('done');
+  const job = await createJob('done', await createIsolatedProvider());
   const [customer, provider] = await Promise.all([openApp(job.customer), openApp(job.provider)]);
   const { t } = customer;
   await customer.openRequest(job.description);

@@ -1,5 +1,6 @@
-import { createCustomer, createProvider, createRequest } from '../support/api';
+import { createCustomer, createRequest } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { createIsolatedProvider } from '../support/isolatedProvider';
 import { fillOfferForm, openOfferForm } from '../support/offerForm';
 
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 480 };
@@ -7,8 +8,9 @@ const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 480 };
 test('the note and the send button stay visible when the viewport shrinks for the keyboard', async ({
   openApp,
 }) => {
-  const request = await createRequest(await createCustomer());
-  const app = await openApp(await createProvider());
+  const target = await createIsolatedProvider();
+  const request = await createRequest(await createCustomer(), target.request);
+  const app = await openApp(target.provider);
   await openOfferForm(app, request.description);
   const noteField = app.getField(app.t('provider.offerForm.note'));
 
@@ -21,8 +23,9 @@ test('the note and the send button stay visible when the viewport shrinks for th
 
 test('an offer written offline waits for a connection and is then delivered', async ({ openApp }) => {
   const customer = await createCustomer();
-  const request = await createRequest(customer);
-  const app = await openApp(await createProvider());
+  const target = await createIsolatedProvider();
+  const request = await createRequest(customer, target.request);
+  const app = await openApp(target.provider);
   const card = app.getByTestId('inbox-item').filter({ hasText: request.description });
   await expect(card).toBeVisible();
 

@@ -26,8 +26,8 @@ function CustomerAddress({ request: { addressText, lat, lng } }: { request: Part
   return (
     <>
       <Divider />
-      <Row>
-        <Icon icon={MapPin} size={18} />
+      <Row align="flex-start">
+        <Icon icon={MapPin} />
         <Text selectable>{addressText}</Text>
       </Row>
       {lat !== null && lng !== null && (

@@ -18,6 +18,10 @@ export function OfferFormBody({ form, children }: OfferFieldsProps & { children:
   const revealNote = () => {
     if (isNoteFocused.current) scrollRef.current?.scrollToEnd({ animated: false });
   };
+  const handleNoteFocus = () => {
+    isNoteFocused.current = true;
+    revealNote();
+  };
   return (
     <ScrollView
       ref={scrollRef}
@@ -35,7 +39,7 @@ export function OfferFormBody({ form, children }: OfferFieldsProps & { children:
         label={t('provider.offerForm.note')}
         characterLimit={LIMITS.noteLength}
         multiline
-        onFocus={() => (isNoteFocused.current = true)}
+        onFocus={handleNoteFocus}
         onBlur={() => (isNoteFocused.current = false)}
       />
     </ScrollView>

@@ -64,6 +64,7 @@ function getJobTitle({ status, pendingPrice, finalPrice }: ParticipantRequest, t
 
 function Job({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
+  const { getAreaName } = useLocationNames();
   const { footer, menuItems, sheet, openSheet } = useProviderActions(request);
   const moderation = useCustomerModeration(request, request.customer.displayName);
   return (
@@ -71,7 +72,7 @@ function Job({ request }: { request: ParticipantRequest }) {
       header={
         <>
           <ScreenHeader
-            overline={joinWithDots(t(`common.fields.${request.field}`), request.description)}
+            overline={joinWithDots(t(`common.fields.${request.field}`), getAreaName(request.areaId))}
             title={getJobTitle(request, t)}
           >
             <OverflowMenu items={[...menuItems, ...moderation.menuItems]} />
