@@ -6,6 +6,7 @@ import {
   createRequest,
   signIn,
 } from '../support/api';
+import { createIsolatedProvider } from '../support/isolatedProvider';
 import { expect, test } from '../support/screenshots';
 
 const DESCRIPTION = 'الكيزر ما بسخّن والأمان بنزل كل شوي.';
@@ -34,7 +35,7 @@ test('empty lists', async ({ openApp, capture, fitText }) => {
 
 test('offer', async ({ openApp, capture, fitText }) => {
   const customer = await createCustomer(fitText('ليلى خليل', 60));
-  const provider = await createProvider();
+  const { provider } = await createIsolatedProvider();
   const request = await createRequest(customer, {
     description: fitText(DESCRIPTION, 1000),
     photos: [await customer.uploadPhoto('request')],
@@ -77,7 +78,9 @@ test('offer', async ({ openApp, capture, fitText }) => {
 test('running job', async ({ openApp, capture, fitText }) => {
   const customer = await createCustomer(fitText('ليلى خليل', 60));
   const addressText = fitText('رفيديا، قرب المستشفى، الطابق الثالث', 300);
-  const job = await createJob('on_the_way', { customer, request: { addressText, lat: 32.22, lng: 35.24 } });
+  const target = await createIsolatedProvider();
+  const request = { ...target.request, addressText, lat: 32.22, lng: 35.24 };
+  const job = await createJob('on_the_way', { customer, provider: target.provider, request });
   const app = await openApp(job.provider);
   const { t } = app;
   await app.openTab('Jobs');
@@ -107,7 +110,7 @@ test('running job', async ({ openApp, capture, fitText }) => {
 });
 
 test('finished job', async ({ openApp, capture, fitText }) => {
-  const job = await createJob('done');
+  const job = await createJob('done', await createIsolatedProvider());
   const { customer } = job;
   await customer.post(`/requests/${job.id}/reopen`, { reason: fitText('لسا في تنقيط.', 500) });
   const app = await openApp(job.provider);
