@@ -1,7 +1,7 @@
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -22,6 +22,7 @@ from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+MAX_DECODED_TOKENS = 10_000
 
 IS_ONBOARDED = and_(
     User.role.is_not(None),
@@ -86,7 +87,9 @@ def create_session_token(session: AsyncSession, user_id: UUID, secret: str, now:
     return encode_session_token(user_session, secret)
 
 
-async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
+@lru_cache(maxsize=MAX_DECODED_TOKENS)
+def decode_session_id(token: str, secret: str) -> UUID:
+    """Only the signature check is cached. The session and its user are read on every call."""
     try:
         # SELECT_CALLER checks the expiry, against the injected clock.
         claims = jwt.decode(
@@ -97,7 +100,11 @@ async def authenticate_token(executor: Executor, token: str, secret: str, now: d
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the bearer token is invalid") from None
-    session_id = UUID(claims["jti"])
+    return UUID(claims["jti"])
+
+
+async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
+    session_id = decode_session_id(token, secret)
     row = (await executor.execute(SELECT_CALLER, {"session_id": session_id, "now": now})).first()
     if row is None:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, f"session_id={session_id} is expired or revoked")
