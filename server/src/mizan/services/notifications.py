@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, case, func, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -16,26 +16,23 @@ from mizan.services.notification_policy import get_email_delay
 # A NOTIFY payload holds 7,999 bytes, and one recipient takes 78.
 RECIPIENTS_PER_BROADCAST = 100
 
-RECIPIENTS = (
-    func.unnest(bindparam("ids", type_=ARRAY(Uuid)), bindparam("user_ids", type_=ARRAY(Uuid)))
-    .table_valued("notification_id", "user_id")
-    .render_derived("recipients")
-)
+RECIPIENT_ID = func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))).column_valued("recipient_id")
 
 NOTIFICATION_VALUES = {
-    Notification.id: RECIPIENTS.c.notification_id,
-    Notification.user_id: RECIPIENTS.c.user_id,
+    Notification.id: func.gen_random_uuid(),
+    Notification.user_id: RECIPIENT_ID,
     Notification.type: bindparam("notification_type", type_=Notification.type.type),
     Notification.request_id: bindparam("cause_request_id", type_=Uuid),
     Notification.actor_id: bindparam("cause_actor_id", type_=Uuid),
     Notification.created_at: NOW,
     # Without a push token there is no deadline, which saves the timer a rewrite of the row.
-    Notification.push_due_at: case((has_push_token(RECIPIENTS.c.user_id), NOW)),
+    Notification.push_due_at: case((has_push_token(RECIPIENT_ID), NOW)),
     Notification.email_due_at: bindparam("email_time", type_=Notification.email_due_at.type),
 }
 INSERT_NOTIFICATIONS = (
     insert(Notification)
     .from_select(list(NOTIFICATION_VALUES), select(*NOTIFICATION_VALUES.values()))
+    .returning(Notification.user_id, Notification.id)
     .execution_options(dml_strategy="raw")
 )
 
@@ -52,11 +49,9 @@ async def notify_users(
     """Store one notification per user, in the transaction of its cause."""
     if not user_ids:
         return
-    ids = [uuid4() for _ in user_ids]
-    await session.execute(
+    result = await session.execute(
         INSERT_NOTIFICATIONS,
         {
-            "ids": ids,
             "user_ids": user_ids,
             "notification_type": notification_type,
             "cause_request_id": request_id,
@@ -65,7 +60,7 @@ async def notify_users(
             "email_time": now + get_email_delay(notification_type),
         },
     )
-    pairs = list(zip(user_ids, ids, strict=True))
+    pairs = result.all()
     broadcasts = [
         NotificationsCreated(notification_id_by_user_id=dict(pairs[index : index + RECIPIENTS_PER_BROADCAST]))
         for index in range(0, len(pairs), RECIPIENTS_PER_BROADCAST)
