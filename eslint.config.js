@@ -26,6 +26,14 @@ module.exports = defineConfig([
     files: ['mobile/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > :matches(JSXText[value!=/^\\s*\\n\\s*$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A string outside Text renders in a browser and fails on a phone.',
+        },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

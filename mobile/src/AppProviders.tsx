@@ -5,10 +5,11 @@ import { type ReactNode, useMemo } from 'react';
 import { I18nManager } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
+import { SheetHost } from './components/ui/SheetHost';
 import { ToastHost } from './components/ui/ToastHost';
 import { navigationRef } from './navigation/navigationRef';
 import { buildNavigationTheme, buildPaperTheme } from './theme/libraryThemes';
@@ -31,7 +32,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
                 direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
               >
                 {/* Inside the container, so that the content of a sheet can navigate. */}
-                <Portal.Host>{children}</Portal.Host>
+                <SheetHost>{children}</SheetHost>
               </NavigationContainer>
               <ToastHost />
               <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -93,7 +93,7 @@ export class FakeSocketServer {
     if (frame.type === 'ping') {
       socket.receiveFrame({ type: 'pong' });
     } else if (frame.type === 'message') {
-      socket.receiveFrame(this.answerMessage(frame.id ?? '', frame.text ?? null));
+      socket.receiveFrame(this.buildMessageReply(frame.id ?? '', frame.text ?? null));
     } else if (frame.type === 'join') {
       socket.channels.add(frame.channel);
       const lastEventAt = this.events.at(-1)?.occurredAt ?? null;
@@ -103,7 +103,7 @@ export class FakeSocketServer {
     }
   }
 
-  private answerMessage(id: string, text: string | null): ServerFrame {
+  private buildMessageReply(id: string, text: string | null): ServerFrame {
     if (!this.messageError)
       return { type: 'ack', message: buildMessage({ id, text, senderId: 'customer-1' }) };
     const details = { message: this.messageError.code, fieldErrors: {}, retryAfterSeconds: null };

@@ -22,7 +22,7 @@ export function createFakeAdapters(): Adapters {
         return { status: response.status, body: await response.text() };
       }),
       deleteFile: jest.fn(async () => undefined),
-      deleteAllFiles: jest.fn(async () => undefined),
+      deleteUserFiles: jest.fn(async () => undefined),
     },
     DateTimePicker: () => null,
   };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from './renderScreen';
 import { NewRequestScreen } from '../src/screens/customer/NewRequestScreen';
@@ -8,11 +8,6 @@ export const DESCRIPTION = 'The kitchen tap drips all night';
 export async function renderRequestForm(params?: object): Promise<void> {
   renderScreen(NewRequestScreen, { params, otherRoutes: ['Request', 'Tabs', 'Assistant'] });
   await screen.findByText(/, Nablus/);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export function getDescriptionInput() {

@@ -1,23 +1,16 @@
-import { buildProviderSummary, CREATED_AT } from './builders';
+import { CREATED_AT } from './builders';
+import { buildProviderAccount } from './providerBuilders';
 import type { ProviderAccount, QueuedReport } from '../src/api/schema';
 
 export function buildApplication(overrides: Partial<ProviderAccount> = {}): ProviderAccount {
-  return {
-    ...buildProviderSummary({ ratingAverage: null, ratingCount: 0, jobsDone: 0 }),
-    bio: 'Plumber for six years',
-    fields: ['plumbing'],
-    cityId: 'nablus',
-    areaIds: ['nablus-rafidia'],
-    portfolio: [],
+  return buildProviderAccount({
+    ratingAverage: null,
+    ratingCount: 0,
+    jobsDone: 0,
     approvedAt: null,
-    phone: '+970599123456',
     status: 'pending',
-    rejectReason: null,
-    suspensionReason: null,
-    identityPhoto: '/media/identity-1',
-    submittedAt: CREATED_AT,
     ...overrides,
-  };
+  });
 }
 
 export function buildQueuedReport(overrides: Partial<QueuedReport> = {}): QueuedReport {

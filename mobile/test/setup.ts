@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { createFakeAdapters } from './fakeAdapters';
 import { fakeApi } from './fakeApi';
 import { registerAdapters } from '../src/adapters/registry';
 import { queryClient } from '../src/api/queryClient';
 import { initializeI18n } from '../src/i18n';
+import { clearApplicationDraft } from '../src/stores/applicationDraft';
+import { useChatDraftStore } from '../src/stores/chatDrafts';
+import { useDraftsStore } from '../src/stores/drafts';
 import { usePreferencesStore } from '../src/stores/preferences';
 import { useSessionStore } from '../src/stores/session';
 
@@ -30,6 +34,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// A list renders its first rows at once, and the others on a timer that would fire outside act().
+Object.assign(FlatList, { defaultProps: { updateCellsBatchingPeriod: 60_000 } });
+
 // Retries and garbage collection would leave timers running after a test.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -42,6 +49,9 @@ beforeEach(async () => {
   fakeApi.install();
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
+  useDraftsStore.setState(useDraftsStore.getInitialState());
+  useChatDraftStore.setState(useChatDraftStore.getInitialState());
+  clearApplicationDraft();
   usePreferencesStore.setState({
     language: 'en',
     theme: 'system',

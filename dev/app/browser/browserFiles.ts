@@ -34,5 +34,5 @@ export const browserFiles: FileAdapter = {
     });
   },
   deleteFile: async () => undefined,
-  deleteAllFiles: async () => undefined,
+  deleteUserFiles: async () => undefined,
 };

@@ -2,23 +2,23 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { deviceFiles } from './deviceFiles';
 
-function persistPhoto() {
+function persistPhoto(userId = 'customer-1') {
   const cachedFile = new File(Paths.cache, 'picked.jpg');
   cachedFile.write('jpeg');
-  return deviceFiles.persistFile(cachedFile.uri);
+  return deviceFiles.persistFile(cachedFile.uri, userId);
 }
 
 test('copies a file into the document directory', async () => {
   const copy = new File(await persistPhoto());
 
-  expect(copy.parentDirectory.uri).toBe(new Directory(Paths.document, 'photos').uri);
+  expect(copy.parentDirectory.uri).toBe(new Directory(Paths.document, 'photos', 'customer-1').uri);
   expect(await copy.text()).toBe('jpeg');
 });
 
 test('resolves a URI that was stored before the document directory moved', async () => {
   const uri = await persistPhoto();
 
-  expect(deviceFiles.resolveUri(`file:///old-container/photos/${Paths.basename(uri)}`)).toBe(uri);
+  expect(deviceFiles.resolveUri(`file:///old-container/photos/customer-1/${Paths.basename(uri)}`)).toBe(uri);
 });
 
 test('resolves a deleted file to null', async () => {
@@ -33,12 +33,12 @@ test('ignores the deletion of a missing file', async () => {
   await expect(deviceFiles.deleteFile('file:///photos/missing.jpg')).resolves.toBeUndefined();
 });
 
-test('deletes every persisted file', async () => {
-  const uris = [await persistPhoto(), await persistPhoto()];
+test("deletes one user's files and keeps another's", async () => {
+  const uris = [await persistPhoto('customer-1'), await persistPhoto('customer-2')];
 
-  await deviceFiles.deleteAllFiles();
+  await deviceFiles.deleteUserFiles('customer-1');
 
-  expect(uris.map(deviceFiles.resolveUri)).toEqual([null, null]);
+  expect(uris.map(deviceFiles.resolveUri)).toEqual([null, uris[1]]);
 });
 
 describe('uploadFile', () => {

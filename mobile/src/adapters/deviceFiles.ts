@@ -3,19 +3,20 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { FileAdapter } from './types';
 
-function getPhotoDirectory(): Directory {
-  return new Directory(Paths.document, 'photos');
+function getPhotoDirectory(userId: string): Directory {
+  return new Directory(Paths.document, 'photos', userId);
 }
 
-/** iOS moves the document directory in an app update, so only the name in `storedUri` stays valid. */
+/** iOS moves the document directory in an app update, so only the user id and file name stay valid. */
 function getPersistedFile(storedUri: string): File {
-  return new File(getPhotoDirectory(), Paths.basename(storedUri));
+  const [userId = '', fileName = ''] = storedUri.split('/').slice(-2);
+  return new File(getPhotoDirectory(userId), fileName);
 }
 
 export const deviceFiles: FileAdapter = {
-  async persistFile(uri) {
-    const directory = getPhotoDirectory();
-    directory.create({ idempotent: true });
+  async persistFile(uri, userId) {
+    const directory = getPhotoDirectory(userId);
+    directory.create({ idempotent: true, intermediates: true });
     const copy = new File(directory, `${randomUUID()}.jpg`);
     await new File(uri).copy(copy);
     return copy.uri;
@@ -41,8 +42,8 @@ export const deviceFiles: FileAdapter = {
     const file = getPersistedFile(storedUri);
     if (file.exists) file.delete();
   },
-  async deleteAllFiles() {
-    const directory = getPhotoDirectory();
+  async deleteUserFiles(userId) {
+    const directory = getPhotoDirectory(userId);
     if (directory.exists) directory.delete();
   },
 };

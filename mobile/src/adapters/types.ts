@@ -24,13 +24,13 @@ export interface UploadRequest {
 
 export interface FileAdapter {
   /** Copies a file out of the cache directory, which the system may clear, and returns a URI to store. */
-  persistFile(uri: string): Promise<string>;
+  persistFile(uri: string, userId: string): Promise<string>;
   /** Returns the current URI of a persisted file, or null if the file no longer exists. */
   resolveUri(storedUri: string): string | null;
   /** Posts a JPEG as the multipart field `file`. Rejects only if no response arrives. */
   uploadFile(uri: string, request: UploadRequest): Promise<{ status: number; body: string }>;
   deleteFile(storedUri: string): Promise<void>;
-  deleteAllFiles(): Promise<void>;
+  deleteUserFiles(userId: string): Promise<void>;
 }
 
 export interface DateTimePickerProps {

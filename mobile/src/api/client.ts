@@ -22,6 +22,13 @@ export function buildAuthorizationHeaders(token: string | null): Record<string, 
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+/** Also ends the session if the server rejected `token`. */
+export function throwApiError(status: number, body: unknown, token: string | null): never {
+  const error = createApiError(status, body);
+  if (error.code === 'unauthorized' && token) expireToken(token);
+  throw error;
+}
+
 /** Makes one call as the signed-in user. Resolves to the response body, or rejects with an ApiError. */
 export async function callApi<Data>(
   send: (api: Client<paths>) => Promise<ApiResult<Data>>,
@@ -43,7 +50,5 @@ export async function callApi<Data>(
     .finally(() => clearTimeout(timer));
 
   if (response.ok) return data as Data;
-  const apiError = createApiError(response.status, error);
-  if (apiError.code === 'unauthorized' && token) expireToken(token);
-  throw apiError;
+  return throwApiError(response.status, error, token);
 }

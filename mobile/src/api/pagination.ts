@@ -1,4 +1,4 @@
-const MAX_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 50;
 
 export interface Page<Item> {
   items: Item[];

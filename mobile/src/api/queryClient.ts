@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from './errors';
-import { queryKeys } from './queryKeys';
+import { queryKeys, REQUEST_LIST_KEYS } from './queryKeys';
 import { showErrorToast } from '../services/toasts';
 
 export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
@@ -32,10 +32,8 @@ export const queryClient = new QueryClient({
   }),
 });
 
-/** Refreshes every list in which a request can appear. */
 export function invalidateRequestLists(): void {
-  const keys = [queryKeys.requestLists, queryKeys.inbox, queryKeys.sentOffers, queryKeys.providerOverview];
-  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of REQUEST_LIST_KEYS) void queryClient.invalidateQueries({ queryKey });
 }
 
 export function invalidateRequest(requestId: string): Promise<void> {

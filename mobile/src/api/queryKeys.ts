@@ -20,3 +20,11 @@ export const queryKeys = {
   requestMessages: (requestId: string) => ['messages', requestId],
   messages: (requestId: string, providerId: string) => ['messages', requestId, providerId],
 } as const;
+
+/** Every list in which a request can appear. */
+export const REQUEST_LIST_KEYS = [
+  queryKeys.requestLists,
+  queryKeys.inbox,
+  queryKeys.sentOffers,
+  queryKeys.providerOverview,
+];

@@ -1,8 +1,8 @@
-import { buildApiUrl, buildAuthorizationHeaders } from './client';
-import { ApiError, createApiError } from './errors';
+import { buildApiUrl, buildAuthorizationHeaders, throwApiError } from './client';
+import { ApiError } from './errors';
 import type { MediaPurpose, MediaResponse } from './schema';
 import { getAdapters } from '../adapters/registry';
-import { expireToken, useSessionStore } from '../stores/session';
+import { useSessionStore } from '../stores/session';
 
 /** Restarts at each progress event, because the total duration on 2G has no useful bound. */
 export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
@@ -49,7 +49,5 @@ export async function postMedia(
     if (!body) throw new ApiError(0, 'network_error', 'status=200 without a JSON body');
     return (body as MediaResponse).path;
   }
-  const apiError = createApiError(response.status, body);
-  if (apiError.code === 'unauthorized' && token) expireToken(token);
-  throw apiError;
+  return throwApiError(response.status, body, token);
 }

@@ -1,7 +1,7 @@
 import { isolateLtr, normalizeDigits, removeDirectionMarks } from './text';
 
-export type AmountError = 'empty' | 'negative' | 'notANumber' | 'tooManyDecimals';
-export type ParsedAmount = { amount: number } | { error: AmountError };
+type AmountError = 'empty' | 'negative' | 'notANumber' | 'tooManyDecimals';
+type ParsedAmount = { amount: number } | { error: AmountError };
 
 const CURRENCY_WORDS = /₪|شيكل|شيقل|شواكل|nis|ils/gi;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;

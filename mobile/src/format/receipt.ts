@@ -5,12 +5,12 @@ import { formatName } from './names';
 import { formatDate, formatDateWithYear, formatTime } from './time';
 import type { ParticipantRequest } from '../api/schema';
 
-export interface ReceiptLine {
+interface ReceiptLine {
   label: string;
   value: string;
 }
 
-export interface Receipt {
+interface Receipt {
   details: ReceiptLine[];
   charges: ReceiptLine[];
   total: ReceiptLine;

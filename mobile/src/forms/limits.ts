@@ -14,6 +14,4 @@ export const LIMITS = {
   inspectionFee: 500,
   minArrivalMinutes: 15,
   arrivalMinutes: 2880,
-  minDelayMinutes: 5,
-  delayMinutes: 1440,
 } as const;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { RequestInput } from '../api/schema';
-import { SERVICE_FIELDS } from '../components/requests/serviceFields';
+import { SERVICE_FIELDS } from '../api/serviceFields';
 import { buildUploadedPhoto, photoItemSchema } from '../services/photos';
 
 const TEXT_FIELDS = ['description', 'addressText'] as const;

@@ -8,7 +8,7 @@ import { LIMITS } from './limits';
 import { type RequestDraft, requestDraftSchema } from './requestDraft';
 import { ApiError } from '../api/errors';
 import type { RequestInput } from '../api/schema';
-import { SERVICE_FIELDS } from '../components/requests/serviceFields';
+import { SERVICE_FIELDS } from '../api/serviceFields';
 
 /** The server accepts a preferredAt less than 365 days ahead. */
 const MAX_DAYS_AHEAD = 363;

@@ -15,19 +15,20 @@ import { useSessionStore } from '../stores/session';
 // The server alone knows the forms of a valid phone number.
 const contactSchema = z.object({
   displayName: buildTextSchema(1, LIMITS.nameLength),
-  phone: buildTextSchema(1, Infinity),
+  phone: buildTextSchema(1, Infinity).optional(),
 });
 
 export type ContactValues = z.infer<typeof contactSchema>;
 
-/** The user's name and phone. `submit` saves them together with `otherValues`. */
+/** The user's name and, except for a reviewer, phone. `submit` saves them together with `otherValues`. */
 export function useContactForm(onSaved: (user: UserResponse) => void) {
   const { t } = useTranslation();
   const user = useSessionStore((state) => state.user);
   const updateUser = useUpdateUser({ showsOwnError: true });
+  const phone = user?.role === 'reviewer' ? undefined : toLocalPhone(user?.phone ?? '');
   const form = useForm({
     resolver: zodResolver(contactSchema),
-    defaultValues: { displayName: user?.displayName ?? '', phone: toLocalPhone(user?.phone ?? '') },
+    defaultValues: { displayName: user?.displayName ?? '', phone },
   });
 
   const showError = (error: unknown) => {

@@ -97,10 +97,14 @@ export function useRequestForm(options: RequestFormOptions) {
       void deletePhotoFiles(form.getValues('photos'));
       replaceValues(applyPrefill(buildEmptyDraft(user.areaId), prefill ?? {}), { kind: 'new' });
     },
-    /** Deletes the draft of a sent request. An upload that finishes later does not store it again. */
-    finishDraft() {
+    /** Deletes the draft as the queue takes the request, so that a killed app never holds both. */
+    stopDraft() {
       if (isTracking.current) setDraft(user.id, undefined);
       isTracking.current = false;
+    },
+    resumeDraft() {
+      isTracking.current = !queueItemId;
+      storeDraft(form.getValues());
     },
   };
 }

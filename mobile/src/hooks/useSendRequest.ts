@@ -11,11 +11,12 @@ interface SendRequestOptions {
   form: RequestForm;
   /** The failed queue item that this request replaces. */
   queueItemId?: string;
-  /** Called once the server or the queue holds the request, even if the screen has closed. */
-  onAccepted(): void;
+  onSend(): void;
+  /** Called if the request is neither sent nor queued, even if the screen has closed. */
+  onRejected(): void;
 }
 
-export function useSendRequest({ form, queueItemId, onAccepted }: SendRequestOptions) {
+export function useSendRequest({ form, queueItemId, onSend, onRejected }: SendRequestOptions) {
   const { t } = useTranslation();
 
   const showRejection = (error: unknown) => {
@@ -34,8 +35,11 @@ export function useSendRequest({ form, queueItemId, onAccepted }: SendRequestOpt
   return useMutation({
     mutationFn: (values: RequestValues) =>
       enqueueRequest(buildRequestBody(queueItemId ?? randomUUID(), values), values.photos),
-    onSuccess: onAccepted,
-    onError: showRejection,
+    onMutate: onSend,
+    onError: (error) => {
+      showRejection(error);
+      onRejected();
+    },
     meta: { showsOwnError: true },
   });
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
 
-import { navigationRef } from '../navigation/navigationRef';
+import { restartSignIn } from '../navigation/signInFlow';
 import { showToast } from '../services/toasts';
 import { useSessionStore } from '../stores/session';
 
@@ -10,7 +10,7 @@ export function useSessionExpiry(): void {
   const isExpired = useSessionStore((state) => state.isExpired);
   useEffect(() => {
     if (!isExpired) return;
-    navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'SignIn' }] });
+    restartSignIn();
     showToast('info', t('errors.unauthorized'));
   }, [isExpired]);
 }

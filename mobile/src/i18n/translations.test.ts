@@ -1,6 +1,6 @@
-import openapi from '../../../server/openapi.json';
 import { ar } from './ar';
 import { en } from './en';
+import openapi from '../../../server/openapi.json';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
@@ -39,6 +39,12 @@ test.each(['ar', 'en'])('%s translates every error code of the server', (languag
   const codes = openapi.components.schemas.ErrorCode.enum;
 
   expect(codes.filter((code) => !TEXTS[language][`errors.${code}`])).toEqual([]);
+});
+
+test.each(['ar', 'en'])('%s translates every notification type of the server', (language) => {
+  const types = openapi.components.schemas.NotificationType.enum;
+
+  expect(types.filter((type) => !TEXTS[language][`notifications.types.${type}`])).toEqual([]);
 });
 
 test('both languages use the same placeholders', () => {

@@ -17,6 +17,12 @@ export function requireAccount(action?: () => void): void {
   navigationRef.navigate(user ? 'Onboarding' : 'SignIn');
 }
 
+/** Opens Sign-in above the tabs, and drops the action of an earlier, abandoned sign-in. */
+export function restartSignIn(): void {
+  pendingAction = undefined;
+  navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'SignIn' }] });
+}
+
 /** Leaves the Sign-in or Onboarding screen for the next step of `user`. */
 export function continueSignIn(user: UserResponse): void {
   if (!getActiveUser(user)) {

@@ -1,5 +1,5 @@
 import type { AssistantResponse, ServiceField } from '../api/schema';
-import { SERVICE_FIELDS } from '../components/requests/serviceFields';
+import { SERVICE_FIELDS } from '../api/serviceFields';
 
 /** The index of the selected answer, by the index of its question. */
 export type AnswerIndexes = Partial<Record<number, number>>;

@@ -5,7 +5,7 @@ import { showToast } from './toasts';
 import { buildApiUrl } from '../api/client';
 import { buildPhoneUrl } from '../format/phone';
 
-export type PublicPage = 'terms' | 'privacy' | 'support' | 'account-deletion';
+type PublicPage = 'terms' | 'privacy' | 'support' | 'account-deletion';
 
 export function openUrl(url: string): void {
   Linking.openURL(url).catch(() => showToast('error', t('common.cannotOpenLink')));

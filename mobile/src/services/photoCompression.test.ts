@@ -1,6 +1,8 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { importPhoto } from './photoCompression';
+import { buildUser } from '../../test/builders';
+import { useSessionStore } from '../stores/session';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -18,6 +20,8 @@ function stubImage(width: number, height: number) {
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   return { image, context };
 }
+
+beforeEach(() => useSessionStore.setState({ user: buildUser() }));
 
 test.each([
   [4000, 3000, [[{ width: 1600 }]]],

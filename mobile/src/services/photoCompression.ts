@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { PhotoItem } from './photos';
 import { getAdapters } from '../adapters/registry';
+import { getSignedInUserId } from '../stores/session';
 
 const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;
@@ -29,5 +30,6 @@ async function compressImage(uri: string): Promise<string> {
 
 /** Compresses a picked image and stores it outside the cache directory. */
 export async function importPhoto(uri: string): Promise<PhotoItem> {
-  return { id: randomUUID(), uri: await getAdapters().files.persistFile(await compressImage(uri)) };
+  const userId = getSignedInUserId();
+  return { id: randomUUID(), uri: await getAdapters().files.persistFile(await compressImage(uri), userId) };
 }

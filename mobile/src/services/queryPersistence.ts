@@ -33,11 +33,11 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-/** Data outlives a failed refresh, unless the server has refused it. */
+/** Data outlives a failed refresh, unless the server has rejected it. */
 function shouldPersistQuery({ queryKey, state }: Query): boolean {
   if (useSessionStore.getState().user?.role === 'reviewer') return queryKey[0] === queryKeys.cities[0];
-  const isRefused = state.error instanceof ApiError && !state.error.isTransient;
-  return state.data !== undefined && !isRefused && !UNPERSISTED_KEYS.includes(queryKey[0]);
+  const isRejected = state.error instanceof ApiError && !state.error.isTransient;
+  return state.data !== undefined && !isRejected && !UNPERSISTED_KEYS.includes(queryKey[0]);
 }
 
 /** Keeps the first page only, as a successful query that refetches when it is next shown. */

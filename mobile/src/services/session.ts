@@ -7,9 +7,9 @@ import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { UserResponse } from '../api/schema';
-import { clearApplicationDraft } from '../stores/applicationDraft';
-import { clearChatDrafts } from '../stores/chatDrafts';
-import { clearDrafts } from '../stores/drafts';
+import { clearApplicationDraft, useApplicationDraftStore } from '../stores/applicationDraft';
+import { deleteChatDrafts } from '../stores/chatDrafts';
+import { setDraft } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
 
@@ -69,18 +69,24 @@ export async function signIn(): Promise<UserResponse | null> {
   return user;
 }
 
+/** Another account's session may only have expired, so its drafts, queue and photos stay. */
+async function deleteUserData(userId: string): Promise<void> {
+  setDraft(userId, undefined);
+  deleteChatDrafts(userId);
+  if (useApplicationDraftStore.getState().draft?.userId === userId) clearApplicationDraft();
+  await Promise.all([deleteQueuedItems(userId), getAdapters().files.deleteUserFiles(userId)]);
+}
+
 /** Removes the account's data from this device. */
 export async function clearSession(): Promise<void> {
   const adapters = getAdapters();
   const { user } = useSessionStore.getState();
   useSessionStore.setState({ token: null, user: null, isExpired: false });
-  clearDrafts();
-  clearApplicationDraft();
-  clearChatDrafts();
+
   await Promise.allSettled([
-    user && deleteQueuedItems(user.id),
+    user && deleteUserData(user.id),
     adapters.tokenStorage.deleteToken(),
-    adapters.files.deleteAllFiles(),
+
     adapters.signIn.signOut(),
   ]);
 }

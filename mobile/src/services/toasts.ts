@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from '../i18n/errorMessages';
@@ -10,10 +11,12 @@ interface ToastOptions {
 const TOAST_DURATION_MS = 5000;
 
 export function showToast(
-  type: 'success' | 'info' | 'error',
+  type: 'success' | 'info' | 'notification' | 'error',
   title: string,
   options: ToastOptions = {},
 ): void {
+  // iOS has no live regions.
+  AccessibilityInfo.announceForAccessibility([title, options.detail].filter(Boolean).join('\n'));
   Toast.show({
     type,
     text1: title,

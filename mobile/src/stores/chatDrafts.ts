@@ -35,6 +35,8 @@ export function appendToChatDraft(thread: ThreadKey, text: string): void {
   setChatDraft(thread, draft ? `${draft}\n${text}` : text);
 }
 
-export function clearChatDrafts(): void {
-  useChatDraftStore.setState({ textByKey: {} });
+export function deleteChatDrafts(userId: string): void {
+  const entries = Object.entries(useChatDraftStore.getState().textByKey);
+  const otherEntries = entries.filter(([key]) => !key.startsWith(`${userId}/`));
+  useChatDraftStore.setState({ textByKey: Object.fromEntries(otherEntries) });
 }

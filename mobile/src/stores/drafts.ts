@@ -24,7 +24,3 @@ export function setDraft(userId: string, draft: RequestDraft | undefined): void 
     draftsByUserId: { ...draftsByUserId, [userId]: draft },
   }));
 }
-
-export function clearDrafts(): void {
-  useDraftsStore.setState({ draftsByUserId: {} });
-}

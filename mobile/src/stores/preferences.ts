@@ -10,7 +10,7 @@ const preferencesSchema = z.object({
   location: z.object({ cityId: z.string(), areaId: z.string() }).nullable(),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 export type Location = NonNullable<Preferences['location']>;
 
 export const usePreferencesStore = create<Preferences>()(

@@ -31,6 +31,12 @@ export function expireToken(rejectedToken: string): void {
   useSessionStore.setState({ token: null, user: null, isExpired: true });
 }
 
+export function getSignedInUserId(): string {
+  const { user } = useSessionStore.getState();
+  if (!user) throw new Error('getSignedInUserId was called without a signed-in user');
+  return user.id;
+}
+
 /** A reviewer needs no phone or area. Anyone else can only browse until onboarding is complete. */
 export function getActiveUser(user: UserResponse | null): UserResponse | null {
   return user && (user.isOnboarded || user.role === 'reviewer') ? user : null;

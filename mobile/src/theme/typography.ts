@@ -22,7 +22,7 @@ export const FONT_ASSETS = {
 };
 
 export type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
-export type Script = 'arabic' | 'latin';
+type Script = 'arabic' | 'latin';
 
 const VARIANTS = {
   amount: { size: 36, weight: 'bold' },
@@ -36,6 +36,8 @@ const VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof VARIANTS;
+
+export const MAX_FONT_SCALE = 1.6;
 
 const LINE_HEIGHT_RATIO = { arabic: 1.5, latin: 1.36 };
 const LATIN_OVERLINE: TextStyle = {

@@ -5,8 +5,8 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ApplicationOutline } from './ApplicationOutline';
 import { ReviewerReason } from './ReviewerReason';
-import { SetupChecklist } from './SetupChecklist';
 import { SwitchRoleButton } from './SwitchRoleButton';
 import type { ProviderStatus, UserResponse } from '../../api/schema';
 import { invalidateProviderAccount, useOwnProvider } from '../../hooks/ownProvider';
@@ -39,7 +39,6 @@ export function ApplicationStatusBody({ user, status }: ApplicationStatusProps) 
       {status ? (
         <Column justify="center" style={styles.status}>
           <View>
-            {' '}
             <EmptyState
               {...STATUS_APPEARANCES[status]}
               title={t(`application.${status}.title`)}
@@ -49,7 +48,7 @@ export function ApplicationStatusBody({ user, status }: ApplicationStatusProps) 
           <ReviewerReason reason={status === 'rejected' ? provider?.rejectReason : user.suspensionReason} />
         </Column>
       ) : (
-        <SetupChecklist completedStepCount={draft?.completedStepCount ?? 0} />
+        <ApplicationOutline completedStepCount={draft?.completedStepCount ?? 0} />
       )}
       {user.canChangeRole && <SwitchRoleButton />}
     </ScrollBody>

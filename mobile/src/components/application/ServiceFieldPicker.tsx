@@ -2,8 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxPills } from './CheckboxPills';
+import { SERVICE_FIELDS } from '../../api/serviceFields';
 import type { ProfileValues } from '../../forms/providerForm';
-import { FIELD_ICONS, SERVICE_FIELDS } from '../requests/serviceFields';
+import { FIELD_ICONS } from '../requests/fieldIcons';
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 

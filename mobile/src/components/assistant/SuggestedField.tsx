@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceField } from '../../api/schema';
+import { FIELD_ICONS } from '../requests/fieldIcons';
 import { FieldPills } from '../requests/FieldPills';
-import { FIELD_ICONS } from '../requests/serviceFields';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';

@@ -7,13 +7,13 @@ import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 
-export function ContactFields({
-  control,
-  isNameLocked,
-}: {
+interface ContactFieldsProps {
   control: Control<ContactValues>;
   isNameLocked?: boolean;
-}) {
+  hasPhone?: boolean;
+}
+
+export function ContactFields({ control, isNameLocked, hasPhone = true }: ContactFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -27,17 +27,19 @@ export function ContactFields({
         />
         {isNameLocked && <Hint icon={Lock} text={t('errors.name_locked')} />}
       </Column>
-      <Column gap="sm">
-        <TextField
-          control={control}
-          name="phone"
-          label={t('auth.onboarding.phone')}
-          placeholder="059XXXXXXX"
-          inputMode="tel"
-          autoComplete="tel"
-        />
-        <Hint icon={Lock} text={t('auth.onboarding.phoneHint')} />
-      </Column>
+      {hasPhone && (
+        <Column gap="sm">
+          <TextField
+            control={control}
+            name="phone"
+            label={t('auth.onboarding.phone')}
+            placeholder="059XXXXXXX"
+            inputMode="tel"
+            autoComplete="tel"
+          />
+          <Hint icon={Lock} text={t('auth.onboarding.phoneHint')} />
+        </Column>
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export interface MessageActions {
+interface MessageActions {
   /** Absent while the thread is read-only. */
   onEditText?(text: string): void;
   onOpenMenu(message: MessageResponse): void;

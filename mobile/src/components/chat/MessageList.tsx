@@ -77,12 +77,14 @@ export function MessageList({ thread, query, job }: MessageListProps) {
       </Column>
     );
   };
-  const loadOlder = () => void query.fetchNextPage();
-  const olderContent = (
+  const loadOlderMessages = () => void query.fetchNextPage();
+  const olderMessagesFooter = (
     <>
       {!query.data && fallback}
       {query.isFetchingNextPage && <ChatSkeleton />}
-      {query.isFetchNextPageError && <Button variant="link" label={t('common.retry')} onPress={loadOlder} />}
+      {query.isFetchNextPageError && (
+        <Button variant="link" label={t('common.retry')} onPress={loadOlderMessages} />
+      )}
     </>
   );
   return (
@@ -101,9 +103,9 @@ export function MessageList({ thread, query, job }: MessageListProps) {
             {renderRow(item)}
           </Animated.View>
         )}
-        ListFooterComponent={olderContent}
+        ListFooterComponent={olderMessagesFooter}
         onEndReached={
-          query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadOlder : null
+          query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadOlderMessages : null
         }
         initialNumToRender={16}
         maintainVisibleContentPosition={SCROLL_ANCHOR}

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ServiceField } from '../../api/schema';
+import { SERVICE_FIELDS } from '../../api/serviceFields';
 import { spacing } from '../../theme/layout';
-import { FIELD_ICONS, SERVICE_FIELDS } from '../requests/serviceFields';
+import { FIELD_ICONS } from '../requests/fieldIcons';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';

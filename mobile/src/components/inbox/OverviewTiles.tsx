@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../format/money';
 import { useProviderOverview } from '../../hooks/ownProvider';
 import { Card } from '../ui/Card';
+import { MetricCard } from '../ui/MetricCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
-import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
 /** Renders nothing after a failure: the list below has the error state, and a pull refreshes both. */
@@ -38,12 +38,12 @@ export function OverviewTiles() {
         </Column>
       </Card>
       <Row align="stretch">
-        <StatTile
+        <MetricCard
           label={t('provider.overview.rating')}
           value={overview.ratingAverage?.toFixed(1) ?? t('common.rating.new')}
         />
-        <StatTile label={t('provider.overview.jobsDone')} value={String(overview.jobsDone)} />
-        <StatTile label={t('provider.overview.pendingOffers')} value={String(overview.pendingOfferCount)} />
+        <MetricCard label={t('provider.overview.jobsDone')} value={String(overview.jobsDone)} />
+        <MetricCard label={t('provider.overview.pendingOffers')} value={String(overview.pendingOfferCount)} />
       </Row>
     </Column>
   );

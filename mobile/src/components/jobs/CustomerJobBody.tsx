@@ -18,7 +18,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 export function CustomerJobBody({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { provider, review } = request;
-  const isRunning = isJobStage(request.status);
+  const isActiveJob = isJobStage(request.status);
   const hasAgreedPrice = request.finalPrice !== null && request.pendingPrice === null;
   return (
     <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
@@ -33,10 +33,10 @@ export function CustomerJobBody({ request }: { request: ParticipantRequest }) {
       <CustomerJobNotice request={request} />
       <ReceiptCard request={request} />
       {review && <ReviewCard title={t('requests.rating.yours')} review={review} />}
-      {isRunning && hasAgreedPrice && <PriceSummary request={request} />}
+      {isActiveJob && hasAgreedPrice && <PriceSummary request={request} />}
       {provider && <ContactCard requestId={request.id} providerId={provider.id} contact={provider} />}
       {provider && <Timeline request={request} />}
-      {isRunning && request.finalPrice === null && request.pendingPrice === null && (
+      {isActiveJob && request.finalPrice === null && request.pendingPrice === null && (
         <PriceSummary request={request} />
       )}
       <RequestContent request={request} addressText={request.addressText} />

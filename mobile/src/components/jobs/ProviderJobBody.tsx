@@ -47,20 +47,20 @@ function CustomerAddress({ request: { addressText, lat, lng } }: { request: Part
 export function ProviderJobBody({ request, onOpenSheet }: ProviderJobProps) {
   const { t } = useTranslation();
   const { provider, review, finalPrice } = request;
-  const isRunning = isJobStage(request.status);
+  const isActiveJob = isJobStage(request.status);
   return (
     <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
       <ProviderJobNotice request={request} onOpenSheet={onOpenSheet} />
       {review && <ReviewCard title={t('provider.review.title')} review={review} />}
       <ReceiptCard request={request} />
-      {isRunning && finalPrice !== null && <PriceSummary request={request} />}
+      {isActiveJob && finalPrice !== null && <PriceSummary request={request} />}
       {provider && (
         <ContactCard requestId={request.id} providerId={provider.id} contact={request.customer}>
           <CustomerAddress request={request} />
         </ContactCard>
       )}
       <RequestContent request={request} />
-      {isRunning && finalPrice === null && <PriceSummary request={request} />}
+      {isActiveJob && finalPrice === null && <PriceSummary request={request} />}
       <Timeline request={request} />
     </ScrollBody>
   );

@@ -23,17 +23,17 @@ export function useCustomerActions(request: ParticipantRequest) {
   const confirmJob = useConfirmJob(request.id);
   const convertRequest = useConvertRequest(request.id);
   const repostRequest = useRepostRequest(request);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { provider, field, areaId, addressText, lat, lng } = request;
 
   const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
-  const closeSheet = () => setOpenSheet(null);
-  const confirmCompletion = () => confirmJob.mutate(undefined, { onSuccess: () => setOpenSheet('rating') });
-  const postAgain = () =>
+  const closeSheet = () => setSheetName(null);
+  const confirmCompletion = () => confirmJob.mutate(undefined, { onSuccess: () => setSheetName('rating') });
+  const repostAndOpenRequest = () =>
     repostRequest.mutate(undefined, {
       onSuccess: ({ id }) => navigation.dispatch(StackActions.replace('Request', { requestId: id })),
     });
-  const hireAgain = () =>
+  const openRehireForm = () =>
     navigation.navigate('NewRequest', {
       prefill: { field, areaId, addressText: addressText ?? '', lat, lng, targetProviderId: provider?.id },
     });
@@ -52,28 +52,28 @@ export function useCustomerActions(request: ParticipantRequest) {
               isCompact
               variant="link"
               label={t('requests.job.notFixed')}
-              onPress={() => setOpenSheet('notFixed')}
+              onPress={() => setSheetName('notFixed')}
             />
           )}
         </>
       );
     }
     if (isAllowed('review'))
-      return <Button label={t('requests.rating.action')} onPress={() => setOpenSheet('rating')} />;
+      return <Button label={t('requests.rating.action')} onPress={() => setSheetName('rating')} />;
     if (isAllowed('rehire'))
-      return <Button icon={Repeat} label={t('requests.job.rehire')} onPress={hireAgain} />;
+      return <Button icon={Repeat} label={t('requests.job.rehire')} onPress={openRehireForm} />;
     if (isAllowed('repost'))
       return (
         <Button
           icon={Repeat}
           label={t('requests.job.repost')}
           isLoading={repostRequest.isPending}
-          onPress={postAgain}
+          onPress={repostAndOpenRequest}
         />
       );
     if (request.status === 'open' && request.offerCount === 0) {
       return (
-        <Button variant="danger" label={t('requests.cancel.action')} onPress={() => setOpenSheet('cancel')} />
+        <Button variant="danger" label={t('requests.cancel.action')} onPress={() => setSheetName('cancel')} />
       );
     }
     return null;
@@ -93,15 +93,15 @@ export function useCustomerActions(request: ParticipantRequest) {
     isAllowed('edit_review') && {
       title: t('requests.rating.edit'),
       icon: Pencil,
-      onPress: () => setOpenSheet('rating'),
+      onPress: () => setSheetName('rating'),
     },
     isAllowed('rehire') &&
-      isAllowed('review') && { title: t('requests.job.rehire'), icon: Repeat, onPress: hireAgain },
+      isAllowed('review') && { title: t('requests.job.rehire'), icon: Repeat, onPress: openRehireForm },
     isAllowed('cancel') && {
       title: t('requests.cancel.action'),
       icon: CircleX,
       isDestructive: true,
-      onPress: () => setOpenSheet('cancel'),
+      onPress: () => setSheetName('cancel'),
     },
   ];
 
@@ -110,5 +110,5 @@ export function useCustomerActions(request: ParticipantRequest) {
     notFixed: <NotFixedSheet requestId={request.id} onClose={closeSheet} />,
     rating: <RatingSheet request={request} onClose={closeSheet} />,
   };
-  return { footer: renderFooter(), menuItems, sheet: openSheet && sheets[openSheet] };
+  return { footer: renderFooter(), menuItems, sheet: sheetName && sheets[sheetName] };
 }

@@ -17,7 +17,7 @@ interface CityPillsProps {
 export function CityPills({ cities, cityId, onChange }: CityPillsProps) {
   const { t } = useTranslation();
   const { getName } = useLocationNames();
-  // The city that was selected on opening comes first, so that it is in sight.
+  // The city that was selected on opening comes first, so that it is visible.
   const [initialCityId] = useState(cityId);
   const orderedCities = [
     ...cities.filter(({ id }) => id === initialCityId),

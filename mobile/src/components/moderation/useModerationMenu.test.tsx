@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useModerationMenu } from './useModerationMenu';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
-import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/screenActions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { OverflowMenu } from '../ui/OverflowMenu';
 
@@ -21,15 +21,15 @@ function Menu() {
 }
 
 async function selectMenuItem(name: string) {
-  await pressLastButton('More options');
-  await pressLastButton(name);
+  await pressButton('More options');
+  await pressButton(name);
 }
 
 async function submitReport() {
   await selectMenuItem('Report message');
   fireEvent.press(screen.getByRole('radio', { name: 'Spam' }));
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), ' Advertises a shop ');
-  await pressLastButton('Send report');
+  await pressButton('Send report');
 }
 
 beforeEach(() => fakeApi.stubRoute('GET /blocks', buildPage([])));
@@ -50,7 +50,7 @@ test('requires a reason for a report', async () => {
   renderScreen(Menu);
 
   await selectMenuItem('Report message');
-  await pressLastButton('Send report');
+  await pressButton('Send report');
 
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('blocks only after the confirmation', async () => {
   await selectMenuItem('Block');
   await screen.findByText('Pending offers between you end.');
   expect(fakeApi.getCalls('PUT /blocks/provider-1')).toHaveLength(0);
-  await pressLastButton('Block');
+  await pressButton('Block');
 
   await waitFor(() => expect(fakeApi.getCalls('PUT /blocks/provider-1')).toHaveLength(1));
 });
@@ -85,7 +85,7 @@ test('unblocks a user who is on a later page of the blocks', async () => {
   renderScreen(Menu);
 
   await selectMenuItem('Unblock');
-  await pressLastButton('Unblock');
+  await pressButton('Unblock');
 
   expect(await screen.findByText('User unblocked')).toBeOnTheScreen();
 });

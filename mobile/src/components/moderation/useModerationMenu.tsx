@@ -5,19 +5,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockSheet, type BlockTarget } from './BlockSheet';
-import { ReportSheet, type ReportTarget } from './ReportSheet';
+import { ReportFormSheet, type ReportedSubject } from './ReportFormSheet';
 import { UnblockSheet } from './UnblockSheet';
 import { useIsBlocked } from '../../hooks/moderation';
 import { requireAccount } from '../../navigation/signInFlow';
-import type { MenuItem } from '../ui/OverflowMenu';
+import type { OverflowAction } from '../ui/OverflowMenu';
 
 interface ModerationTargets {
-  report?: ReportTarget;
+  report?: ReportedSubject;
   block?: BlockTarget;
 }
 
 interface ModerationMenu {
-  menuItems: MenuItem[];
+  menuItems: OverflowAction[];
   sheet: ReactNode;
 }
 
@@ -31,7 +31,7 @@ export function useModerationMenu({ report, block }: ModerationTargets): Moderat
   const openSheet = (name: SheetName) => requireAccount(() => setSheetName(name));
   const closeSheet = () => setSheetName(null);
 
-  const menuItems: MenuItem[] = [];
+  const menuItems: OverflowAction[] = [];
   if (report) {
     const title = t(`moderation.report.titles.${report.subjectType}`);
     menuItems.push({ title, icon: Flag, onPress: () => openSheet('report') });
@@ -46,7 +46,7 @@ export function useModerationMenu({ report, block }: ModerationTargets): Moderat
 
   const sheet = (
     <>
-      {report && sheetName === 'report' && <ReportSheet target={report} onClose={closeSheet} />}
+      {report && sheetName === 'report' && <ReportFormSheet target={report} onClose={closeSheet} />}
       {block && sheetName === 'block' && <BlockSheet target={block} onClose={closeSheet} />}
       {block && sheetName === 'unblock' && <UnblockSheet target={block} onClose={closeSheet} />}
     </>

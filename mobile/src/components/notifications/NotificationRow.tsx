@@ -19,7 +19,7 @@ import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export const CATEGORY_ICONS: Record<NotificationCategory, LucideIcon> = {
+export const NOTIFICATION_ICONS: Record<NotificationCategory, LucideIcon> = {
   requests: Inbox,
   offers: Tag,
   jobs: Wrench,
@@ -38,7 +38,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       style={[styles.row, { borderBottomColor: colors.border }]}
     >
       <IconTile
-        icon={category ? CATEGORY_ICONS[category] : ShieldCheck}
+        icon={category ? NOTIFICATION_ICONS[category] : ShieldCheck}
         size={40}
         tone={readAt ? 'neutral' : 'accent'}
       />

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** Explains why an offer can no longer be accepted, and keeps its chat within reach. */
+/** Explains why an offer can no longer be accepted, and links to its chat. */
 export function EndedOfferCard({ offer }: { offer: ReceivedOffer }) {
   const { t } = useTranslation();
   const name = isolateText(formatName(offer.provider.displayName));

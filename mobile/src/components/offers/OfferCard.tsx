@@ -9,6 +9,7 @@ import { AcceptOfferSheet } from './AcceptOfferSheet';
 import type { ReceivedOffer } from '../../api/schema';
 import { formatMoney, formatMoneyRange } from '../../format/money';
 import { formatName } from '../../format/names';
+import { getReliabilityLabels } from '../../format/reliability';
 import { joinWithDots } from '../../format/text';
 import { formatDuration } from '../../format/time';
 import { useDeclineOffer } from '../../hooks/receivedOffers';
@@ -16,7 +17,6 @@ import { isWideEstimate, type OfferCriterion } from '../../services/offerCompari
 import { spacing } from '../../theme/layout';
 import { ChatButton } from '../chat/ChatButton';
 import { RatingLine } from '../providers/RatingLine';
-import { getReliabilityLabels } from '../providers/reliability';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -18,10 +18,10 @@ export function useBidderActions(request: BidderRequest) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hideRequest = useHideRequest(request.id);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = () => setSheetName(null);
   const openOfferForm = () => navigation.navigate('OfferForm', { requestId: request.id });
 
   const renderFooter = () => {
@@ -41,13 +41,13 @@ export function useBidderActions(request: BidderRequest) {
     isAllowed('decline_request') && {
       title: t('provider.decline.action'),
       icon: CircleX,
-      onPress: () => setOpenSheet('decline'),
+      onPress: () => setSheetName('decline'),
     },
     isAllowed('withdraw_offer') && {
       title: t('provider.offers.withdraw'),
       icon: Undo2,
       isDestructive: true,
-      onPress: () => setOpenSheet('withdraw'),
+      onPress: () => setSheetName('withdraw'),
     },
   ];
 
@@ -55,5 +55,5 @@ export function useBidderActions(request: BidderRequest) {
     decline: <DeclineRequestSheet requestId={request.id} onClose={closeSheet} />,
     withdraw: request.ownOffer && <WithdrawOfferSheet offer={request.ownOffer} onClose={closeSheet} />,
   };
-  return { footer: renderFooter(), menuItems, sheet: openSheet && sheets[openSheet] };
+  return { footer: renderFooter(), menuItems, sheet: sheetName && sheets[sheetName] };
 }

@@ -5,7 +5,6 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { importPhoto } from '../../services/photoCompression';
 import type { PhotoItem } from '../../services/photos';
@@ -95,9 +94,5 @@ export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPick
     </Sheet>
   );
 
-  const openPicker = () => {
-    Keyboard.dismiss();
-    setSheetState('open');
-  };
-  return { openPicker, pendingCount, sheet };
+  return { openPicker: () => setSheetState('open'), pendingCount, sheet };
 }

@@ -3,17 +3,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import { formatPercent } from './reliability';
 import type { ProviderProfile } from '../../api/schema';
 import { formatName } from '../../format/names';
+import { formatPercent } from '../../format/reliability';
 import { useLocationNames } from '../../hooks/locations';
 import { useServiceAreaNames } from '../../hooks/useServiceAreaNames';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Avatar } from '../ui/Avatar';
 import { Hint } from '../ui/Hint';
+import { MetricCard } from '../ui/MetricCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column, Row } from '../ui/Stack';
-import { StatTile } from '../ui/StatTile';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
@@ -23,18 +23,21 @@ function Statistics({ provider }: { provider: ProviderProfile }) {
   return (
     <Column gap="sm">
       <Row align="stretch">
-        <StatTile
+        <MetricCard
           label={t('browse.profile.rating')}
           value={ratingAverage?.toFixed(1) ?? t('common.rating.new')}
         />
-        <StatTile label={t('browse.profile.jobsDone')} value={String(jobsDone)} />
+        <MetricCard label={t('browse.profile.jobsDone')} value={String(jobsDone)} />
       </Row>
       {withinEstimatePercent === null || onTimePercent === null ? (
         <Hint text={t('browse.profile.recordHint')} />
       ) : (
         <Row align="stretch">
-          <StatTile label={t('browse.profile.withinEstimate')} value={formatPercent(withinEstimatePercent)} />
-          <StatTile label={t('browse.profile.onTime')} value={formatPercent(onTimePercent)} />
+          <MetricCard
+            label={t('browse.profile.withinEstimate')}
+            value={formatPercent(withinEstimatePercent)}
+          />
+          <MetricCard label={t('browse.profile.onTime')} value={formatPercent(onTimePercent)} />
         </Row>
       )}
     </Column>

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FavouriteButton } from './FavouriteButton';
 import { RatingLine } from './RatingLine';
-import { getReliabilityLabels } from './reliability';
 import type { ProviderCard } from '../../api/schema';
 import { formatName } from '../../format/names';
+import { getReliabilityLabels } from '../../format/reliability';
 import { spacing, TOUCH_TARGET } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Card, CARD_PADDING } from '../ui/Card';

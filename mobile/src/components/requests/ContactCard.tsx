@@ -14,7 +14,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** On a narrower screen the phone number would wrap. */
-const MIN_WIDTH_WITH_AVATAR = 350;
+const MIN_WIDTH_FOR_AVATAR = 350;
 
 interface ContactCardProps {
   requestId: string;
@@ -32,12 +32,12 @@ export function ContactCard({
 }: ContactCardProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
+  const showsAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   return (
     <Card>
       <Row>
         <Row gap="md" grows>
-          {hasRoomForAvatar && <Avatar name={displayName} />}
+          {showsAvatar && <Avatar name={displayName} />}
           <Column gap="none" grows>
             <Text variant="cardTitle" numberOfLines={2}>
               {formatName(displayName)}

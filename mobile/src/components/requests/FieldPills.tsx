@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { SERVICE_FIELDS } from './serviceFields';
 import type { ServiceField } from '../../api/schema';
+import { SERVICE_FIELDS } from '../../api/serviceFields';
 import { PillGroup } from '../ui/PillGroup';
 
 interface FieldPillsProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIELD_ICONS } from './serviceFields';
+import { FIELD_ICONS } from './fieldIcons';
 import type { ServiceField } from '../../api/schema';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';

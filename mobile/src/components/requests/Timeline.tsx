@@ -22,13 +22,13 @@ interface Step {
 
 /** What has happened, in order, followed by the stages that remain. */
 function buildSteps({ timeline, status }: ParticipantRequest): Step[] {
-  const isRunning = isJobStage(status);
+  const isActiveJob = isJobStage(status);
   const history = timeline.filter((entry) => entry.status !== 'open');
-  const remainingStages = isRunning ? JOB_STAGES.slice(JOB_STAGES.indexOf(status) + 1) : [];
+  const remainingStages = isActiveJob ? JOB_STAGES.slice(JOB_STAGES.indexOf(status) + 1) : [];
   return [
     ...history.map((entry, index): Step => ({
       ...entry,
-      state: isRunning && index === history.length - 1 ? 'current' : 'past',
+      state: isActiveJob && index === history.length - 1 ? 'current' : 'past',
     })),
     ...remainingStages.map((stage): Step => ({ status: stage, state: 'future' })),
   ];

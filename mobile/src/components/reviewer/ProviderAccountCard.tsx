@@ -15,7 +15,7 @@ export function ProviderAccountCard({ account }: { account: ProviderAccount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getCityName } = useLocationNames();
-  const activity = account.approvedAt
+  const activityLabel = account.approvedAt
     ? t('common.rating.jobCount', { count: account.jobsDone })
     : formatTimeAgo(account.submittedAt);
   return (
@@ -23,7 +23,10 @@ export function ProviderAccountCard({ account }: { account: ProviderAccount }) {
       testID="application"
       onPress={() => navigation.navigate('ReviewerProvider', { providerId: account.id })}
     >
-      <UserSummary name={account.displayName} detail={joinWithDots(getCityName(account.cityId), activity)}>
+      <UserSummary
+        name={account.displayName}
+        detail={joinWithDots(getCityName(account.cityId), activityLabel)}
+      >
         <Icon icon={ChevronRight} size={18} color="textTertiary" isDirectional />
       </UserSummary>
       <ProviderTags account={account} />

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { STAR_VALUES } from './Stars';
+import { RATING_SCALE } from './Stars';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
@@ -14,7 +14,7 @@ export function StarInput({ value, onChange }: { value: number; onChange(value: 
   return (
     <Column gap="none" align="center">
       <Row gap="none" role="radiogroup" aria-label={t('requests.rating.starsLabel')}>
-        {STAR_VALUES.map((count) => (
+        {RATING_SCALE.map((count) => (
           <PressableScale
             key={count}
             role="radio"

@@ -18,7 +18,7 @@ const VARIANTS = {
   disabled: { fill: 'inset', border: 'inset', label: 'textTertiary' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   I18nManager,
@@ -7,11 +7,13 @@ import {
   TextInput,
   type TextInputProps,
   type ViewStyle,
+  type View,
 } from 'react-native';
 
+import { FocusedFrameContext } from './FormScrollView';
 import { Row } from './Stack';
 import { radius, spacing } from '../../theme/layout';
-import { getScript, getTextStyle } from '../../theme/typography';
+import { getScript, getTextStyle, MAX_FONT_SCALE } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
 export interface InputProps extends TextInputProps {
@@ -37,23 +39,32 @@ export function Input({
   const colors = useColors();
   const { i18n } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const frame = useRef<View>(null);
+  const reportFocusedFrame = use(FocusedFrameContext);
   const { fontFamily, fontSize } = getTextStyle('body', getScript(i18n.language, props.value));
   const restingBorder = isFocused ? colors.text : colors.borderStrong;
   const frameColors = { backgroundColor: colors.card, borderColor: hasError ? colors.danger : restingBorder };
   // Unlike on Text, left and right are not mirrored on a TextInput.
   const textAlign = I18nManager.isRTL ? 'right' : 'left';
   return (
-    <Row style={[styles.frame, frameColors, frameStyle]}>
+    <Row
+      ref={frame}
+      onLayout={() => isFocused && reportFocusedFrame?.(frame.current)}
+      style={[styles.frame, frameColors, frameStyle]}
+    >
       {leading}
       <TextInput
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
+          reportFocusedFrame?.(frame.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          reportFocusedFrame?.(null);
           onBlur?.(event);
         }}
         style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.text }, style]}

@@ -7,23 +7,23 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 import { Column } from './Stack';
 
-export type MenuItem = Pick<ListRowProps, 'title' | 'description' | 'icon' | 'isDestructive'> & {
+export type OverflowAction = Pick<ListRowProps, 'title' | 'description' | 'icon' | 'isDestructive'> & {
   onPress(): void;
 };
 
 interface OverflowMenuProps {
   /** Falsy entries are left out, and the button is hidden when none remains. */
-  items: (MenuItem | false | null | undefined)[];
+  items: (OverflowAction | false | null | undefined)[];
   variant?: 'square' | 'plain';
 }
 
 export function OverflowMenu({ items, variant }: OverflowMenuProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const visibleItems = items.filter((item): item is MenuItem => Boolean(item));
+  const visibleItems = items.filter((item): item is OverflowAction => Boolean(item));
   if (visibleItems.length === 0) return null;
 
-  const selectItem = (item: MenuItem) => {
+  const selectItem = (item: OverflowAction) => {
     setIsOpen(false);
     item.onPress();
   };

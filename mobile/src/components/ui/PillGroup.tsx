@@ -17,7 +17,7 @@ interface PillGroupProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** A single choice. It wraps, so that no option is out of sight. */
+/** A single choice. It wraps, so that no option is off screen. */
 export function PillGroup<Value extends string | number>({
   label,
   options,

@@ -5,7 +5,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 const PRESS_DURATION_MS = 90;
 
-export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
+interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

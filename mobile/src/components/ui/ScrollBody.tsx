@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { FormScrollView } from './FormScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
 import { spacing, type SpacingName } from '../../theme/layout';
 
@@ -10,16 +11,14 @@ interface ScrollBodyProps {
   onRefresh?(): Promise<unknown>;
 }
 
-/** `Screen` shrinks it above the keyboard, and the system then scrolls the focused input into view. */
 export function ScrollBody({ children, gap = 'md', onRefresh }: ScrollBodyProps) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={[bodyStyles.content, { gap: spacing[gap] }]}
+      contentStyle={[bodyStyles.content, { gap: spacing[gap] }]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

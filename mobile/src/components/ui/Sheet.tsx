@@ -1,16 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DiscardPrompt } from './DiscardPrompt';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useSheetStore } from '../../stores/sheets';
 import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 
@@ -22,7 +25,7 @@ export interface SheetProps {
   children?: ReactNode;
   /** The buttons, which stay above the keyboard. */
   footer?: ReactNode;
-  /** While true, a tap outside only hides the keyboard, so that typed text is not lost by accident. */
+  /** While true, a tap outside only hides the keyboard, and the back button asks before it closes the sheet. */
   hasUnsavedInput?: boolean;
 }
 
@@ -32,17 +35,32 @@ export function Sheet({ title, onClose, children, footer, hasUnsavedInput }: She
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const handleBack = () => (hasUnsavedInput ? setIsConfirmingDiscard(!isConfirmingDiscard) : onClose());
+  const handleHardwareBack = useEffectEvent(handleBack);
 
   useEffect(() => {
     if (!isFocused) return;
+    // An input behind the sheet would otherwise keep the keyboard open.
+    Keyboard.dismiss();
+    useSheetStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleHardwareBack();
       return true;
     });
-    return () => subscription.remove();
-  }, [isFocused, onClose]);
+    return () => {
+      subscription.remove();
+      useSheetStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+    };
+  }, [isFocused]);
 
   if (!isFocused) return null;
+  const visibleFooter = isConfirmingDiscard ? (
+    <DiscardPrompt onDiscard={onClose} onKeep={() => setIsConfirmingDiscard(false)} />
+  ) : (
+    footer
+  );
   const panelStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -63,13 +81,7 @@ export function Sheet({ title, onClose, children, footer, hasUnsavedInput }: She
           style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
         />
         <Animated.View entering={SlideInDown.duration(ENTER_DURATION_MS)} style={[styles.panel, panelStyle]}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={styles.dialog}
-          >
+          <View role="dialog" aria-label={title} onAccessibilityEscape={handleBack} style={styles.dialog}>
             <Row style={styles.header} justify="space-between">
               <Text variant="title" role="heading">
                 {title}
@@ -82,12 +94,10 @@ export function Sheet({ title, onClose, children, footer, hasUnsavedInput }: She
                 onPress={onClose}
               />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer ? (
+            <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+            {visibleFooter ? (
               <Column gap="sm" style={styles.content}>
-                {footer}
+                {visibleFooter}
               </Column>
             ) : null}
           </View>

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingName } from '../../theme/layout';
@@ -9,6 +10,7 @@ interface StackProps extends ViewProps {
   /** Takes the remaining space of its parent. */
   grows?: boolean;
   wraps?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'md', align, justify, grows, wraps, style, ...props }: StackProps) {

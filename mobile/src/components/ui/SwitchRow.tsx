@@ -7,11 +7,12 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'i
   onChange(isOn: boolean): void;
 }
 
+/** React Native's Switch ignores `aria-label`. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={isOn} onValueChange={onChange} />}
+      trailing={<Switch accessibilityLabel={rowProps.title} value={isOn} onValueChange={onChange} />}
     />
   );
 }

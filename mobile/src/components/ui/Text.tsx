@@ -4,10 +4,16 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import type { ColorName } from '../../theme/colors';
-import { type FontWeight, getScript, getTextStyle, type TextVariant } from '../../theme/typography';
+import {
+  type FontWeight,
+  getScript,
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   children: ReactNode;
   variant?: TextVariant;
   color?: ColorName;
@@ -20,7 +26,6 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   caption: 'textTertiary',
   overline: 'textTertiary',
 };
-const MAX_FONT_SCALE = 1.6;
 
 export function Text({
   variant = 'body',

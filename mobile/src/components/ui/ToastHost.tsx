@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -24,7 +25,7 @@ function ToastCard({
   return (
     <Pressable
       role="alert"
-      aria-live="polite"
+
       aria-hidden={!isVisible}
       disabled={!isVisible}
       onPress={onPress}
@@ -47,11 +48,12 @@ function ToastCard({
 
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastCard {...params} icon={CircleCheck} />,
-  info: (params) => <ToastCard {...params} icon={Bell} />,
+  info: (params) => <ToastCard {...params} icon={Info} />,
+  notification: (params) => <ToastCard {...params} icon={Bell} />,
   error: (params) => <ToastCard {...params} icon={CircleAlert} />,
 };
 
-/** Toasts appear below the header, so that its buttons stay within reach. */
+/** Toasts appear below the header, so that they do not cover its buttons. */
 const HEADER_HEIGHT = 68;
 
 export function ToastHost() {

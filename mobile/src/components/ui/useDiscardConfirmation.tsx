@@ -2,7 +2,8 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardPrompt } from './DiscardPrompt';
+import { Sheet } from './Sheet';
 
 /** While `hasUnsavedInput` is true, leaving the screen first shows the returned sheet. */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): ReactElement | null {
@@ -11,15 +12,12 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): ReactElement |
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
+  const closeSheet = () => setBlockedAction(null);
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('provider.discard.title')}
-      message={t('provider.discard.text')}
-      confirmLabel={t('provider.discard.confirm')}
-      cancelLabel={t('provider.discard.keep')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
+    <Sheet
+      title={t('common.discard.title')}
+      onClose={closeSheet}
+      footer={<DiscardPrompt onDiscard={() => navigation.dispatch(blockedAction)} onKeep={closeSheet} />}
     />
   );
 }

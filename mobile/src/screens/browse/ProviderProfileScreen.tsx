@@ -19,6 +19,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { formatName } from '../../format/names';
+import { useIsBlocked } from '../../hooks/moderation';
 import { useProviderProfile, useProviderReviews } from '../../hooks/providers';
 import type { ScreenProps } from '../../navigation/routes';
 import { requireAccount } from '../../navigation/signInFlow';
@@ -27,16 +28,23 @@ import { useCurrentUser } from '../../stores/session';
 function DirectRequestButton({ provider }: { provider: ProviderProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isBlocked = useIsBlocked(provider.id);
+  const isDisabled = isBlocked || !provider.available;
   const prefill = {
     targetProviderId: provider.id,
     field: provider.fields.length === 1 ? provider.fields[0] : undefined,
   };
   return (
     <>
-      {!provider.available && <Hint tone="warning" text={t('browse.profile.unavailableHint')} />}
+      {isDisabled && (
+        <Hint
+          tone="warning"
+          text={t(isBlocked ? 'browse.profile.blockedHint' : 'browse.profile.unavailableHint')}
+        />
+      )}
       <Button
         label={t(provider.kind === 'shop' ? 'browse.profile.requestFromShop' : 'browse.profile.request')}
-        isDisabled={!provider.available}
+        isDisabled={isDisabled}
         onPress={() => requireAccount(() => navigation.navigate('NewRequest', { prefill }))}
       />
     </>

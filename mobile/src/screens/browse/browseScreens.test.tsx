@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildProviderSummary } from '../../../test/builders';
-import { buildPage, fakeApi } from '../../../test/fakeApi';
-import { renderScreen } from '../../../test/renderScreen';
-import { navigationRef } from '../../navigation/navigationRef';
 import { FavouritesScreen } from './FavouritesScreen';
 import { HomeScreen } from './HomeScreen';
 import { ProviderListScreen } from './ProviderListScreen';
 import { ProviderProfileScreen } from './ProviderProfileScreen';
+import { buildProviderSummary, buildUser } from '../../../test/builders';
+import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 
 function buildProfile(overrides = {}) {
   const details = {
@@ -25,9 +25,9 @@ function renderList(providers) {
   renderScreen(ProviderListScreen, { params: { field: 'plumbing' }, user: null });
 }
 
-function renderProfile() {
+function renderProfile(user = null) {
   fakeApi.stubRoute('GET /providers/provider-1/reviews', buildPage([]));
-  renderScreen(ProviderProfileScreen, { params: { providerId: 'provider-1' }, user: null });
+  renderScreen(ProviderProfileScreen, { params: { providerId: 'provider-1' }, user });
 }
 
 const getLastListQuery = () => fakeApi.getCalls('GET /providers').at(-1).query;
@@ -71,6 +71,15 @@ test('an unavailable provider takes no direct request', async () => {
   renderProfile();
 
   expect(await screen.findByRole('button', { name: 'Request from this provider' })).toBeDisabled();
+});
+
+test('a blocked provider takes no direct request', async () => {
+  fakeApi.stubRoute('GET /providers/provider-1', buildProfile());
+  fakeApi.stubRoute('GET /blocks', buildPage([{ id: 'provider-1' }]));
+  renderProfile(buildUser());
+
+  expect(await screen.findByText(/You blocked this provider/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Request from this provider' })).toBeDisabled();
 });
 
 test('the profile of a provider who is no longer listed says so', async () => {

@@ -7,7 +7,7 @@ import type { ServiceField } from '../../api/schema';
 import { AssistantBubble } from '../../components/assistant/AssistantBubble';
 import { AssistantComposer } from '../../components/assistant/AssistantComposer';
 import { AssistantReply } from '../../components/assistant/AssistantReply';
-import { FIELD_ICONS } from '../../components/requests/serviceFields';
+import { FIELD_ICONS } from '../../components/requests/fieldIcons';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';

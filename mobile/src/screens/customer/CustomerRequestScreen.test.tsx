@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { CustomerRequestScreen } from './CustomerRequestScreen';
 import { buildJob, buildReceivedOffer, buildRequest, CREATED_AT } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
-import { CustomerRequestScreen } from './CustomerRequestScreen';
+import { pressButton } from '../../../test/screenActions';
 
 const PENDING_PRICE = {
   id: 'change-1',
@@ -20,10 +21,6 @@ function renderRequest(request, offers = []) {
   fakeApi.stubRoute('GET /requests/request-1', request);
   fakeApi.stubRoute('GET /requests/request-1/offers', buildPage(offers));
   renderScreen(() => <CustomerRequestScreen requestId="request-1" />);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('says how many providers were notified', async () => {
@@ -112,4 +109,12 @@ test('a repost that is retried keeps its id', async () => {
   await waitFor(() => expect(fakeApi.getCalls('POST /requests')).toHaveLength(2));
   const [first, second] = fakeApi.getCalls('POST /requests');
   expect(second.body.id).toBe(first.body.id);
+});
+
+test.each(['Report profile', 'Block'])("offers %s for the job's provider", async (name) => {
+  renderRequest(buildJob());
+
+  await pressButton('More options');
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ParticipantRequest } from '../../api/schema';
 import { CustomerJobBody } from '../../components/jobs/CustomerJobBody';
 import { useCustomerActions } from '../../components/jobs/useCustomerActions';
+import { useModerationMenu } from '../../components/moderation/useModerationMenu';
 import { OfferComparison } from '../../components/offers/OfferComparison';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
@@ -36,11 +37,19 @@ function getOverline({ field, status, description, expiresAt }: ParticipantReque
 function LoadedRequest({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { footer, menuItems, sheet } = useCustomerActions(request);
+  const providerId = request.provider?.id ?? request.targetProviderId;
+  // A deleted account has no name, and can be neither reported nor blocked.
+  const name = request.provider ? request.provider.displayName : request.targetProviderName;
+  const moderation = useModerationMenu(
+    providerId && name
+      ? { report: { subjectType: 'profile', subjectId: providerId }, block: { userId: providerId, name } }
+      : {},
+  );
   return (
     <Screen
       header={
         <ScreenHeader overline={getOverline(request, t)} title={getTitle(request, t)}>
-          <OverflowMenu items={menuItems} />
+          <OverflowMenu items={[...menuItems, ...moderation.menuItems]} />
         </ScreenHeader>
       }
       footer={footer}
@@ -51,6 +60,7 @@ function LoadedRequest({ request }: { request: ParticipantRequest }) {
         <CustomerJobBody request={request} />
       )}
       {sheet}
+      {moderation.sheet}
     </Screen>
   );
 }

@@ -5,15 +5,15 @@ import {
   DESCRIPTION,
   fillRequestForm,
   getDescriptionInput,
-  pressButton,
   renderRequestForm,
 } from '../../../test/requestForm';
+import { pressButton } from '../../../test/screenActions';
 import { getAdapters } from '../../adapters/registry';
 import { ApiError } from '../../api/errors';
 import { buildEmptyDraft } from '../../forms/requestDraft';
 import { navigationRef } from '../../navigation/navigationRef';
 import { enqueueRequest, getQueueItem } from '../../services/queue';
-import { clearDrafts, getDraft, setDraft } from '../../stores/drafts';
+import { getDraft, setDraft } from '../../stores/drafts';
 
 jest.mock('../../services/queue', () => ({ enqueueRequest: jest.fn(), getQueueItem: jest.fn() }));
 
@@ -27,7 +27,6 @@ const DRAFT = {
 };
 
 beforeEach(() => {
-  clearDrafts();
   enqueue.mockReset().mockResolvedValue({ status: 'queued' });
 });
 
@@ -47,7 +46,18 @@ test("does not show another user's draft", async () => {
   expect(getDescriptionInput()).toHaveDisplayValue('');
 });
 
-test('deletes the draft once the queue holds the request', async () => {
+test('keeps the draft of a request that the server rejects', async () => {
+  enqueue.mockRejectedValue(new ApiError(409, 'too_many_open_requests', ''));
+  setDraft(USER_ID, DRAFT);
+  await renderRequestForm();
+
+  await pressButton('Send request');
+
+  expect(getDraft(USER_ID)).toEqual(DRAFT);
+});
+
+test('deletes the draft while the queue still waits for the server', async () => {
+  enqueue.mockReturnValue(new Promise(() => undefined));
   setDraft(USER_ID, DRAFT);
   await renderRequestForm();
 

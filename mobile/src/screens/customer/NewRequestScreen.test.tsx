@@ -2,21 +2,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { useEffect } from 'react';
 
-import { buildProviderSummary } from '../../../test/builders';
+import { NewRequestScreen } from './NewRequestScreen';
+import { buildProviderSummary, buildUser } from '../../../test/builders';
 import { fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
 import {
   DESCRIPTION,
   fillRequestForm,
   getDescriptionInput,
-  pressButton,
   renderRequestForm,
 } from '../../../test/requestForm';
+import { pressButton } from '../../../test/screenActions';
 import { getAdapters } from '../../adapters/registry';
 import type { DateTimePickerProps, PinMapProps } from '../../adapters/types';
 import { ApiError } from '../../api/errors';
 import { navigationRef } from '../../navigation/navigationRef';
 import { enqueueRequest } from '../../services/queue';
-import { clearDrafts } from '../../stores/drafts';
 
 jest.mock('../../services/queue', () => ({ enqueueRequest: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -34,7 +35,6 @@ async function sendRequest(description?: string) {
 }
 
 beforeEach(() => {
-  clearDrafts();
   enqueue.mockReset().mockResolvedValue({ status: 'sent', data: { id: 'r1' } as never });
 });
 
@@ -115,6 +115,15 @@ test('rejects a preferred time in the past', async () => {
   await pressButton(/Preferred time/);
 
   expect(await screen.findByText(/Choose a future time/)).toBeOnTheScreen();
+});
+
+test('a suspended customer sees the reason in place of the form', async () => {
+  renderScreen(NewRequestScreen, {
+    user: buildUser({ isSuspended: true, suspensionReason: 'Fake requests' }),
+  });
+
+  expect(await screen.findByText(/Fake requests/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send request' })).toBeNull();
 });
 
 describe('a direct request', () => {

@@ -12,6 +12,7 @@ import { FieldSelector } from '../../components/newRequest/FieldSelector';
 import { PinRow } from '../../components/newRequest/PinRow';
 import { PreferredTimeRow } from '../../components/newRequest/PreferredTimeRow';
 import { PhotoField } from '../../components/photos/PhotoField';
+import { SuspensionNotice } from '../../components/settings/SuspensionNotice';
 import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Divider';
 import { Hint } from '../../components/ui/Hint';
@@ -31,7 +32,7 @@ import { useCurrentUser } from '../../stores/session';
 function NewRequestContent({ navigation, route, user }: ScreenProps<'NewRequest'> & { user: UserResponse }) {
   const { t } = useTranslation();
   const { prefill, queueItemId } = route.params ?? {};
-  const { form, draftStatus, restoreText, discardDraft, finishDraft } = useRequestForm({
+  const { form, draftStatus, restoreText, discardDraft, stopDraft, resumeDraft } = useRequestForm({
     user,
     prefill,
     queueItemId,
@@ -40,7 +41,7 @@ function NewRequestContent({ navigation, route, user }: ScreenProps<'NewRequest'
   const { errors } = useFormState({ control });
   const [areaId, providerId] = useWatch({ control, name: ['areaId', 'targetProviderId'] });
   const [isProcessingPhotos, setIsProcessingPhotos] = useState(false);
-  const sendRequest = useSendRequest({ form, queueItemId, onAccepted: finishDraft });
+  const sendRequest = useSendRequest({ form, queueItemId, onSend: stopDraft, onRejected: resumeDraft });
 
   const submit = form.handleSubmit((values) =>
     sendRequest.mutate(values, {
@@ -122,7 +123,17 @@ function NewRequestContent({ navigation, route, user }: ScreenProps<'NewRequest'
 }
 
 export function NewRequestScreen(props: ScreenProps<'NewRequest'>) {
+  const { t } = useTranslation();
   const user = useCurrentUser();
+  if (user?.isSuspended) {
+    return (
+      <Screen header={<ScreenHeader title={t('common.newRequest')} />}>
+        <ScrollBody>
+          <SuspensionNotice user={user} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
   // The user is null from the end of a session until this screen leaves the stack.
   return user && <NewRequestContent {...props} user={user} />;
 }

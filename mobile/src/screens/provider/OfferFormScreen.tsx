@@ -8,16 +8,20 @@ import { useTranslation } from 'react-i18next';
 import { isNotFoundError } from '../../api/errors';
 import type { BidderRequest, InboxItem } from '../../api/schema';
 import { BiddingEndedNotice, getBiddingEndReason } from '../../components/offers/BiddingEndedNotice';
-import { OfferFormBody } from '../../components/offers/OfferFormBody';
+import { OfferArrivalFields } from '../../components/offers/OfferArrivalFields';
+import { OfferPriceFields } from '../../components/offers/OfferPriceFields';
 import { OfferRequestSummary } from '../../components/offers/OfferRequestSummary';
 import { RequestFallbackScreen } from '../../components/offers/RequestFallbackScreen';
 import { QueuedOffers } from '../../components/queue/QueuedOffers';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { TextField } from '../../components/ui/TextField';
 import { useDiscardConfirmation } from '../../components/ui/useDiscardConfirmation';
 import { formatName } from '../../format/names';
 import { isolateText, joinWithDots } from '../../format/text';
+import { LIMITS } from '../../forms/limits';
 import { buildOfferValues, offerSchema } from '../../forms/offerForm';
 import { useInbox } from '../../hooks/inbox';
 import { useLocationNames } from '../../hooks/locations';
@@ -81,10 +85,19 @@ function OfferForm({ request, isNotFound, queueItemId }: OfferFormProps) {
         )
       }
     >
-      <OfferFormBody form={form}>
+      <ScrollBody gap="lg">
         {hasOtherQueuedOffer && <QueuedOffers requestId={request.id} />}
         <OfferRequestSummary request={request} />
-      </OfferFormBody>
+        <OfferPriceFields form={form} />
+        <OfferArrivalFields form={form} />
+        <TextField
+          control={form.control}
+          name="note"
+          label={t('provider.offerForm.note')}
+          characterLimit={LIMITS.noteLength}
+          multiline
+        />
+      </ScrollBody>
       {discardSheet}
     </Screen>
   );

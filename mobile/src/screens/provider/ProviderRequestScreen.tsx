@@ -62,7 +62,7 @@ function getJobTitle({ status, pendingPrice, finalPrice }: ParticipantRequest, t
   return t(`requests.status.${status}`);
 }
 
-function Job({ request }: { request: ParticipantRequest }) {
+function ProviderJob({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { getAreaName } = useLocationNames();
   const { footer, menuItems, sheet, openSheet } = useProviderActions(request);
@@ -93,5 +93,9 @@ export function ProviderRequestScreen({ requestId }: { requestId: string }) {
   const query = useRequest(requestId);
   const request = query.data;
   if (!request || isNotFoundError(query.error)) return <RequestFallbackScreen query={query} />;
-  return request.view === 'participant' ? <Job request={request} /> : <RequestPreview request={request} />;
+  return request.view === 'participant' ? (
+    <ProviderJob request={request} />
+  ) : (
+    <RequestPreview request={request} />
+  );
 }

@@ -12,11 +12,9 @@ import { fillField, pressButton } from '../../../test/screenActions';
 import { invalidateRequest } from '../../api/queryClient';
 import { buildApplicationValues } from '../../forms/providerForm';
 import { navigationRef } from '../../navigation/navigationRef';
-import { clearApplicationDraft, saveApplicationDraft } from '../../stores/applicationDraft';
+import { saveApplicationDraft } from '../../stores/applicationDraft';
 
 const APPLICANT = buildProviderUser({ providerStatus: null });
-
-beforeEach(clearApplicationDraft);
 
 /** Puts a screen below `Form`, so that `Form` can go back. */
 async function renderPushedForm(Form: ComponentType<never>, params?: object) {
@@ -127,13 +125,14 @@ describe('the application', () => {
       identityPhoto: [{ id: 'photo-1', uri: 'file:///id.jpg', path: '/media/photo-1' }],
     });
 
-    await pressButton('Submit application');
+    fireEvent.press(await screen.findByRole('button', { name: 'Submit application' }));
 
     await waitFor(() =>
       expect(fakeApi.getCalls('POST /media')).toMatchObject([
         { body: { id: 'photo-1', purpose: 'identity' } },
       ]),
     );
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   });
 });
 

@@ -8,9 +8,9 @@ import { ReviewerReportScreen } from './ReviewerReportScreen';
 import { SuspendedCustomersScreen } from './SuspendedCustomersScreen';
 import { buildUser, CREATED_AT } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
-import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildApplication, buildQueuedReport } from '../../../test/reviewerBuilders';
+import { pressButton } from '../../../test/screenActions';
 
 const user = buildUser({ id: 'reviewer-1', role: 'reviewer' });
 const PROVIDER_PATH = '/reviewer/providers/provider-1';
@@ -54,8 +54,8 @@ describe('lists', () => {
     );
     renderScreen(SuspendedCustomersScreen, { user });
 
-    await pressLastButton('Reinstate');
-    await pressLastButton('Reinstate');
+    await pressButton('Reinstate');
+    await pressButton('Reinstate');
 
     expect(await screen.findByText('No suspended customers')).toBeOnTheScreen();
   });
@@ -80,8 +80,8 @@ describe('a provider', () => {
   test('requires a reason for a rejection', async () => {
     renderProvider();
 
-    await pressLastButton('Reject');
-    await pressLastButton('Reject');
+    await pressButton('Reject');
+    await pressButton('Reject');
 
     expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('a provider', () => {
       buildApplication({ status: 'rejected', rejectReason: 'Blurred' }),
     );
 
-    await pressLastButton('Approve');
+    await pressButton('Approve');
 
     expect(await screen.findByText('Blurred')).toBeOnTheScreen();
     expect(screen.getByText('This application was already decided')).toBeOnTheScreen();
@@ -104,13 +104,13 @@ describe('a provider', () => {
 
   test('offers reinstatement after a suspension', async () => {
     renderProvider({ status: 'approved' });
-    await pressLastButton('Suspend');
+    await pressButton('Suspend');
     const suspendedAccount = buildApplication({ status: 'suspended' });
     fakeApi.stubRoute(`POST ${PROVIDER_PATH}/suspend`, suspendedAccount);
     fakeApi.stubRoute(`GET ${PROVIDER_PATH}`, suspendedAccount);
 
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Fake ID');
-    await pressLastButton('Suspend');
+    await pressButton('Suspend');
 
     expect(await screen.findByRole('button', { name: 'Reinstate' })).toBeOnTheScreen();
     expect(fakeApi.getCalls(`POST ${PROVIDER_PATH}/suspend`)[0]?.body).toEqual({ reason: 'Fake ID' });
@@ -136,11 +136,11 @@ describe('a report', () => {
 
   test('explains that another reviewer resolved it first', async () => {
     renderReport();
-    await pressLastButton('Dismiss');
+    await pressButton('Dismiss');
     fakeApi.stubError('POST /reviewer/reports/report-1/dismiss', 409, 'report_already_resolved');
     fakeApi.stubRoute('GET /reviewer/reports', buildPage([]));
 
-    await pressLastButton('Dismiss');
+    await pressButton('Dismiss');
 
     expect(await screen.findByText('This report is already resolved')).toBeOnTheScreen();
   });

@@ -44,7 +44,11 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
       }
     >
       <ScrollBody gap="lg">
-        <ContactFields control={form.control} isNameLocked={isNameLocked} />
+        <ContactFields
+          control={form.control}
+          isNameLocked={isNameLocked}
+          hasPhone={user.role !== 'reviewer'}
+        />
         {user.canChangeRole && (
           <Column gap="sm">
             <RoleChoice value={newRole ?? user.role} onChange={setNewRole} />

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import type { NotificationCategory, NotificationSettings } from '../../api/schema';
-import { CATEGORY_ICONS } from '../../components/notifications/NotificationRow';
+import { NOTIFICATION_ICONS } from '../../components/notifications/NotificationRow';
 import { Hint } from '../../components/ui/Hint';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -23,7 +23,7 @@ function SettingSwitch({ name, isOn }: { name: keyof NotificationSettings; isOn:
   const update = useUpdateNotificationSetting(name);
   return (
     <SwitchRow
-      icon={name === 'email' ? Mail : CATEGORY_ICONS[name]}
+      icon={name === 'email' ? Mail : NOTIFICATION_ICONS[name]}
       title={t(`notifications.settings.${name}.title`)}
       description={t(`notifications.settings.${name}.description`)}
       isOn={update.isPending ? update.variables : isOn}

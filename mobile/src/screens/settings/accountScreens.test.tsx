@@ -7,8 +7,8 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { EditAccountScreen } from './EditAccountScreen';
 import { buildProviderUser, buildUser, CREATED_AT, REQUEST_BASE } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
-import { pressLastButton } from '../../../test/pressLastButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/screenActions';
 import { enqueueFavourite } from '../../services/queue';
 import { usePreferencesStore } from '../../stores/preferences';
 import { useSessionStore } from '../../stores/session';
@@ -46,7 +46,7 @@ describe('the account tab', () => {
   test('stores the selected theme', async () => {
     renderScreen(AccountScreen);
 
-    await pressLastButton(/Theme/);
+    await pressButton(/Theme/);
     fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
 
     expect(usePreferencesStore.getState().theme).toBe('dark');
@@ -57,7 +57,7 @@ describe('the account tab', () => {
     renderScreen(AccountScreen);
     await act(() => enqueueFavourite('provider-1', true));
 
-    await pressLastButton('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText("1 item hasn't been sent")).toBeOnTheScreen();
   });
@@ -80,12 +80,21 @@ describe('editing the account', () => {
     expect(screen.getByText(/deletes your application/)).toBeOnTheScreen();
   });
 
+  test("saves a reviewer's name without a phone", async () => {
+    renderScreen(EditAccountScreen, { user: buildUser({ role: 'reviewer', phone: null }) });
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Nour');
+
+    await pressButton('Save');
+
+    expect(fakeApi.getCalls('PATCH /me').map(({ body }) => body)).toEqual([{ displayName: 'Nour' }]);
+  });
+
   test('shows a rejected phone number beside its field', async () => {
     fakeApi.stubError('PATCH /me', 422, 'validation_failed', { phone: 'invalid' });
     renderScreen(EditAccountScreen);
 
     fireEvent.changeText(screen.getByLabelText('Mobile number'), '0502345678');
-    await pressLastButton('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/starts with 059 or 056/)).toBeOnTheScreen();
   });
@@ -96,8 +105,8 @@ test('an unblocked user leaves the blocked users', async () => {
   fakeApi.stubRoute('DELETE /blocks/p1', () => fakeApi.stubRoute('GET /blocks', buildPage([])));
   renderScreen(BlockedUsersScreen);
 
-  await pressLastButton('Unblock');
-  await pressLastButton('Unblock');
+  await pressButton('Unblock');
+  await pressButton('Unblock');
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
@@ -109,8 +118,8 @@ describe('deleting the account', () => {
     fakeApi.stubRoute('DELETE /me', {});
     renderScreen(DeleteAccountScreen, { otherRoutes: ['Tabs'] });
 
-    await pressLastButton('Delete account');
-    await pressLastButton('Delete account');
+    await pressButton('Delete account');
+    await pressButton('Delete account');
 
     await screen.findByText('Your account was deleted');
     expect(useSessionStore.getState().token).toBeNull();
@@ -118,11 +127,11 @@ describe('deleting the account', () => {
 
   test('lists a job that was accepted while the screen was open', async () => {
     renderScreen(DeleteAccountScreen);
-    await pressLastButton('Delete account');
+    await pressButton('Delete account');
     fakeApi.stubError('DELETE /me', 409, 'active_jobs_exist');
     fakeApi.stubRoute('GET /me/deletion', { blockingJobs: [{ ...REQUEST_BASE, status: 'accepted' }] });
 
-    await pressLastButton('Delete account');
+    await pressButton('Delete account');
 
     expect(await screen.findByText(REQUEST_BASE.description)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();

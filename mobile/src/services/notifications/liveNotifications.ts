@@ -44,7 +44,7 @@ async function isMuted({ category }: NotificationResponse): Promise<boolean> {
 async function showNotificationToast(notification: NotificationResponse): Promise<void> {
   const { token } = useSessionStore.getState();
   if ((await isMuted(notification)) || useSessionStore.getState().token !== token) return;
-  showToast('info', getNotificationTitle(notification), {
+  showToast('notification', getNotificationTitle(notification), {
     detail: getNotificationDetail(notification),
     onPress: () => openNotification(notification),
   });

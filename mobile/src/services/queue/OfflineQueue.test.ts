@@ -44,7 +44,7 @@ test('an item is stored before it is sent', async () => {
   expect(storedIdsAtSend).toEqual(['1']);
 });
 
-test('an item that cannot be stored is refused and not sent', async () => {
+test('an item that cannot be stored is rejected and not sent', async () => {
   const sendItem = jest.fn();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 

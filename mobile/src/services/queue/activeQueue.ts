@@ -9,7 +9,7 @@ import type { ApiError } from '../../api/errors';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useQueueStore } from '../../stores/queue';
-import { useSessionStore } from '../../stores/session';
+import { getSignedInUserId, useSessionStore } from '../../stores/session';
 import { getRetryDelayMs } from '../backoff';
 import { deletePhotoFiles, uploadPhoto } from '../photos';
 import { showToast } from '../toasts';
@@ -60,8 +60,7 @@ function handleDeferred(item: QueueItem): void {
 /** The signed-in user's queue. It closes when their session ends. */
 export function getActiveQueue(): OfflineQueue {
   if (activeQueue) return activeQueue;
-  const userId = useSessionStore.getState().user?.id;
-  if (!userId) throw new Error('getActiveQueue was called without a signed-in user');
+  const userId = getSignedInUserId();
   const queue = new OfflineQueue(userId, {
     uploadPhoto: (photo, item) => uploadPhoto(photo, item.kind === 'request' ? 'request' : 'message'),
     sendItem,

@@ -9,7 +9,7 @@ import { useQueueStore } from '../../stores/queue';
 import { deletePhotoFiles, type PhotoItem } from '../photos';
 
 export type { QueueItem, QueueItemOf } from './items';
-export type EnqueueResult<Data> = { status: 'sent'; data: Data } | { status: 'queued' };
+type EnqueueResult<Data> = { status: 'sent'; data: Data } | { status: 'queued' };
 
 /** How long a form waits for the server before it leaves its item to the queue. */
 const FORM_TIMEOUT_MS = 5000;

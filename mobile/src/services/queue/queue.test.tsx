@@ -194,7 +194,7 @@ describe('a queued request whose photo is rejected', () => {
   test('can be deleted after a confirmation', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
     await screen.findByText('Delete this request?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
     await waitUntilEmpty();
 
     expect(getAdapters().files.deleteFile).toHaveBeenCalledWith(PHOTO.uri);

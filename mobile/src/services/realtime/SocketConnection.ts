@@ -6,7 +6,7 @@ export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 15_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export interface ConnectionHandlers {
+interface ConnectionHandlers {
   onOpen(): void;
   onFrame(frame: ServerFrame): void;
   onClose(): void;

@@ -2,13 +2,12 @@ import type { InfiniteData } from '@tanstack/react-query';
 
 import { patchQueryData, scheduleRefresh } from './queryRefresh';
 import type { RequestEvent } from './RequestChannel';
-import { queryKeys } from '../../api/queryKeys';
+import { queryKeys, REQUEST_LIST_KEYS } from '../../api/queryKeys';
 import type { MessageResponse, PageMessageResponse, ThreadResponse } from '../../api/schema';
 import { useSessionStore } from '../../stores/session';
 
 export function refreshRequestLists(): void {
-  const keys = [queryKeys.requestLists, queryKeys.inbox, queryKeys.sentOffers, queryKeys.providerOverview];
-  for (const queryKey of keys) scheduleRefresh(queryKey);
+  for (const queryKey of REQUEST_LIST_KEYS) scheduleRefresh(queryKey);
 }
 
 export function refreshRequestAndChats(requestId: string): void {

@@ -3,9 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { applyEvent, refreshRequestAndChats } from './cacheUpdates';
 import { type SessionHandlers, SocketClient } from './SocketClient';
 import { buildApiUrl, callApi } from '../../api/client';
+import { MAX_PAGE_SIZE } from '../../api/pagination';
 import { expireToken } from '../../stores/session';
-
-const MAX_PAGE_SIZE = 50;
 
 export const socketClient = new SocketClient({
   fetchEvents: (requestId, since) => {

@@ -2,7 +2,7 @@ import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '../../api/queryClient';
 
-export const COALESCE_WINDOW_MS = 250;
+const COALESCE_WINDOW_MS = 250;
 
 const scheduledKeyHashes = new Set<string>();
 

@@ -10,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export function SetupChecklist({ completedStepCount }: { completedStepCount: number }) {
+export function ApplicationOutline({ completedStepCount }: { completedStepCount: number }) {
   const { t } = useTranslation();
   const completedMark = (
     <View accessible role="img" aria-label={t('application.setup.done')}>

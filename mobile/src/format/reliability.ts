@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
-import type { ProviderSummary } from '../../api/schema';
-import { isolateLtr } from '../../format/text';
+import { isolateLtr } from './text';
+import type { ProviderSummary } from '../api/schema';
 
 export function formatPercent(percent: number): string {
   return isolateLtr(`${percent}%`);

@@ -22,5 +22,3 @@ export const FIELD_ICONS: Record<ServiceField, LucideIcon> = {
   cleaning: SprayCan,
   supplies: Store,
 };
-
-export const SERVICE_FIELDS = Object.keys(FIELD_ICONS) as ServiceField[];

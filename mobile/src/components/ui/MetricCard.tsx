@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { spacing } from '../../theme/layout';
 
 /** Place two or three in a `Row` with align="stretch". */
-export function StatTile({ label, value }: { label: string; value: string }) {
+export function MetricCard({ label, value }: { label: string; value: string }) {
   return (
     <Card style={styles.tile}>
       <Text variant="caption">{label}</Text>

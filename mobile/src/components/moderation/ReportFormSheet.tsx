@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Lock from 'lucide-react-native/icons/lock';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,22 +10,21 @@ import { LIMITS } from '../../forms/limits';
 import { useCreateReport } from '../../hooks/moderation';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Hint } from '../ui/Hint';
-import { PillGroup } from '../ui/PillGroup';
-import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { PillField } from '../ui/PillField';
 import { TextField } from '../ui/TextField';
 
-export type ReportTarget = Pick<ReportInput, 'subjectType' | 'subjectId'>;
+export type ReportedSubject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
 
 const REASONS = ['abuse', 'fraud', 'spam', 'inappropriate', 'other'] as const satisfies ReportReason[];
 
-const reportSchema = z.object({ reason: z.enum(REASONS), note: buildTextSchema(0, LIMITS.noteLength) });
-
-export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose(): void }) {
+export function ReportFormSheet({ target, onClose }: { target: ReportedSubject; onClose(): void }) {
   const { t } = useTranslation();
   const createReport = useCreateReport();
+  const reportSchema = z.object({
+    reason: z.enum(REASONS, t('moderation.report.reasonRequired')),
+    note: buildTextSchema(0, LIMITS.noteLength),
+  });
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { note: '' } });
-  const reason = useController({ control: form.control, name: 'reason' });
   const submit = form.handleSubmit((values) =>
     createReport.mutate({ ...target, ...values }, { onSuccess: onClose }),
   );
@@ -38,16 +37,12 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
       onConfirm={() => void submit()}
       onClose={onClose}
     >
-      <Column gap="sm">
-        <Text variant="overline">{t('moderation.report.question')}</Text>
-        <PillGroup
-          label={t('moderation.report.question')}
-          options={REASONS.map((value) => ({ value, label: t(`moderation.reasons.${value}`) }))}
-          value={reason.field.value}
-          onChange={reason.field.onChange}
-        />
-        {reason.fieldState.invalid && <Hint tone="danger" text={t('moderation.report.reasonRequired')} />}
-      </Column>
+      <PillField
+        control={form.control}
+        name="reason"
+        label={t('moderation.report.question')}
+        options={REASONS.map((value) => ({ value, label: t(`moderation.reasons.${value}`) }))}
+      />
       <TextField
         control={form.control}
         name="note"

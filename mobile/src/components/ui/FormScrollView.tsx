@@ -1,0 +1,61 @@
+import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+/** Leaves space for the error line below an input. */
+const INPUT_BOTTOM_MARGIN = 32;
+
+/** `Input` calls it with its frame when it gains focus or grows, and with null when it loses focus. */
+export const FocusedFrameContext = createContext<((frame: View | null) => void) | null>(null);
+
+interface FormScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  children: ReactNode;
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+/** Keeps the focused input visible when the keyboard shrinks the viewport. iOS does not, for multiline text. */
+export function FormScrollView({ children, contentStyle, refreshControl }: FormScrollViewProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const focusedFrame = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const scrollToFrame = useCallback((frame: View | null) => {
+    focusedFrame.current = frame;
+    if (!frame || !content.current) return;
+    frame.measureLayout(content.current, (_x, y, _width, height) => {
+      const minTop = y + height + INPUT_BOTTOM_MARGIN - viewport.current.height;
+      if (viewport.current.top < minTop) scrollView.current?.scrollTo({ y: minTop, animated: false });
+    });
+  }, []);
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
+    viewport.current.height = nativeEvent.layout.height;
+    scrollToFrame(focusedFrame.current);
+  };
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={handleLayout}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={content} style={contentStyle}>
+        <FocusedFrameContext value={scrollToFrame}>{children}</FocusedFrameContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});
