@@ -1,5 +1,5 @@
 import asyncio
-from itertools import product
+from itertools import pairwise, product
 from uuid import uuid4
 
 import pytest
@@ -65,6 +65,23 @@ async def test_plumbers_include_an_unrated_and_an_unavailable_one(guest):
 
     assert [plumber["ratingAverage"] for plumber in plumbers].count(None) == 1
     assert [plumber["available"] for plumber in plumbers].count(False) == 1
+
+
+async def test_plumber_account_has_a_high_average_below_5(factory):
+    overview = await (await factory.sign_in("samer")).get_json("/me/provider/overview")
+
+    assert overview["ratingAverage"] in (4.8, 4.9)
+
+
+@pytest.mark.parametrize("key", ["comment", "customerFirstName"])
+async def test_consecutive_reviews_differ(factory, key):
+    provider = await factory.sign_in("samer")
+
+    reviews = await provider.get_all_items(f"/providers/{provider.id}/reviews")
+
+    assert [
+        first[key] for first, second in pairwise(reviews) if first[key] and first[key] == second[key]
+    ] == []
 
 
 async def test_customer_has_a_request_in_every_status(factory):

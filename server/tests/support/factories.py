@@ -1,4 +1,4 @@
-"""Builds test data through the API. Only a provider's approval is written directly."""
+"""Builds test data through the API. Only a provider's row and the reviewer role are written directly."""
 
 from dataclasses import dataclass
 from itertools import count
@@ -15,6 +15,8 @@ AREA = "nablus-rafidia"
 OTHER_AREA = "nablus-makhfiya"
 ADDRESS = "Rafidia, near the hospital, third floor"
 DESCRIPTION = "Water is leaking under the kitchen sink"
+UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
+OTHER_CITY_AREA = "jerusalem-shuafat"
 STAGES = ["accepted", "on_the_way", "inspecting", "price_set", "in_progress", "done", "closed"]
 
 phone_suffixes = count(100_000)
@@ -38,6 +40,14 @@ class UserClient(AsyncClient):
 
     async def get_items(self, path, **params):
         return (await self.get_json(path, **params))["items"]
+
+    async def get_all_items(self, path, **params):
+        page = await self.get_json(path, **params)
+        items = page["items"]
+        while page["nextCursor"]:
+            page = await self.get_json(path, **params, cursor=page["nextCursor"])
+            items += page["items"]
+        return items
 
     async def post_json(self, path, **body):
         return get_json(await self.post(path, json=body or None))

@@ -11,7 +11,7 @@ from mizan.core.locations import CITIES, CITY_ID_BY_AREA_ID
 from mizan.core.text import normalize_search_text
 from mizan.models import Provider, User
 from mizan.models.enums import ProviderKind, ProviderStatus, Role, ServiceField
-from mizan_dev.seed.wording import NAMES, TRADES, load_data
+from mizan_dev.seed.sample_texts import NAMES, TRADES, load_data
 
 HOME_CITY_ID = "nablus"
 HOME_AREA_ID = "nablus-rafidia"
@@ -70,9 +70,11 @@ class AccountGenerator:
         return self.choose_name([f"{first_name} {{}}" for first_name in first_names], NAMES["families"])
 
     def generate_customer(self, index: int) -> Account:
+        """The first names are distinct, because a review shows no more of its author."""
+        first_names = NAMES["women"] if index % 2 else NAMES["men"]
         return Account(
             subject=get_customer_subject(self.city_id, index),
-            name=self.choose_person_name(NAMES["women"] if index % 2 else NAMES["men"]),
+            name=self.choose_person_name([first_names[index // 2]]),
             role=Role.CUSTOMER,
             area_id=self.random.choice(AREA_IDS_BY_CITY_ID[self.city_id]),
         )

@@ -1,9 +1,11 @@
 """The closed jobs behind each provider's rating and reliability record, as rows for bulk inserts."""
 
 from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
+from itertools import cycle
 from random import Random
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import insert
@@ -14,12 +16,14 @@ from mizan.models.enums import EventType, OfferStatus, PriceChangeStatus, Reques
 from mizan.services.routing import REQUEST_LIFETIME
 from mizan.services.state_machine import JOB_STATUSES
 from mizan_dev.seed.accounts import CUSTOMERS_PER_CITY, get_customer_subject, get_user_id
-from mizan_dev.seed.wording import NAMES, REVIEWS, TRADES
+from mizan_dev.seed.sample_texts import NAMES, REVIEWS, TRADES
 
 Row = dict[str, Any]
+ItemT = TypeVar("ItemT")
 
 ARRIVAL_MINUTES = 45
-STAR_WEIGHTS = [{5: 78, 4: 19, 3: 3}, {5: 65, 4: 28, 3: 7}, {5: 45, 4: 35, 3: 14, 2: 6}]
+# The number of each rating among 100 reviews.
+STAR_DISTRIBUTIONS = [{5: 85, 4: 13, 3: 2}, {5: 65, 4: 28, 3: 7}, {5: 45, 4: 35, 3: 14, 2: 6}]
 TIMELINE_STATUSES = (RequestStatus.OPEN, *JOB_STATUSES, RequestStatus.CLOSED)
 
 
@@ -32,11 +36,20 @@ def build_timeline(created_at: datetime, is_on_time: bool) -> dict[RequestStatus
     }
 
 
+def cycle_shuffled(random: Random, items: Sequence[ItemT]) -> Iterator[ItemT]:
+    """No item repeats until every other one has been used."""
+    return cycle(random.sample(items, len(items)))
+
+
 class ClosedJobGenerator:
     def __init__(self, random: Random, now: datetime) -> None:
         self.random = random
         self.now = now
         self.rows: dict[type[Base], list[Row]] = defaultdict(list)
+        self.customer_indexes = cycle_shuffled(random, range(CUSTOMERS_PER_CITY))
+        self.comments_by_stars = {
+            int(stars): cycle_shuffled(random, comments) for stars, comments in REVIEWS["comments"].items()
+        }
 
     def generate_id(self) -> UUID:
         return UUID(int=self.random.getrandbits(128), version=4)
@@ -46,16 +59,17 @@ class ClosedJobGenerator:
         provider.jobs_done = job_count
         provider.within_estimate_count = provider.on_time_count = 0
         provider.rating_sum = provider.rating_count = 0
-        star_weights = STAR_WEIGHTS[0] if job_count > 30 else self.random.choice(STAR_WEIGHTS)
-        for index in range(job_count):
-            age = timedelta(hours=12, days=200 * (index + self.random.random()) / job_count)
+        distribution = STAR_DISTRIBUTIONS[0] if job_count > 30 else self.random.choice(STAR_DISTRIBUTIONS)
+        ratings = self.random.sample(list(distribution), job_count, counts=distribution.values())
+        for index, stars in enumerate(ratings):
+            # The exponent makes recent jobs more frequent, which fills the current month's total.
+            age = timedelta(hours=12, days=200 * ((index + self.random.random()) / job_count) ** 1.9)
             is_on_time = self.random.random() < 0.9
             is_within_estimate = self.random.random() < 0.92
             provider.on_time_count += is_on_time
             provider.within_estimate_count += is_within_estimate
             request = self.add_job(provider, build_timeline(self.now - age, is_on_time), is_within_estimate)
             if index == 0 or self.random.random() < 0.85:
-                (stars,) = self.random.choices(list(star_weights), list(star_weights.values()))
                 provider.rating_sum += stars
                 provider.rating_count += 1
                 self.add_review(request, stars)
@@ -103,7 +117,7 @@ class ClosedJobGenerator:
     def build_request(self, provider: Provider, timeline: dict[RequestStatus, datetime]) -> Row:
         created_at, closed_at = timeline[RequestStatus.OPEN], timeline[RequestStatus.CLOSED]
         promised_arrival_at = timeline[RequestStatus.ACCEPTED] + timedelta(minutes=ARRIVAL_MINUTES)
-        customer_subject = get_customer_subject(provider.city_id, self.random.randrange(CUSTOMERS_PER_CITY))
+        customer_subject = get_customer_subject(provider.city_id, next(self.customer_indexes))
         return {
             "id": self.generate_id(),
             "customer_id": get_user_id(customer_subject),
@@ -139,7 +153,7 @@ class ClosedJobGenerator:
                 "provider_id": request["provider_id"],
                 "customer_id": request["customer_id"],
                 "stars": stars,
-                "comment": self.random.choice(REVIEWS["comments"][str(stars)]) if has_comment else None,
+                "comment": next(self.comments_by_stars[stars]) if has_comment else None,
                 "reply": self.random.choice(REVIEWS["replies"][str(stars)]) if has_reply else None,
                 "created_at": request["closed_at"] + timedelta(minutes=2),
             }

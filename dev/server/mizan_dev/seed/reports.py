@@ -8,7 +8,7 @@ from mizan.models.moderation import ReportReason, ReportSubject
 from mizan.schemas.moderation import ReportInput
 from mizan.services.report_creation import create_report
 from mizan_dev.seed.accounts import HOME_CITY_ID, get_customer_subject, get_user_id
-from mizan_dev.seed.wording import load_data
+from mizan_dev.seed.sample_texts import load_data
 
 
 async def add_reports(session: AsyncSession, now: datetime) -> None:

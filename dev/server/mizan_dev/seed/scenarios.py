@@ -26,7 +26,7 @@ from mizan.services.stages import advance_stage
 from mizan.services.state_machine import NEXT_STAGE
 from mizan_dev.seed.accounts import HOME_AREA_ID, get_user_id
 from mizan_dev.seed.photos import PhotoWriter
-from mizan_dev.seed.wording import NAMES, load_data
+from mizan_dev.seed.sample_texts import NAMES, load_data
 
 MINUTES_BEFORE_STAGE = {
     RequestStatus.ON_THE_WAY: 8,
