@@ -41,7 +41,7 @@ async def test_email_uses_the_recipients_language_and_local_time(factory, sender
     await advance_time(minutes=10)
 
     (email,) = sender.get_emails(customer)
-    assert email.text.startswith("New offer on your request\nPlumbing · Samer Odeh · 10 January, 2:00 PM")
+    assert email.text.startswith("New offer on your request\nPlumbing · Samer Odeh\n10 January, 2:00 PM")
 
 
 async def test_other_notifications_share_one_digest(factory, customer, provider, sender, advance_time):
@@ -148,3 +148,14 @@ async def test_delivery_stays_due_while_the_queue_fails(app, factory, customer, 
     await run_timers(app.state.context)
 
     assert await count_rows(factory.database, Delivery, Delivery.next_attempt_at <= factory.clock.time) == 1
+
+
+async def test_account_deletion_removes_a_pending_delivery(factory, customer, provider, sender, advance_time):
+    await factory.create_request(customer)
+    sender.error = ConnectionError()
+    await advance_time(minutes=10)
+    assert await count_rows(factory.database, Delivery) == 1
+
+    await provider.delete("/me")
+
+    assert await count_rows(factory.database, Delivery) == 0

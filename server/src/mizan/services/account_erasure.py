@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, delete, func, or_, update
+from sqlalchemy import Executable, case, delete, func, or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -28,7 +28,7 @@ from mizan.models import (
     ServiceRequest,
     User,
 )
-from mizan.models.enums import ProviderStatus
+from mizan.models.enums import ProviderStatus, Role
 from mizan.models.moderation import ReportSubject
 
 # The free text that belongs to a request, by the column that holds the request's id.
@@ -47,6 +47,7 @@ TEXT_COLUMNS: list[tuple[InstrumentedAttribute[UUID], list[InstrumentedAttribute
         ],
     ),
 ]
+PROVIDER_CANCEL_REASON = case((ServiceRequest.cancelled_by == Role.PROVIDER, ServiceRequest.cancel_reason))
 
 
 def build_identifier_pattern(user: User, requests: Sequence[ServiceRequest]) -> str:
@@ -77,7 +78,7 @@ def build_erasures(user_id: UUID, now: datetime) -> list[Executable]:
         update(ServiceRequest)
         .where(ServiceRequest.customer_id == user_id)
         .values(description="", photos=[], address_text=None, lat=None, lng=None)
-        .values(cancel_reason=None, reopen_reason=None),
+        .values(cancel_reason=PROVIDER_CANCEL_REASON, reopen_reason=None),
         update(Message).where(Message.sender_id == user_id).values(text=None, photo=None),
         update(Offer).where(Offer.provider_id == user_id).values(note=None),
         update(Review).where(Review.provider_id == user_id).values(reply=None),

@@ -1,4 +1,4 @@
-"""Words a notification for email and push, in its recipient's language."""
+"""Renders notifications as email and push, in its recipient's language."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -76,7 +76,8 @@ def build_email(
     items = [
         {
             "title": translation.titles[item.type],
-            "details": [*get_details(translation, item), format_time(translation, item.created_at)],
+            "details": get_details(translation, item),
+            "time": format_time(translation, item.created_at),
         }
         for item in reversed(notifications[-MAX_DIGEST_ITEMS:])
     ]

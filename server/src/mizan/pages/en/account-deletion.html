@@ -21,7 +21,7 @@
 <h2>What remains</h2>
 <ul>
   <li>Reviews that you wrote, and empty placeholders of your messages, under “Deleted user”.</li>
-  <li>The field, area, dates, stages and prices of past jobs, with the reasons for price changes and a provider's cancellation, as the other person's record.</li>
+  <li>The field, area, dates, stages and prices of past jobs, with the reasons that a provider gave for changing a price, cancelling or declining, as the other person's record.</li>
   <li>What the other person wrote. Your full name, number, email address and address are hidden wherever they appear in it as you gave them.</li>
   <li>The type and date of reviewers' decisions about the account.</li>
   <li>If the account was suspended, a one-way hash of its Google identifier, so that it cannot register again.</li>

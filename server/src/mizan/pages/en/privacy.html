@@ -5,7 +5,7 @@
 <h2>What we store</h2>
 <dl>
   <dt>Account</dt>
-  <dd>Your Google account's identifier and email address, your name, mobile number, city, area, language and notification settings, and a push token if your device has one.</dd>
+  <dd>Your Google account's identifier and email address, your name, mobile number, city, area, language and notification settings, when you accepted the terms, and a push token if your device has one.</dd>
   <dt>Requests and jobs</dt>
   <dd>The description, photos, address, optional map pin and preferred time, with the offers, prices, stages, messages and reviews.</dd>
   <dt>Provider profile</dt>
@@ -25,7 +25,7 @@
   <dt>Only the two of you</dt>
   <dd>An offer, and a chat with its photos.</dd>
   <dt>Our reviewers</dt>
-  <dd>A provider's application, phone number and ID photo. When something is reported, that one item and its author's name.</dd>
+  <dd>A provider's application, phone number and ID photo. When something is reported, that one item, its author's name and the reporter's note.</dd>
 </dl>
 <h2>How long we keep it</h2>
 <dl>

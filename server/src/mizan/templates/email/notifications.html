@@ -19,6 +19,7 @@
           {% for detail in item.details %}
           <bdi>{{ detail }}</bdi>{{ "" if loop.last else " ·" }}
           {% endfor %}
+          <div>{{ item.time }}</div>
         </div>
       </div>
       {% endfor %}
