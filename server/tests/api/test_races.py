@@ -8,7 +8,7 @@ import pytest
 from mizan.models import ServiceRequest
 from mizan.models.enums import RequestStatus
 from mizan.services.cancellation import end_open_request
-from mizan.services.locks import lock_request, lock_users
+from mizan.services.locks import lock_request
 from tests.support.assertions import (
     count_rows,
     get_error,
@@ -17,11 +17,7 @@ from tests.support.assertions import (
     get_status_codes,
 )
 from tests.support.factories import ADDRESS, build_offer_body, build_request_body
-from tests.support.races import run_race
-
-
-async def race_on_request(database, job, *calls):
-    return await run_race(database, lambda session: lock_request(session, UUID(job.id)), *calls)
+from tests.support.races import race_on_request, race_on_user, run_race
 
 
 def accept_offer(job, offer_id=None):
@@ -142,9 +138,9 @@ async def test_concurrent_requests_respect_the_open_request_limit(customer, data
 
 
 async def test_request_behind_a_role_change_is_refused(customer, database):
-    _, response = await run_race(
+    _, response = await race_on_user(
         database,
-        lambda session: lock_users(session, UUID(customer.id), is_exclusive=True),
+        customer,
         customer.patch("/me", json={"role": "provider"}),
         customer.post("/requests", json=build_request_body()),
     )

@@ -1,17 +1,7 @@
 import pytest
 
 from tests.support.assertions import get_ids, get_invalid_fields
-
-UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
-
-
-async def read_all_pages(user, path, limit):
-    page = await user.get_json(path, limit=limit)
-    items = page["items"]
-    while page["nextCursor"]:
-        page = await user.get_json(path, limit=limit, cursor=page["nextCursor"])
-        items += page["items"]
-    return items
+from tests.support.factories import UNKNOWN_ID
 
 
 @pytest.mark.parametrize("role", ["customer", "provider"])
@@ -53,7 +43,7 @@ async def test_summary_counts_only_pending_offers(factory):
 async def test_pages_hold_each_request_once_newest_first(factory, customer, limit):
     requests = [await factory.create_request(customer) for _ in range(4)]
 
-    assert get_ids(await read_all_pages(customer, "/requests", limit)) == get_ids(reversed(requests))
+    assert get_ids(await customer.get_all_items("/requests", limit=limit)) == get_ids(reversed(requests))
 
 
 async def test_requests_with_the_same_time_are_not_skipped(factory, customer, clock):
@@ -62,7 +52,7 @@ async def test_requests_with_the_same_time_are_not_skipped(factory, customer, cl
         clock.time = start_time
         requests.append(await factory.create_request(customer))
 
-    assert sorted(get_ids(await read_all_pages(customer, "/requests", 1))) == sorted(get_ids(requests))
+    assert sorted(get_ids(await customer.get_all_items("/requests", limit=1))) == sorted(get_ids(requests))
 
 
 async def test_new_request_does_not_shift_the_next_page(factory, customer):
@@ -78,14 +68,14 @@ async def test_inbox_pages_merge_open_and_direct_requests(factory, customer, pro
     direct = {"mode": "direct", "targetProviderId": provider.id}
     requests = [await factory.create_request(customer, **options) for options in [{}, direct, direct, {}, {}]]
 
-    assert get_ids(await read_all_pages(provider, "/inbox", 2)) == get_ids(reversed(requests))
+    assert get_ids(await provider.get_all_items("/inbox", limit=2)) == get_ids(reversed(requests))
 
 
 async def test_offer_pages_hold_each_offer_once(factory, customer):
     request = await factory.create_request(customer)
     offers = [await factory.create_offer(await factory.create_provider(), request["id"]) for _ in range(3)]
 
-    items = await read_all_pages(customer, f"/requests/{request['id']}/offers", 2)
+    items = await customer.get_all_items(f"/requests/{request['id']}/offers", limit=2)
 
     assert get_ids(items) == get_ids(reversed(offers))
 

@@ -22,14 +22,14 @@ async def competitor(factory, job):
     return bidder
 
 
-async def read_everything(user, job):
+async def read_all_responses(user, job):
     """Return the text of every response that can describe the job."""
     paths = [job.path, f"{job.path}/offers", f"{job.path}/events?limit=50", "/requests", "/inbox", "/offers"]
     return "".join([(await user.get(path)).text for path in [*paths, "/notifications"]])
 
 
 async def get_visible_customer_details(user, job):
-    text = await read_everything(user, job)
+    text = await read_all_responses(user, job)
     details = {"address": ADDRESS, "pin": str(PIN["lat"]), "name": "Khalil", "phone": job.customer.phone}
     return {name for name, value in details.items() if value in text}
 
@@ -113,7 +113,7 @@ async def test_customer_keeps_their_own_details_after_closing(factory, job, cloc
 
 
 async def test_customer_sees_no_provider_phone_before_acceptance(job):
-    assert job.provider.phone not in await read_everything(job.customer, job)
+    assert job.provider.phone not in await read_all_responses(job.customer, job)
 
 
 async def test_direct_request_does_not_reveal_the_targets_phone(factory, customer, provider):
@@ -125,7 +125,7 @@ async def test_direct_request_does_not_reveal_the_targets_phone(factory, custome
 async def test_acceptance_reveals_only_the_accepted_providers_phone(factory, job, competitor):
     await factory.advance_job(job, "accepted")
 
-    text = await read_everything(job.customer, job)
+    text = await read_all_responses(job.customer, job)
     assert (job.provider.phone in text, competitor.phone in text) == (True, False)
 
 
@@ -143,18 +143,18 @@ async def test_provider_sees_only_their_own_offer(job, competitor):
 async def test_competitor_learns_nothing_about_the_accepted_provider(factory, job, competitor, status):
     await factory.advance_job(job, status)
 
-    text = await read_everything(competitor, job)
+    text = await read_all_responses(competitor, job)
     private_values = [job.offer_id, job.provider.id, job.provider.phone, "Samer", "A private note"]
     assert [value for value in private_values if value in text] == []
 
 
 async def test_competitor_learns_only_that_the_request_was_taken(factory, job, competitor):
     await factory.advance_job(job, "accepted")
-    text = await read_everything(competitor, job)
+    text = await read_all_responses(competitor, job)
 
     await factory.advance_job(job, "closed")
 
-    assert await read_everything(competitor, job) == text
+    assert await read_all_responses(competitor, job) == text
 
 
 async def test_offer_does_not_exist_for_a_competitors_write(job, competitor):
@@ -170,3 +170,24 @@ async def test_price_change_does_not_exist_for_a_competitor(factory, job, compet
     change_id = (await job.customer.get_json(job.path))["pendingPriceChangeId"]
 
     assert (await competitor.post(f"/price-changes/{change_id}/approve")).status_code == 404
+
+
+async def test_cancellation_hides_the_full_name_in_the_chat_header(factory, job):
+    await factory.advance_job(job, "accepted")
+    await job.provider.post_json(f"{job.path}/cancel", reason="Road closed")
+
+    (thread,) = await job.provider.get_items(f"{job.path}/threads")
+
+    assert thread["counterpartName"] == "Layla"
+
+
+@pytest.mark.parametrize("action", ["cancel", "confirm", "decline", "messages"])
+async def test_error_does_not_tell_a_competitor_the_stage(factory, job, competitor, action):
+    await factory.advance_job(job, "in_progress")
+
+    response = await competitor.post(
+        f"{job.path}/{action}", json={"text": "Hi"} if action == "messages" else {}
+    )
+
+    assert response.status_code in (403, 409)
+    assert "in_progress" not in response.text

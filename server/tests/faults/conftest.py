@@ -16,7 +16,7 @@ from tests.support.factories import Factory
 from tests.support.sockets import TIMEOUT_SECONDS
 
 
-class Mailbox:
+class RecordingSmtpHandler:
     def __init__(self):
         self.messages = []
 
@@ -40,8 +40,10 @@ async def shared_deployment():
 
 
 @pytest.fixture(scope="session", autouse=True)
-def mailbox(shared_deployment):
-    controller = Controller(Mailbox(), HOST, shared_deployment.smtp_port, ready_timeout=TIMEOUT_SECONDS)
+def smtp_handler(shared_deployment):
+    controller = Controller(
+        RecordingSmtpHandler(), HOST, shared_deployment.smtp_port, ready_timeout=TIMEOUT_SECONDS
+    )
     controller.start()
     yield controller.handler
     controller.stop()

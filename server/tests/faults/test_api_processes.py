@@ -41,20 +41,23 @@ async def test_slow_reader_is_closed_while_another_socket_receives_everything(de
         for _ in range(50)
     ]
     port = deployment.apis[0].port
-    async with open_socket(port, job.provider.token) as slow, open_socket(port, job.customer.token) as fast:
-        await slow.join_request(job.id)
-        await fast.join_request(job.id)
-        slow.websocket.transport.pause_reading()
+    async with (
+        open_socket(port, job.provider.token) as slow_socket,
+        open_socket(port, job.customer.token) as fast_socket,
+    ):
+        await slow_socket.join_request(job.id)
+        await fast_socket.join_request(job.id)
+        slow_socket.websocket.transport.pause_reading()
 
         # 2,000 frames of 8 kB overflow the kernel's buffers and the outbox.
         for _ in range(40):
             async with database.begin_transaction() as session:
                 queue_broadcasts(session, *batch)
             for _ in batch:
-                await fast.receive_frame("message")
+                await fast_socket.receive_frame("message")
 
-        slow.websocket.transport.resume_reading()
-        assert await slow.get_close_code() == 1013
+        slow_socket.websocket.transport.resume_reading()
+        assert await slow_socket.get_close_code() == 1013
 
 
 async def test_reminder_is_sent_once_with_two_processes_and_a_restart(deployment, factory, database):

@@ -43,15 +43,6 @@ class Journey:
         return self.subscriber.events[-1]["status"] == "closed"
 
 
-async def list_all_items(user, path):
-    page = await user.get_json(path)
-    items = page["items"]
-    while page["nextCursor"]:
-        page = await user.get_json(path, cursor=page["nextCursor"])
-        items += page["items"]
-    return items
-
-
 async def run_journeys_with_restart(journeys, process):
     fault_started, fault_ended = asyncio.Event(), asyncio.Event()
     async with asyncio.TaskGroup() as group:
@@ -80,8 +71,8 @@ async def test_restart_loses_and_doubles_nothing_and_clients_converge(deployment
     await run_journeys_with_restart(journeys, process)
 
     for journey in journeys:
-        messages = await list_all_items(journey.job.customer, f"{journey.job.path}/messages")
-        events = await list_all_items(journey.job.customer, f"{journey.job.path}/events")
+        messages = await journey.job.customer.get_all_items(f"{journey.job.path}/messages")
+        events = await journey.job.customer.get_all_items(f"{journey.job.path}/events")
         assert [message["id"] for message in reversed(messages)] == journey.acknowledged_ids
         assert [event["status"] for event in events if event["type"] == "status"] == ["open", *STAGES]
         assert journey.subscriber.events == events

@@ -52,7 +52,9 @@ async def test_api_keeps_serving_without_redis(deployment, customer):
     assert [response.status_code for response in responses] == [200, 200]
 
 
-async def test_email_that_fell_due_without_redis_is_delivered_once(deployment, factory, database, mailbox):
+async def test_email_that_fell_due_without_redis_is_delivered_once(
+    deployment, factory, database, smtp_handler
+):
     job = await factory.create_job("open")
     is_for_customer = Delivery.user_id == UUID(job.customer.id)
     await deployment.redis.stop()
@@ -74,7 +76,9 @@ async def test_email_that_fell_due_without_redis_is_delivered_once(deployment, f
     await deployment.redis.start()
     await wait_until(is_sent)
 
-    subjects = [item["Subject"] for item in mailbox.messages if item["To"].startswith(job.customer.subject)]
+    subjects = [
+        item["Subject"] for item in smtp_handler.messages if item["To"].startswith(job.customer.subject)
+    ]
     assert subjects == ["ميزان: عرض جديد على طلبك"]
 
 

@@ -10,11 +10,16 @@ async def run_command(*arguments, **environment):
 
 
 async def test_serve_names_each_missing_setting():
-    result = await run_command("serve", SESSION_SECRET="short-secret", REDIS_URL=None)
+    result = await run_command("serve", SESSION_SECRET=None, REDIS_URL=None)
 
     assert result.exit_code == 1
     assert {"SESSION_SECRET", "REDIS_URL"} <= {line.split(":")[0] for line in result.output.splitlines()}
-    assert "short-secret" not in result.output
+
+
+async def test_invalid_secret_is_not_printed():
+    result = await run_command("serve", SESSION_SECRET="short-secret")
+
+    assert ("SESSION_SECRET" in result.output, "short-secret" in result.output) == (True, False)
 
 
 async def test_unreachable_database_is_one_line_without_the_password(unused_tcp_port):

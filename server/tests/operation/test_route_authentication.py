@@ -1,6 +1,7 @@
 import re
 from uuid import uuid4
 
+import pytest
 from fastapi.routing import iter_route_contexts
 
 PUBLIC_ROUTES = {
@@ -43,9 +44,12 @@ async def test_only_the_listed_routes_answer_a_guest(app, guest):
     assert open_routes == PUBLIC_ROUTES
 
 
-async def test_every_reviewer_route_refuses_a_customer(app, customer):
+@pytest.mark.parametrize("role", ["customer", "provider"])
+async def test_every_reviewer_route_refuses_other_roles(app, factory, role):
+    user = await factory.create_user(role, "Rami Hamdan")
+
     status_codes = {
-        await get_status_code(customer, method, path)
+        await get_status_code(user, method, path)
         for method, path in list_http_routes(app)
         if path.startswith("/reviewer")
     }

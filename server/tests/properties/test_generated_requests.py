@@ -27,7 +27,7 @@ OPERATIONS = sorted(
 EXAMPLE_COUNT = 8
 
 
-def restrict_to_plausible_values(values_by_name):
+def restrict_to_existing_values(values_by_name):
     """Return the document with real ids as enums, since a random id stops at the 404 check."""
     document = copy.deepcopy(DOCUMENT)
     for method, path in OPERATIONS:
@@ -57,7 +57,7 @@ async def send_case(dataset, case):
 @pytest.mark.parametrize("mode", GenerationMode)
 async def test_no_generated_request_causes_a_server_error(factory, run_coroutine, mode):
     dataset = await create_dataset(factory)
-    schema = schemathesis.openapi.from_dict(restrict_to_plausible_values(dataset.values_by_name))
+    schema = schemathesis.openapi.from_dict(restrict_to_existing_values(dataset.values_by_name))
     schema.config.generation.update(with_security_parameters=False)
 
     @seed(1)

@@ -5,7 +5,7 @@ from sqlalchemy import text
 
 from mizan.realtime.connections import MAX_QUEUED_FRAMES, CloseCode, Connection
 from mizan.schemas.frames import PongFrame
-from tests.support.factories import Job
+from tests.support.factories import ADDRESS, Job
 
 
 def get_events(socket):
@@ -38,12 +38,12 @@ async def test_competing_provider_learns_only_that_the_request_was_taken(
     request = await factory.create_request(customer)
     own_offer = await factory.create_offer(provider, request["id"])
     socket = await connect(provider, request["id"])
-    winner = await factory.create_provider()
-    offer = await factory.create_offer(winner, request["id"])
-    job = Job(request["id"], offer["id"], customer, winner)
+    accepted_provider = await factory.create_provider()
+    offer = await factory.create_offer(accepted_provider, request["id"])
+    job = Job(request["id"], offer["id"], customer, accepted_provider)
 
-    await winner.post_json(f"{job.path}/messages", text="I can come today")
-    await customer.post_json(f"{job.path}/messages/read", providerId=winner.id)
+    await accepted_provider.post_json(f"{job.path}/messages", text="I can come today")
+    await customer.post_json(f"{job.path}/messages/read", providerId=accepted_provider.id)
     await factory.advance_job(job, "closed")
 
     await read_pending_frames(socket, factory, customer)
@@ -51,7 +51,7 @@ async def test_competing_provider_learns_only_that_the_request_was_taken(
         (own_offer["id"], "declined"),
         (job.id, "accepted"),
     ]
-    assert winner.id not in json.dumps(socket.frames)
+    assert accepted_provider.id not in json.dumps(socket.frames)
 
 
 async def test_joined_cursor_ignores_a_competitors_events(connect, factory, provider):
@@ -113,3 +113,28 @@ def test_full_outbox_closes_the_connection_and_stops_growing():
 
     items = [connection.outbox.get_nowait() for _ in range(connection.outbox.qsize())]
     assert items[MAX_QUEUED_FRAMES:] == [CloseCode.TRY_AGAIN_LATER]
+
+
+async def test_offer_status_and_price_arrive_under_their_own_frame_types(connect, factory):
+    job = await factory.create_job("open")
+    socket = await connect(job.customer, job.id)
+
+    await factory.advance_job(job, "price_set", price=350)
+
+    await socket.receive_frame("price_change")
+    assert {frame["type"] for frame in socket.frames if "event" in frame} == {
+        "offer",
+        "status",
+        "price_change",
+    }
+
+
+async def test_no_frame_carries_the_customers_contact_details(connect, factory):
+    job = await factory.create_job("open")
+    socket = await connect(job.provider, job.id)
+
+    await factory.advance_job(job, "closed")
+
+    await read_pending_frames(socket, factory, job.customer)
+    text = json.dumps(socket.frames)
+    assert [value for value in (job.customer.phone, ADDRESS, "Khalil") if value in text] == []

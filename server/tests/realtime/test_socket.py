@@ -140,3 +140,11 @@ async def test_message_over_the_write_limit_gets_429(connect, factory, exhaust_r
 
     assert error["status"] == 429
     assert 1 <= error["retryAfterSeconds"] <= 60
+
+
+async def test_account_deletion_closes_the_socket(connect, customer):
+    socket = await connect(customer)
+
+    await customer.delete("/me")
+
+    assert await socket.get_close_code() == 4401

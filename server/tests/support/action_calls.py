@@ -1,12 +1,10 @@
 """Builds a well-formed call for each action on a request, whether or not the action is allowed."""
 
 from typing import NamedTuple
-from uuid import UUID
 
 from mizan.schemas.request_views import RequestAction as Action
-from tests.support.factories import build_offer_body
+from tests.support.factories import UNKNOWN_ID, build_offer_body
 
-UNKNOWN_ID = str(UUID(int=0))
 # These two create another request, and leave this one as it is.
 ACTIONS = [action for action in Action if action not in (Action.REPOST, Action.REHIRE)]
 

@@ -34,6 +34,7 @@ async def create_dataset(factory):
     for sender in (customer, provider):
         await sender.post_json(f"{open_job.path}/messages", providerId=provider.id, text="Hello")
     await customer.put(f"/favourites/{provider.id}")
+    await customer.put(f"/blocks/{(await factory.create_provider()).id}")
 
     request_ids = [*(job.id for job in jobs), direct_request["id"]]
     client_by_role = {

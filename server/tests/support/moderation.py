@@ -1,4 +1,4 @@
-"""Builds applications, reviews, messages and reports through the API."""
+"""API calls for applications, reviews, messages, reports, suspensions and account deletion."""
 
 from tests.support.factories import AREA, get_json
 from tests.support.photos import upload_photo
@@ -59,3 +59,8 @@ async def create_report(reporter, subject_type, subject_id, **overrides):
 async def suspend_customer(reviewer, job, reason="Abusive messages"):
     report_path = await create_report(job.provider, "profile", job.customer.id)
     return await reviewer.post_json(f"{report_path}/suspend", reason=reason)
+
+
+async def delete_account(user):
+    response = await user.delete("/me")
+    assert response.status_code == 204, response.text

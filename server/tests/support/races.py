@@ -1,6 +1,9 @@
 import asyncio
+from uuid import UUID
 
 from sqlalchemy import text
+
+from mizan.services.locks import lock_request, lock_users
 
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -23,3 +26,13 @@ async def run_race(database, lock, *calls):
             tasks.append(asyncio.create_task(call))
             await wait_until_blocked(database, len(tasks))
     return await asyncio.gather(*tasks)
+
+
+async def race_on_request(database, job, *calls):
+    return await run_race(database, lambda session: lock_request(session, UUID(job.id)), *calls)
+
+
+async def race_on_user(database, user, *calls):
+    return await run_race(
+        database, lambda session: lock_users(session, UUID(user.id), is_exclusive=True), *calls
+    )

@@ -33,7 +33,7 @@ class Simulation:
         self.users = [self.customer, *self.providers, self.reviewer]
         await self.create_request(is_direct)
 
-    async def send(self, user, method, path, body=None):
+    async def send_call(self, user, method, path, body=None):
         response = await user.request(method, path, json=body)
         assert response.status_code < 500, f"{method} {path}: {response.text}"
         self.received_text[user] = self.received_text.get(user, "") + response.text
@@ -41,7 +41,7 @@ class Simulation:
 
     async def create_request(self, is_direct):
         target = {"mode": "direct", "targetProviderId": self.providers[0].id} if is_direct else {}
-        response = await self.send(self.customer, "POST", "/requests", build_request_body(**target))
+        response = await self.send_call(self.customer, "POST", "/requests", build_request_body(**target))
         if response.is_success:
             self.path = f"/requests/{response.json()['id']}"
             self.approved_prices = []
@@ -50,8 +50,8 @@ class Simulation:
 
     async def read_views(self):
         for user in self.users:
-            view = (await self.send(user, "GET", self.path)).json()
-            offers = (await self.send(user, "GET", f"{self.path}/offers?limit=50")).json()
+            view = (await self.send_call(user, "GET", self.path)).json()
+            offers = (await self.send_call(user, "GET", f"{self.path}/offers?limit=50")).json()
             self.allowed_actions[user] = view.get("allowedActions", [])
             if user is self.customer:
                 self.request, self.offers = view, offers["items"]
@@ -64,7 +64,9 @@ class Simulation:
     async def perform_action(self, user, action, choices):
         """Send the action, and check its outcome against the caller's allowedActions."""
         rows = await self.read_rows()
-        response = await self.send(user, *build_call(action, user.id, self.request, self.offers, choices))
+        response = await self.send_call(
+            user, *build_call(action, user.id, self.request, self.offers, choices)
+        )
         if action not in self.allowed_actions[user]:
             assert await self.read_rows() == rows, f"action={action} had an effect without being allowed"
             return
@@ -75,9 +77,9 @@ class Simulation:
             self.approved_prices.append(self.request["pendingPrice"])
         await self.read_views()
 
-    async def change_standing(self, provider, decision):
+    async def change_suspension(self, provider, decision):
         body = {"reason": "Complaints"} if decision == "suspend" else None
-        response = await self.send(
+        response = await self.send_call(
             self.reviewer, "POST", f"/reviewer/providers/{provider.id}/{decision}", body
         )
         assert response.is_success, response.text

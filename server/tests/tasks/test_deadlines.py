@@ -2,6 +2,7 @@ from mizan.models import ServiceRequest, UserSession
 from mizan.services import deadlines
 from mizan.tasks.timers import run_timers
 from tests.support.assertions import count_rows, get_notification_types, get_offer_statuses
+from tests.support.photos import list_media_files, upload_photo
 
 
 async def count_notifications(database, user, notification_type):
@@ -120,3 +121,11 @@ async def test_only_expired_sessions_are_deleted(factory, database, clock, custo
     await advance_time(days=89)
 
     assert await count_rows(database, UserSession) == 1
+
+
+async def test_timers_delete_an_upload_unattached_for_7_days(app, customer, advance_time):
+    await upload_photo(customer)
+
+    await advance_time(days=7)
+
+    assert list_media_files(app) == []

@@ -61,3 +61,10 @@ async def test_notification_of_a_user_without_a_token_has_no_push_deadline(facto
     await factory.create_request(customer)
 
     assert await count_rows(database, Notification, Notification.push_due_at.is_(None)) == 1
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/me")])
+async def test_ending_the_session_removes_its_token(database, provider, method, path):
+    await provider.request(method, path)
+
+    assert await count_rows(database, UserSession, UserSession.push_token.is_not(None)) == 0

@@ -36,7 +36,7 @@ DATES = [
     "٠٥-٠٩-٢٠٢٧ ١٠",
     "09:30 - 10:30",
 ]
-PROSE = [
+OTHER_TEXTS = [
     *("It has a leak.It drips", "please help.me", "tap.hot/cold", "100.ils/hour", "meet @ 5.pm", "awww.nice"),
     *("220V 16A, 3/4 inch", "60x120x240", "model RT38K5530S8", "بدي سباك بكرا الساعة 5", "…½ ﷺ 🔧"),
 ]
@@ -51,7 +51,7 @@ def test_contact_is_masked_and_the_rest_is_kept(contact, template):
     assert mask_contacts(template.format(contact)) == template.format(MASK)
 
 
-@pytest.mark.parametrize("text", PRICES + DATES + PROSE)
+@pytest.mark.parametrize("text", PRICES + DATES + OTHER_TEXTS)
 def test_text_without_contacts_is_unchanged(text):
     assert mask_contacts(text) == text
 

@@ -31,7 +31,7 @@ async def test_own_item_cannot_be_reported(factory, customer):
     assert get_invalid_fields(await post_report(customer, "request", request["id"])) == ["subjectId"]
 
 
-async def test_stranger_cannot_report_a_request_or_its_customer(factory, customer):
+async def test_unrelated_user_cannot_report_a_request_or_its_customer(factory, customer):
     job = await factory.create_job()
 
     assert (await post_report(customer, "request", job.id)).status_code == 404

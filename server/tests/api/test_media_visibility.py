@@ -40,14 +40,20 @@ async def test_request_photo_is_not_found_for_anyone_else(factory, customer, pro
 
 
 async def test_after_acceptance_only_providers_with_an_offer_read_the_photo(factory, customer):
-    winner, loser, bystander = [await factory.create_provider() for _ in range(3)]
+    accepted_provider, declined_provider, routed_provider = [
+        await factory.create_provider() for _ in range(3)
+    ]
     request, path = await create_request_with_photo(factory, customer)
-    await factory.create_offer(loser, request["id"])
-    offer = await factory.create_offer(winner, request["id"])
+    await factory.create_offer(declined_provider, request["id"])
+    offer = await factory.create_offer(accepted_provider, request["id"])
 
     await customer.post_json(f"/offers/{offer['id']}/accept")
 
-    assert await get_read_statuses(path, winner, loser, bystander) == [200, 200, 404]
+    assert await get_read_statuses(path, accepted_provider, declined_provider, routed_provider) == [
+        200,
+        200,
+        404,
+    ]
 
 
 async def test_direct_request_photo_is_for_its_target_only(factory, customer, provider):

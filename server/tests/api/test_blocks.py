@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.assertions import get_error, get_ids, get_invalid_fields, get_offer_statuses
+from tests.support.factories import build_offer_body, build_request_body
 from tests.support.moderation import send_message
 
 
@@ -74,10 +75,30 @@ async def test_blocked_user_does_not_see_the_block(customer, provider):
     assert await provider.get_items("/blocks") == []
 
 
-async def test_stranger_cannot_be_blocked(customer, provider, applicant):
+async def test_unrelated_user_cannot_be_blocked(customer, provider, applicant):
     for user_id in (uuid4(), customer.id, applicant.id):
         assert (await provider.put(f"/blocks/{user_id}")).status_code == 404
 
 
 async def test_user_cannot_block_themselves(provider):
     assert get_invalid_fields(await provider.put(f"/blocks/{provider.id}")) == ["userId"]
+
+
+async def test_blocked_provider_cannot_offer_again(factory):
+    job = await factory.create_job("open")
+    await job.customer.put(f"/blocks/{job.provider.id}")
+
+    response = await job.provider.post("/offers", json=build_offer_body(job.id))
+
+    assert get_error(response) == (409, "request_not_open")
+
+
+async def test_blocked_customer_cannot_send_a_direct_request(factory, customer, provider):
+    await factory.create_request(customer)
+    await provider.put(f"/blocks/{customer.id}")
+
+    response = await customer.post(
+        "/requests", json=build_request_body(mode="direct", targetProviderId=provider.id)
+    )
+
+    assert get_error(response) == (409, "provider_unavailable")

@@ -2,9 +2,7 @@ import pytest
 
 from mizan.models.enums import ProviderStatus
 from tests.support.assertions import get_ids, get_invalid_fields
-from tests.support.factories import AREA, OTHER_AREA
-
-OTHER_CITY_AREA = "jerusalem-shuafat"
+from tests.support.factories import AREA, OTHER_AREA, OTHER_CITY_AREA
 
 
 async def get_names(guest, **query):

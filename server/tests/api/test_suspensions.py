@@ -1,22 +1,13 @@
-from uuid import UUID
-
 import pytest
 
-from mizan.services.locks import lock_users
 from tests.support.assertions import get_error, get_ids, get_notification_types, get_offer_statuses
 from tests.support.factories import build_offer_body, build_request_body
 from tests.support.moderation import suspend_customer, suspend_provider
-from tests.support.races import run_race
+from tests.support.races import race_on_user
 
 
 def post_suspension(reviewer, provider):
     return reviewer.post(f"/reviewer/providers/{provider.id}/suspend", json={"reason": "Fraud"})
-
-
-async def race_on_user(database, user, *calls):
-    return await run_race(
-        database, lambda session: lock_users(session, UUID(user.id), is_exclusive=True), *calls
-    )
 
 
 async def test_suspended_provider_sees_the_reason(provider, reviewer):
@@ -153,3 +144,19 @@ async def test_reinstated_customer_can_create_requests(factory, reviewer):
     await reviewer.post(f"/reviewer/customers/{job.customer.id}/reinstate")
 
     assert (await factory.create_request(job.customer))["status"] == "open"
+
+
+async def test_suspended_customer_can_close_an_accepted_job(factory, reviewer):
+    job = await factory.create_job("done")
+    await suspend_customer(reviewer, job)
+
+    assert (await job.customer.post_json(f"{job.path}/confirm"))["status"] == "closed"
+
+
+async def test_suspended_provider_cannot_offer_on_a_direct_request(factory, customer, provider, reviewer):
+    request = await factory.create_request(customer, mode="direct", targetProviderId=provider.id)
+    await suspend_provider(reviewer, provider)
+
+    response = await provider.post("/offers", json=build_offer_body(request["id"]))
+
+    assert get_error(response) == (403, "account_suspended")

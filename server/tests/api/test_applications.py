@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.assertions import get_error, get_ids, get_invalid_fields, get_status_codes
-from tests.support.factories import AREA, OTHER_AREA, get_json
+from tests.support.factories import AREA, OTHER_AREA, OTHER_CITY_AREA, get_json
 from tests.support.moderation import (
     add_portfolio_photo,
     build_application_body,
@@ -50,7 +50,7 @@ async def test_customer_cannot_apply(customer):
         {"fields": []},
         {"areaIds": []},
         {"areaIds": ["atlantis"]},
-        {"areaIds": [AREA, "jerusalem-shuafat"], "cityId": None},
+        {"areaIds": [AREA, OTHER_CITY_AREA], "cityId": None},
         {"bio": "a" * 1001},
         {"displayName": "  "},
         {"portfolio": [f"/media/00000000-0000-0000-0000-{index:012}" for index in range(31)]},
@@ -171,3 +171,9 @@ async def test_suspended_applicant_cannot_resubmit(applicant, reviewer):
     await suspend_provider(reviewer, applicant)
 
     assert get_error(await put_application(applicant)) == (403, "account_suspended")
+
+
+async def test_portfolio_holds_30_photos(provider):
+    paths = [await upload_photo(provider, "portfolio") for _ in range(30)]
+
+    assert get_json(await provider.patch("/me/provider", json={"portfolio": paths}))["portfolio"] == paths
