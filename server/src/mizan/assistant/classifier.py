@@ -1,49 +1,52 @@
 """Chooses the field from the scores and from what the user asks for."""
 
-from itertools import pairwise
+from collections.abc import Set
 
 from mizan.assistant.context import Context
-from mizan.assistant.data_files import INTENTS
-from mizan.assistant.lexicon import Lexicon
-from mizan.assistant.scoring import FIELD_LEXICON, Evidence, collect_evidence
+from mizan.assistant.hazards import FIXTURE_FIELDS
+from mizan.assistant.intents import find_intents
+from mizan.assistant.pairs import find_index_pairs
+from mizan.assistant.scoring import Evidence, collect_evidence
+from mizan.assistant.terms import FieldMatch
 from mizan.assistant.tokens import Token
 from mizan.models.enums import ServiceField
 
 MIN_STRENGTH = 2.5
-MIN_STRENGTH_WITH_INTENT = 1.5
+LENIENT_MIN_STRENGTH = 1.5
 # A long text on any topic contains some terms by chance, so it needs more of them.
 MIN_STRENGTH_PER_TOKEN = 0.04
-UNRELATED_FACTOR_WITHOUT_INTENT = 2.5
-
-INTENT_LEXICON = Lexicon[str](INTENTS)
-
-
-def is_incidental(intent: str, index: int, context: Context) -> bool:
-    """Return whether buying is mentioned too late in the text to be its subject."""
-    if context.is_in_opening(index):
-        return False
-    return intent in ("availability", "price") or (intent == "purchase" and context.title_length is not None)
+# Just under 2, so that a related topic (school) loses to an object (socket).
+UNRELATED_FACTOR_WITHOUT_INTENT = 1.9
+# The source of a hazard matters more than what the customer was doing at the time.
+HAZARD_FIXTURE_FACTOR = 2.5
+MAX_JOB_DISTANCE = 3
+JOB_INTENTS = ("request", "labour", "fault")
 
 
-def find_intents(tokens: list[Token], context: Context) -> set[str]:
-    """Return the names of the matching lists of data/intents.toml."""
-    matches = [
-        match
-        for match in INTENT_LEXICON.find_matches(tokens)
-        if not context.is_negated(match.start) and match.start not in context.finished
-    ]
-    intents = {
-        label for start, _, labels in matches for label in labels if not is_incidental(label, start, context)
+def find_section_indexes(matches: list[FieldMatch], *sections: str) -> set[int]:
+    return {
+        start for start, _, labels in matches for field, section in labels if field and section in sections
     }
-    wants_goods = any(
-        "wanting" in first.labels and "goods" in second.labels and first.end == second.start
-        for first, second in pairwise(matches)
-        if context.is_in_opening(first.start)
+
+
+def states_job(matches: list[FieldMatch], job_indexes: set[int], context: Context) -> bool:
+    """Return whether the text opens with named work, or has a trade's term near one of `job_indexes`.
+
+    A term that everyday speech shares counts only in a phrase without an everyday topic.
+    """
+    if 0 in find_section_indexes(matches, "decisive", "main_objects"):
+        return True
+    topics = [match.start for match in matches if any(field is None for field, _ in match.labels)]
+    specific = find_section_indexes(matches, "trades", "decisive", "main_objects", "materials", "objects")
+    terms = (specific | find_section_indexes(matches, "related")) - context.rejected
+    return any(
+        index in specific or all(context.has_separator(index, topic) for topic in topics)
+        for index, job_index in find_index_pairs(terms, job_indexes, MAX_JOB_DISTANCE)
+        if index != job_index or index in specific
     )
-    return (intents - {"neutral", "wanting", "goods"}) | ({"price"} if wants_goods else set())
 
 
-def is_purchase(intents: set[str], evidence: list[Evidence], has_symptom: bool) -> bool:
+def is_purchase(intents: Set[str], evidence: list[Evidence], has_symptom: bool) -> bool:
     needs_labour = "labour" in intents or any(item.names_trade for item in evidence)
     if needs_labour and "own_labour" not in intents:
         return False
@@ -52,6 +55,12 @@ def is_purchase(intents: set[str], evidence: list[Evidence], has_symptom: bool) 
     asks_item_price = "price" in intents and "fault" not in intents and not has_symptom
     wants_item = asks_item_price or not intents.isdisjoint(("purchase", "availability"))
     return evidence[0].field is not None and wants_item
+
+
+def calculate_min_strength(matches: list[FieldMatch], token_count: int, has_intent: bool) -> float:
+    """A weak term is enough with an intent, or as the first word, which is the subject."""
+    is_lenient = has_intent or 0 in find_section_indexes(matches, "related")
+    return max(LENIENT_MIN_STRENGTH if is_lenient else MIN_STRENGTH, token_count * MIN_STRENGTH_PER_TOKEN)
 
 
 def select_best_fields(evidence: list[Evidence], min_strength: float, context: Context) -> list[ServiceField]:
@@ -70,24 +79,33 @@ def select_best_fields(evidence: list[Evidence], min_strength: float, context: C
     ]
 
 
-def classify_tokens(tokens: list[Token], context: Context, is_hazard: bool) -> list[ServiceField]:
+def classify_tokens(
+    tokens: list[Token], matches: list[FieldMatch], context: Context, is_hazard: bool
+) -> list[ServiceField]:
     """Return the best field, several fields for a tie, or none if the text names no job."""
-    intents = find_intents(tokens, context) | ({"fault"} if is_hazard else set())
-    matches = FIELD_LEXICON.find_matches(tokens)
-    open_matches = [match for match in matches if match.start not in context.finished]
-    has_symptom = any(section == "symptoms" for match in open_matches for _, section in match.labels)
+    indexes_by_intent = find_intents(tokens, context)
+    intents = indexes_by_intent.keys() | ({"fault"} if is_hazard else set())
     has_intent = bool(intents - {"own_labour"} or context.absent)
-    unrelated_factor = 1 if has_intent or has_symptom else UNRELATED_FACTOR_WITHOUT_INTENT
-    evidence = collect_evidence(open_matches, tokens, context, unrelated_factor)
-    if is_purchase(intents, evidence, has_symptom):
+    open_matches = [match for match in matches if match.start not in context.finished]
+    symptom_indexes = find_section_indexes(open_matches, "symptoms")
+    job_indexes = symptom_indexes.union(*(indexes_by_intent.get(intent, ()) for intent in JOB_INTENTS))
+
+    factor_by_field: dict[ServiceField | None, float] = {}
+    if states_job(open_matches, job_indexes, context):
+        factor_by_field[None] = 0
+    elif not has_intent and not symptom_indexes:
+        factor_by_field[None] = UNRELATED_FACTOR_WITHOUT_INTENT
+    if is_hazard:
+        factor_by_field |= dict.fromkeys(FIXTURE_FIELDS, HAZARD_FIXTURE_FACTOR)
+
+    evidence = collect_evidence(open_matches, tokens, context, factor_by_field)
+    if is_purchase(intents, evidence, bool(symptom_indexes)):
         return [ServiceField.SUPPLIES]
 
-    min_strength = max(
-        MIN_STRENGTH_WITH_INTENT if has_intent else MIN_STRENGTH, len(tokens) * MIN_STRENGTH_PER_TOKEN
-    )
+    min_strength = calculate_min_strength(open_matches, len(tokens), has_intent)
     fields = select_best_fields(evidence, min_strength, context)
-    if not fields and not intents.isdisjoint(("fault", "request")):
+    if not fields and not intents.isdisjoint(("fault", "request", "question")):
         # The fault has returned after a repair: "the tap was fixed, but it broke again".
-        evidence = collect_evidence(matches, tokens, context, unrelated_factor)
-        return select_best_fields(evidence, min_strength, context)
+        evidence = collect_evidence(matches, tokens, context, factor_by_field)
+        fields = select_best_fields(evidence, min_strength, context)
     return fields

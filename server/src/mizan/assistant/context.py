@@ -27,6 +27,7 @@ class Context:
     finished: set[int] = field(default_factory=set)
     locations: set[int] = field(default_factory=set)
     circumstances: set[int] = field(default_factory=set)
+    superseded: set[int] = field(default_factory=set)
     separators: set[int] = field(default_factory=set)
 
     def is_in_opening(self, index: int) -> bool:
@@ -35,8 +36,9 @@ class Context:
     def is_negated(self, index: int) -> bool:
         return index in self.absent or index in self.rejected
 
-    def has_separator(self, first_index: int, last_index: int) -> bool:
-        return any(first_index < index <= last_index for index in self.separators)
+    def has_separator(self, first_index: int, second_index: int) -> bool:
+        start, end = sorted((first_index, second_index))
+        return not self.separators.isdisjoint(range(start + 1, end + 1))
 
 
 def find_title_length(tokens: list[Token]) -> int | None:
@@ -58,7 +60,7 @@ def list_negated_indexes(following: range, fillers: set[int], conjunctions: set[
 
 
 def analyze_context(tokens: list[Token]) -> Context:
-    matches = CONTEXT_LEXICON.find_matches(tokens)
+    matches = [match for match in CONTEXT_LEXICON.find_matches(tokens) if "neutral" not in match.labels]
     fillers = {i for match in matches if "fillers" in match.labels for i in range(match.start, match.end)}
     boundaries = {0, len(tokens)}
     boundaries |= {index for index, token in enumerate(tokens) if token.word in PUNCTUATION}
@@ -81,7 +83,8 @@ def analyze_context(tokens: list[Token]) -> Context:
         continues_absence = "alternatives" in labels and not context.absent.isdisjoint(preceding)
         if continues_absence:
             context.absent.update(range(min(context.absent.intersection(preceding)), start))
-        if "absence" in labels or continues_absence:
+        # A negation takes no article: "el fish" is الفيش (the socket), not فش (there is no).
+        if ("absence" in labels and not tokens[start].is_definite) or continues_absence:
             context.absent.update(list_negated_indexes(following, fillers, attached_conjunctions))
         if "rejection" in labels:
             context.rejected.update(following[:SCOPE_LENGTH])
@@ -89,6 +92,8 @@ def analyze_context(tokens: list[Token]) -> Context:
             context.locations.update(following[:SCOPE_LENGTH])
         if "circumstances" in labels:
             context.circumstances.update(following[:SCOPE_LENGTH])
+        if "remainders" in labels:
+            context.superseded.update(range(start))
         if "conjunctions" in labels:
             context.separators.add(start)
         if "finished" in labels and not context.is_negated(start):

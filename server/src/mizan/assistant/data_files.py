@@ -3,11 +3,11 @@
 import re
 import tomllib
 from importlib.resources import files
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic import BaseModel, BeforeValidator, ConfigDict, RootModel
 
-from mizan.assistant.words import split_words
+from mizan.assistant.words import normalize_spelling, split_words
 from mizan.models.enums import Locale, ServiceField
 
 TERM_SEPARATOR = re.compile(r"[,،\n]")
@@ -18,7 +18,9 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 def parse_terms(text: str) -> set[Term]:
     """Split `text` at commas and line ends."""
-    return {tuple(split_words(entry)) for entry in TERM_SEPARATOR.split(text) if entry.strip()}
+    return {
+        tuple(split_words(normalize_spelling(entry))) for entry in TERM_SEPARATOR.split(text) if entry.strip()
+    }
 
 
 Terms = Annotated[frozenset[Term], BeforeValidator(parse_terms)]
@@ -28,15 +30,23 @@ class DataModel(BaseModel):
     model_config = ConfigDict(extra="forbid", frozen=True)
 
 
-class HazardPair(DataModel):
+class Pair(DataModel):
     first: Terms
     second: Terms
     max_distance: int
+
+
+class HazardPair(Pair):
     unless: Terms = frozenset()
+
+
+class FieldPair(Pair):
+    section: Literal["decisive", "main_objects", "materials", "objects", "related"]
 
 
 class HazardFile(DataModel):
     signs: Terms
+    cues: Terms
     harmless: Terms
     pairs: list[HazardPair]
 
@@ -94,6 +104,7 @@ class ContextFile(DataModel):
     finished: Terms
     locations: Terms
     circumstances: Terms
+    remainders: Terms
     conjunctions: Terms
     neutral: Terms
 
@@ -103,12 +114,18 @@ class IntentFile(DataModel):
     availability: Terms
     price: Terms
     wanting: Terms
+    quantities: Terms
     goods: Terms
     labour: Terms
     own_labour: Terms
     request: Terms
+    question: Terms
     fault: Terms
     neutral: Terms
+
+
+class FieldPairFile(RootModel[dict[ServiceField | Literal["unrelated"], list[FieldPair]]]):
+    pass
 
 
 class LanguageFile(DataModel):
@@ -119,6 +136,11 @@ class LanguageFile(DataModel):
 
 VOCABULARIES = {field: read_data_file(f"vocabulary/{field}", VocabularyFile) for field in ServiceField}
 UNRELATED_VOCABULARY = read_data_file("vocabulary/unrelated", VocabularyFile)
+FIELD_PAIRS = [
+    (None if name == "unrelated" else name, pair)
+    for name, pairs in read_data_file("pairs", FieldPairFile).root.items()
+    for pair in pairs
+]
 FIELD_QUESTIONS = {field: read_data_file(f"questions/{field}", FieldQuestionFile) for field in ServiceField}
 COMMON_QUESTIONS = read_data_file("questions/common", CommonQuestionFile)
 CONTEXT = read_data_file("context", ContextFile)
@@ -136,5 +158,7 @@ def collect_words(*models: DataModel) -> frozenset[str]:
     return frozenset(word for terms in term_lists for term in terms for word in term)
 
 
-KEYWORDS = collect_words(*VOCABULARIES.values(), HAZARDS, *HAZARDS.pairs, INTENTS)
+KEYWORDS = collect_words(
+    *VOCABULARIES.values(), HAZARDS, *HAZARDS.pairs, INTENTS, *(pair for _, pair in FIELD_PAIRS)
+)
 KNOWN_WORDS = KEYWORDS | collect_words(UNRELATED_VOCABULARY, CONTEXT, LANGUAGES, *QUESTIONS)

@@ -1,5 +1,5 @@
-from mizan.assistant.data_files import COMMON_QUESTIONS, FIELD_QUESTIONS, Question, Term
-from mizan.assistant.lexicon import Lexicon
+from mizan.assistant.data_files import COMMON_QUESTIONS, FIELD_QUESTIONS, Question
+from mizan.assistant.pairs import create_list_lexicon
 from mizan.assistant.tokens import Token
 from mizan.models.enums import Locale, ServiceField
 from mizan.schemas.assistant import MAX_QUESTION_COUNT, AssistantQuestion
@@ -7,11 +7,8 @@ from mizan.schemas.assistant import MAX_QUESTION_COUNT, AssistantQuestion
 QUESTIONS_BY_FIELD = {
     field: [*file.questions, *COMMON_QUESTIONS.questions] for field, file in FIELD_QUESTIONS.items()
 }
-# A label is the `when` or `unless` list that contains the matched term.
 LEXICON_BY_FIELD = {
-    field: Lexicon[frozenset[Term]](
-        (terms, terms) for question in questions for terms in (question.when, question.unless)
-    )
+    field: create_list_lexicon(terms for question in questions for terms in (question.when, question.unless))
     for field, questions in QUESTIONS_BY_FIELD.items()
 }
 

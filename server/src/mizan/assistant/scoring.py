@@ -1,11 +1,11 @@
 """Scores each field by the vocabulary terms that a text contains."""
 
+import math
 from collections import defaultdict
 from typing import NamedTuple
 
 from mizan.assistant.context import Context
-from mizan.assistant.data_files import UNRELATED_VOCABULARY, VOCABULARIES
-from mizan.assistant.lexicon import Lexicon, Match
+from mizan.assistant.terms import FieldMatch
 from mizan.assistant.tokens import Token
 from mizan.models.enums import ServiceField
 
@@ -20,16 +20,11 @@ WEIGHT_BY_SECTION = {
     "hints": 1,
 }
 TYPO_FACTOR = 0.7
+ABSENCE_FACTOR = 0.5
+SUPERSEDED_FACTOR = 0.5
+LOCATION_FACTOR = 0.375
 BODY_FACTOR = 0.25
-
-# A field and a section of its vocabulary. The field None stands for everyday topics.
-FieldLabel = tuple[ServiceField | None, str]
-
-FIELD_LEXICON = Lexicon[FieldLabel](
-    ((field, section), terms)
-    for field, vocabulary in [*VOCABULARIES.items(), (None, UNRELATED_VOCABULARY)]
-    for section, terms in vocabulary
-)
+CIRCUMSTANCE_FACTOR = 0.25
 
 
 class Evidence(NamedTuple):
@@ -48,10 +43,14 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 
 
 def calculate_discount(index: int, context: Context) -> float:
-    position_factor = 1 if context.is_in_opening(index) else BODY_FACTOR
-    if index in context.circumstances:
-        return position_factor * 0.25
-    return position_factor * 0.5 ** sum([index in context.absent, index in context.locations])
+    factors = [
+        (BODY_FACTOR, not context.is_in_opening(index)),
+        (CIRCUMSTANCE_FACTOR, index in context.circumstances),
+        (LOCATION_FACTOR, index in context.locations and index not in context.circumstances),
+        (ABSENCE_FACTOR, index in context.absent),
+        (SUPERSEDED_FACTOR, index in context.superseded),
+    ]
+    return math.prod(factor for factor, applies in factors if applies)
 
 
 def combine_weights(weights: list[float]) -> float:
@@ -60,14 +59,19 @@ def combine_weights(weights: list[float]) -> float:
 
 
 def collect_evidence(
-    matches: list[Match[FieldLabel]], tokens: list[Token], context: Context, unrelated_factor: float
+    matches: list[FieldMatch],
+    tokens: list[Token],
+    context: Context,
+    factor_by_field: dict[ServiceField | None, float],
 ) -> list[Evidence]:
     """Return the best score first. Among equals, everyday topics come first, then the earliest term."""
     weights_by_field: dict[ServiceField | None, dict[int, float]] = defaultdict(dict)
     fields_with_trade = set()
     for start, _, labels in matches:
         for field, section in labels:
-            if is_cancelled(section, start, context):
+            # An ambiguous word takes its trade's meaning: dawaye is دوايه (lamp holder), not medicine.
+            is_secondary = field is None and any(other for other, _ in labels)
+            if is_secondary or is_cancelled(section, start, context):
                 continue
             weight = WEIGHT_BY_SECTION[section] * (TYPO_FACTOR if tokens[start].is_typo else 1)
             weights_by_field[field][start] = max(weight, weights_by_field[field].get(start, 0))
@@ -77,7 +81,7 @@ def collect_evidence(
     evidence = [
         Evidence(
             field=field,
-            score=(1 if field else unrelated_factor)
+            score=factor_by_field.get(field, 1)
             * combine_weights(
                 [weight * calculate_discount(index, context) for index, weight in weights.items()]
             ),

@@ -3,6 +3,7 @@ from mizan.assistant.context import analyze_context
 from mizan.assistant.description import clean_description
 from mizan.assistant.hazards import detect_hazard
 from mizan.assistant.questions import create_field_question, select_questions
+from mizan.assistant.terms import find_field_matches
 from mizan.assistant.tokens import tokenize_text
 from mizan.models.enums import Locale
 from mizan.schemas.assistant import AssistantResponse
@@ -11,8 +12,9 @@ from mizan.schemas.assistant import AssistantResponse
 def create_suggestion(text: str, locale: Locale) -> AssistantResponse:
     tokens = tokenize_text(text)
     context = analyze_context(tokens)
-    is_hazard = detect_hazard(tokens, context)
-    fields = classify_tokens(tokens, context, is_hazard)
+    matches = find_field_matches(tokens, context)
+    is_hazard = detect_hazard(tokens, matches, context)
+    fields = classify_tokens(tokens, matches, context, is_hazard)
     field = fields[0] if len(fields) == 1 else None
     return AssistantResponse(
         field=field,

@@ -8,6 +8,7 @@ from mizan.assistant.arabizi import ArabiziIndex, convert_latin_to_sounds
 from mizan.assistant.data_files import (
     CONTEXT,
     HAZARDS,
+    INTENTS,
     KEYWORDS,
     KNOWN_WORDS,
     LANGUAGES,
@@ -16,25 +17,34 @@ from mizan.assistant.data_files import (
     collect_words,
 )
 from mizan.assistant.typos import TypoIndex
-from mizan.assistant.words import ARABIC_AFFIXES, ARABIZI_AFFIXES, ENGLISH_AFFIXES, split_words
+from mizan.assistant.words import (
+    ARABIC_AFFIXES,
+    ARABIZI_AFFIXES,
+    ENGLISH_AFFIXES,
+    normalize_spelling,
+    split_words,
+)
 
 MAX_WORD_LENGTH = 20
 MAX_TYPO_STEM_COUNT = 3
 MIN_TYPO_STEM_LENGTH = 5
 ARABIZI_SPELLING = re.compile(r"[a-z][23578][a-z]|\b[357][a-z]{3}|\b[eia]l\b")
 ENGLISH_SPELLING = re.compile(r"ck|wh|tion|ing\b|ment\b")
+DEFINITE_WORD = re.compile(r"\b(?:و?ال|(?:w?[ei]l|the|my|our)[ -])(\w+)")
 ENGLISH_WORDS = frozenset(word for (word,) in LANGUAGES.english)
 ARABIZI_WORDS = frozenset(word for (word,) in LANGUAGES.arabizi)
 ORDINARY_WORDS = ENGLISH_WORDS | {word for (word,) in LANGUAGES.ordinary}
 STANDALONE_WORDS = ORDINARY_WORDS | {
     term[0]
-    for file in (*VOCABULARIES.values(), UNRELATED_VOCABULARY, CONTEXT)
+    for file in (*VOCABULARIES.values(), UNRELATED_VOCABULARY, CONTEXT, INTENTS)
     for _, terms in file
     for term in terms
     if len(term) == 1
 }
 # No longer word may hide these, since a missed hazard costs more than a false warning.
-HAZARD_PAIR_WORDS = collect_words(*HAZARDS.pairs) - STANDALONE_WORDS
+HAZARD_WORDS = collect_words(*HAZARDS.pairs) - STANDALONE_WORDS | {
+    term[0] for term in HAZARDS.cues if len(term) == 1
+}
 # Latin spellings of short everyday words collide with keywords: "daw" is ضو (light) or دوا (medicine).
 SHORT_UNRELATED_WORDS = {word for word in collect_words(UNRELATED_VOCABULARY) - KEYWORDS if len(word) < 5}
 # Arabizi is dialect, which has no final hamza: "ma" is ما, never ماء.
@@ -48,22 +58,28 @@ class Token(NamedTuple):
     word: str
     stems: frozenset[str]
     is_typo: bool = False
+    is_definite: bool = False
 
 
 def select_arabic_stems(stems: list[str]) -> list[str]:
     """A word with a meaning by itself hides shorter stems: خزانه (wardrobe) is not خزان (tank)."""
     min_length = max((len(stem) for stem in stems if stem in STANDALONE_WORDS), default=0)
-    return [stem for stem in stems if len(stem) >= min_length or stem in HAZARD_PAIR_WORDS]
+    return [stem for stem in stems if len(stem) >= min_length or stem in HAZARD_WORDS]
 
 
 def find_arabizi_stems(word: str) -> list[str]:
-    """Remove as few affixes as it takes to reach a word that has a meaning by itself."""
-    stems = []
+    """Remove as few affixes as it takes to reach a word that has a meaning by itself.
+
+    Regional variants count only if no word matches in its usual spelling.
+    """
+    stems: list[str] = []
+    variants: list[str] = []
     for spelling in ARABIZI_AFFIXES.list_stems(convert_latin_to_sounds(word)):
-        stems += ARABIZI_INDEX.find_words(spelling)
+        for entry in ARABIZI_INDEX.find_entries(spelling):
+            (variants if entry.is_variant else stems).append(entry.word)
         if not STANDALONE_WORDS.isdisjoint(stems):
             break
-    return stems
+    return stems or variants
 
 
 @lru_cache(maxsize=20_000)
@@ -73,7 +89,7 @@ def create_token(word: str, is_english: bool) -> Token:
     is_latin = word.isascii()
     candidates = (ENGLISH_AFFIXES if is_latin else ARABIC_AFFIXES).list_stems(word)
     stems = [stem for stem in candidates if stem in KNOWN_WORDS]
-    if is_latin and not is_english:
+    if is_latin and not (is_english and word.isalpha()):
         stems += find_arabizi_stems(word)
     elif not is_latin and len(stems) > 1:
         stems = select_arabic_stems(stems)
@@ -87,14 +103,24 @@ def create_token(word: str, is_english: bool) -> Token:
     return Token(word, frozenset(corrections), is_typo=True)
 
 
+# Terms such as "table" that no Arabic word sounds like. Arabizi borrows some, so two make one English word.
+ENGLISH_TERMS = frozenset(
+    word for word in KEYWORDS if word.isascii() and word.isalpha() and not find_arabizi_stems(word)
+)
+
+
 def is_english_text(text: str, words: list[str]) -> bool:
     lowercase = text.lower()
     english_count = sum(word in ENGLISH_WORDS for word in words) + len(ENGLISH_SPELLING.findall(lowercase))
+    english_count += sum(word in ENGLISH_TERMS for word in words) // 2
     arabizi_count = sum(word in ARABIZI_WORDS for word in words) + len(ARABIZI_SPELLING.findall(lowercase))
     return english_count > arabizi_count
 
 
 def tokenize_text(text: str) -> list[Token]:
-    words = [word[:MAX_WORD_LENGTH] for word in split_words(text)]
+    normalized_text = normalize_spelling(text)
+    words = [word[:MAX_WORD_LENGTH] for word in split_words(normalized_text)]
     is_english = is_english_text(text, words)
-    return [create_token(word, is_english) for word in words]
+    definite_words = set(DEFINITE_WORD.findall(normalized_text))
+    tokens = [create_token(word, is_english) for word in words]
+    return [token._replace(is_definite=True) if token.word in definite_words else token for token in tokens]

@@ -13,6 +13,8 @@ DIALECT_LETTERS = str.maketrans(
 ELONGATION = re.compile(r"(\D)\1\1+")
 CONJUNCTION_BEFORE_ARTICLE = re.compile(r"\bو(?=(?:[بفعه]?ال|لل)\w\w)")
 ARTICLE = re.compile(r"\b(?:(?:[بفعه]?ال|لل)(?=\w\w))+|\b(?:[eia]l|l)\b")
+# Arabizi writes ad-han to keep d and h apart, and 3' and 7' for the dotted letters غ and خ.
+HYPHEN_BEFORE_H = re.compile(r"-(?<=[dt]-)(?=h[aei]n)")
 WORD_OR_PUNCTUATION = re.compile(r"[ء-ي]+|[a-z0-9]+|[^\W_]+|[.,;:!?،؛؟()]")
 PUNCTUATION = frozenset(".,;:!?،؛؟()")
 MIN_STEM_LENGTH = 3
@@ -46,9 +48,9 @@ class Affixes:
 
 
 ARABIC_AFFIXES = Affixes(
-    prefixes="و ب ل ف ع وب ول فب ا ت ي ن م وا وت وي ون وم بت بي بن با وبت وبي وبن لت لي لا",
+    prefixes="و ب ل ف ع وب ول فب ا ت ي ن م وا وت وي ون وم بت بي بن با وبت وبي وبن لت لي لا ات مت",
     suffixes={
-        "ه ها هم هن كم كو ي ك نا و وا ين ان ون ني لي لنا ولي ولنا يه ش": ("",),
+        "ه ها هم هن كم كو ي ك نا و وا ين ان ون ني لي لنا ولي ولنا يه ش تني تهم له لها تلي": ("",),
         "ا ات اتي اتها اتنا اته ت تي ته تها تنا تو تين تان": ("", "ه"),
     },
 )
@@ -63,16 +65,23 @@ ENGLISH_AFFIXES = Affixes(
 )
 ARABIZI_AFFIXES = Affixes(
     prefixes="w l el il al wel wil bel bil bl lal lel lil 3al fel fil b bi be bt bti bte bet bit by byi bye "
-    "y yi ye t ti te n ni ne a m ma me mi",
+    "y yi ye t ti te n ni ne a m ma me mi "
+    "wl wal la li ll 3a 3l fl bn bni bne bin ben bat ba bta ta ya yo yu mu mo it et",
     suffixes={
-        "h a e i o u ah eh ha na li le ly lna en in een ein": ("",),
+        "h a e i o u ah eh ha na li le ly lna en in een ein an on "
+        "ak ek kom hom ni ne tni tne atni atne etni etne itni atha etha tha ato eto": ("",),
         "at aat et it t ti ty to tna": ("", "e"),
     },
 )
 
 
-def split_words(text: str) -> list[str]:
-    """Return the normalised words and punctuation marks of `text`, without definite articles."""
-    normalized = normalize_search_text(text.replace("\n", " . ")).translate(DIALECT_LETTERS)
-    separated = CONJUNCTION_BEFORE_ARTICLE.sub("و ", ELONGATION.sub(r"\1", normalized))
+def normalize_spelling(text: str) -> str:
+    normalized = normalize_search_text(text.replace("\n", " . "))
+    normalized = HYPHEN_BEFORE_H.sub("", normalized).replace("3'", "8").replace("7'", "5")
+    return ELONGATION.sub(r"\1", normalized.translate(DIALECT_LETTERS))
+
+
+def split_words(normalized_text: str) -> list[str]:
+    """Return the words and punctuation marks of a result of `normalize_spelling`, without articles."""
+    separated = CONJUNCTION_BEFORE_ARTICLE.sub("و ", normalized_text)
     return WORD_OR_PUNCTUATION.findall(ARTICLE.sub("", separated))

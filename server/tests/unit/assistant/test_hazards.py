@@ -102,3 +102,22 @@ def test_gas_leak_next_to_a_fridge_is_flagged():
 )
 def test_harmless_use_of_a_hazard_word_is_not_flagged(text):
     assert not is_hazard(text)
+
+
+@pytest.mark.parametrize("fixture", ["الابريز", "كيزرنا", "الحنفية", "الشتر"])
+@pytest.mark.parametrize("cue", ["بلسع", "لسعتني", "عم ينتع", "نملت ايدي منه", "سايح", "ولع"])
+def test_cue_near_any_fixture_is_flagged(fixture, cue):
+    assert is_hazard(f"{fixture} {cue}")
+
+
+@pytest.mark.parametrize("text", ["لسعتني نحلة", "My foot is numb"])
+def test_cue_without_a_fixture_is_not_flagged(text):
+    assert not is_hazard(text)
+
+
+def test_negated_cue_is_not_flagged():
+    assert not is_hazard("الابريز ما بلسع")
+
+
+def test_word_with_an_article_is_not_a_negation():
+    assert is_hazard("el fish bi6alle3 shrar")
