@@ -144,7 +144,7 @@ class ClosedJobGenerator:
         }
 
     def add_review(self, request: Row, stars: int) -> None:
-        has_comment = self.random.random() < 0.8
+        has_comment = len(self.rows[Review]) % 6 != 0
         has_reply = has_comment and self.random.random() < (0.15 if stars > 3 else 0.6)
         self.rows[Review].append(
             {
