@@ -41,7 +41,7 @@ def demote_definite_trade(match: FieldMatch, tokens: list[Token]) -> FieldMatch:
     if match.end - match.start > 1 or not tokens[match.start].is_definite:
         return match
     labels = frozenset(
-        (field, "objects" if section == "trades" else section) for field, section in match.labels
+        (field, "related" if section == "trades" else section) for field, section in match.labels
     )
     return match._replace(labels=labels)
 
