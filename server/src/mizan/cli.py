@@ -23,13 +23,13 @@ from mizan.core.migrations import migrate_database
 from mizan.core.settings import DatabaseSettings, ProductionSettings
 from mizan.integrations.adapters import create_production_adapters, create_production_senders
 from mizan.main import create_api, create_app
-from mizan.services import reviewer_roles
+from mizan.services import operator_commands
 from mizan.tasks.worker import create_worker_app
 
 GC_ALLOCATION_THRESHOLD = 20_000
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
-RoleChange = Callable[[AsyncSession, str, datetime], Awaitable[None]]
+AccountCommand = Callable[[AsyncSession, str, datetime], Awaitable[None]]
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -52,19 +52,19 @@ def exit_on_error(settings: DatabaseSettings) -> Iterator[None]:
         sys.exit(describe_connection_error(settings, error))
 
 
-async def commit_role_change(settings: DatabaseSettings, change_role: RoleChange, email: str) -> None:
+async def commit_account_command(settings: DatabaseSettings, command: AccountCommand, email: str) -> None:
     database = Database(settings)
     try:
         async with database.begin_transaction() as session:
-            await change_role(session, email, SystemClock().get_time())
+            await command(session, email, SystemClock().get_time())
     finally:
         await database.close()
 
 
-def run_role_change(change_role: RoleChange, email: str) -> None:
+def run_account_command(command: AccountCommand, email: str) -> None:
     settings = load_settings(DatabaseSettings)
     with exit_on_error(settings):
-        asyncio.run(commit_role_change(settings, change_role, email))
+        asyncio.run(commit_account_command(settings, command, email))
 
 
 @app.command("migrate")
@@ -100,15 +100,26 @@ def run_worker(concurrency: Annotated[int, typer.Option(min=1, help="Deliveries 
 @app.command()
 def grant_reviewer(email: str) -> None:
     """Give the reviewer role to the account that signed in with EMAIL."""
-    run_role_change(reviewer_roles.grant_reviewer, email)
+    run_account_command(operator_commands.grant_reviewer, email)
     typer.echo(f"{email} is a reviewer.")
 
 
 @app.command()
 def revoke_reviewer(email: str) -> None:
     """Take the reviewer role from the account that signed in with EMAIL."""
-    run_role_change(reviewer_roles.revoke_reviewer, email)
+    run_account_command(operator_commands.revoke_reviewer, email)
     typer.echo(f"{email} is no longer a reviewer.")
+
+
+@app.command()
+def delete_account(
+    email: str, is_confirmed: Annotated[bool, typer.Option("--yes", help="Skip the confirmation.")] = False
+) -> None:
+    """Delete the account that signed in with EMAIL, as its user can in the app."""
+    if not is_confirmed:
+        typer.confirm(f"Erase the account of {email}? This cannot be undone", abort=True)
+    run_account_command(operator_commands.delete_account_by_email, email)
+    typer.echo(f"The account of {email} is deleted.")
 
 
 @app.command()

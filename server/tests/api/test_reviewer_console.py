@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from mizan.core.errors import ConflictError, NotFoundError
-from mizan.services.reviewer_roles import grant_reviewer, revoke_reviewer
+from mizan.services.operator_commands import grant_reviewer, revoke_reviewer
 from tests.support.assertions import get_error, get_ids, get_notification_types, get_status_codes
 from tests.support.moderation import create_applicant, suspend_provider
 

@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from typer.testing import CliRunner
 
 from mizan import cli
@@ -46,3 +47,14 @@ async def test_unknown_email_is_named(database_url):
     result = await run_command("grant-reviewer", "nobody@example.com", DATABASE_URL=database_url)
 
     assert (result.exit_code, result.output) == (1, "email=nobody@example.com was not found\n")
+
+
+@pytest.mark.parametrize(("options", "expected_status"), [(["--yes"], 401), ([], 200)])
+async def test_operator_deletes_an_account_only_after_confirming(
+    customer, database_url, options, expected_status
+):
+    await run_command(
+        "delete-account", f"{customer.subject}@example.com", *options, DATABASE_URL=database_url
+    )
+
+    assert (await customer.get("/me")).status_code == expected_status

@@ -6,12 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, NotFoundError
 from mizan.core.sql import has_value
-from mizan.models import Message, Provider, Report, Review, User
+from mizan.models import Report, User
 from mizan.models.moderation import AuditAction, ReportStatus, ReportSubject
 from mizan.services.audit_log import StaffContext, record_staff_action
-from mizan.services.locks import lock_request
-from mizan.services.provider_applications import replace_portfolio
-from mizan.services.reviews import adjust_rating, record_review_event
+from mizan.services.content_hiding import HIDE_BY_SUBJECT
 from mizan.services.suspensions import lock_target, suspend_user
 
 
@@ -43,45 +41,8 @@ async def resolve_reports(
     )
 
 
-async def hide_profile(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    provider = await session.get(Provider, user_id)
-    if provider is None:
-        raise ConflictError(
-            ErrorCode.ACTION_NOT_ALLOWED, f"user_id={user_id} has no bio or portfolio to hide"
-        )
-    await replace_portfolio(session, provider, [], now)
-    provider.bio = ""
-
-
-async def hide_review(session: AsyncSession, review_id: UUID, now: datetime) -> None:
-    review = await session.get_one(Review, review_id)
-    request = await lock_request(session, review.request_id)
-    await session.refresh(review)
-    if not review.is_hidden:
-        review.is_hidden = True
-        await adjust_rating(session, review.provider_id, sum_delta=-review.stars, count_delta=-1)
-        record_review_event(session, request, review, now)
-
-
-async def hide_request(session: AsyncSession, request_id: UUID, now: datetime) -> None:
-    request = await lock_request(session, request_id)
-    request.is_hidden = True
-    request.updated_at = now
-
-
-async def hide_message(session: AsyncSession, message_id: UUID, now: datetime) -> None:
-    message = await session.get_one(Message, message_id)
-    request = await lock_request(session, message.request_id)
-    message.is_hidden = True
-    request.updated_at = now
-
-
-HIDE_BY_SUBJECT = {
-    ReportSubject.PROFILE: hide_profile,
-    ReportSubject.REVIEW: hide_review,
-    ReportSubject.REQUEST: hide_request,
-    ReportSubject.MESSAGE: hide_message,
-}
+def has_same_subject(report: Report) -> ColumnElement[bool]:
+    return (Report.subject_type == report.subject_type) & (Report.subject_id == report.subject_id)
 
 
 async def dismiss_report(session: AsyncSession, report_id: UUID, staff: StaffContext) -> Report:
@@ -95,8 +56,7 @@ async def hide_reported_content(session: AsyncSession, report_id: UUID, staff: S
     """Resolve every open report on the same item."""
     report, user = await lock_report(session, report_id)
     await HIDE_BY_SUBJECT[report.subject_type](session, report.subject_id, staff.now)
-    is_same_item = (Report.subject_type == report.subject_type) & (Report.subject_id == report.subject_id)
-    await resolve_reports(session, is_same_item, ReportStatus.CONTENT_HIDDEN, staff.now)
+    await resolve_reports(session, has_same_subject(report), ReportStatus.CONTENT_HIDDEN, staff.now)
     record_staff_action(session, staff, AuditAction.HIDE_CONTENT, user.id)
     return report
 
@@ -104,7 +64,11 @@ async def hide_reported_content(session: AsyncSession, report_id: UUID, staff: S
 async def suspend_reported_user(
     session: AsyncSession, report_id: UUID, reason: str, staff: StaffContext
 ) -> Report:
+    """Also hide the reported item, since a resolved report takes no second decision."""
     report, user = await lock_report(session, report_id)
+    # The suspension itself hides a profile, and keeps its content for a reinstatement.
+    if report.subject_type is not ReportSubject.PROFILE:
+        await HIDE_BY_SUBJECT[report.subject_type](session, report.subject_id, staff.now)
     await suspend_user(session, user, reason, staff)
-    await resolve_reports(session, Report.id == report_id, ReportStatus.USER_SUSPENDED, staff.now)
+    await resolve_reports(session, has_same_subject(report), ReportStatus.USER_SUSPENDED, staff.now)
     return report

@@ -1,4 +1,4 @@
-"""The operator's commands that grant and revoke the reviewer role."""
+"""The operator's commands on an account, which its email address identifies."""
 
 from datetime import datetime
 
@@ -9,6 +9,7 @@ from mizan.core.errors import ConflictError, ErrorCode, NotFoundError
 from mizan.models import User
 from mizan.models.enums import Role
 from mizan.models.moderation import AuditAction
+from mizan.services.account_deletion import delete_account
 from mizan.services.audit_log import StaffContext, record_staff_action
 from mizan.services.locks import lock_users
 from mizan.services.users import change_role
@@ -43,3 +44,8 @@ async def revoke_reviewer(session: AsyncSession, email: str, now: datetime) -> N
         )
     user.role = Role.CUSTOMER
     record_staff_action(session, StaffContext(None, now), AuditAction.REVOKE_REVIEWER, user.id)
+
+
+async def delete_account_by_email(session: AsyncSession, email: str, now: datetime) -> None:
+    """The media timer of an API process removes the account's files."""
+    await delete_account(session, (await lock_user_by_email(session, email)).id, now)

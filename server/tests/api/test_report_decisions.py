@@ -1,0 +1,168 @@
+import asyncio
+
+import pytest
+
+from tests.support.assertions import get_error, get_notification_types, get_status_codes
+from tests.support.moderation import (
+    add_portfolio_photo,
+    create_report,
+    create_review,
+    send_message,
+)
+
+
+async def get_rating(guest, provider):
+    profile = await guest.get_json(f"/providers/{provider.id}")
+    return profile["ratingAverage"], profile["ratingCount"]
+
+
+async def test_hidden_review_leaves_the_list_and_the_average(factory, guest, provider, reviewer):
+    await create_review(factory, provider, stars=5)
+    review = await create_review(factory, provider, stars=1)
+
+    await reviewer.post_json(f"{await create_report(provider, 'review', review['id'])}/hide")
+
+    assert await get_rating(guest, provider) == (5, 1)
+    assert [item["stars"] for item in await guest.get_items(f"/providers/{provider.id}/reviews")] == [5]
+
+
+async def test_two_reports_on_one_review_hide_it_once(factory, guest, customer, provider, reviewer):
+    review = await create_review(factory, provider, stars=1)
+    paths = [await create_report(reporter, "review", review["id"]) for reporter in (customer, provider)]
+
+    responses = await asyncio.gather(*(reviewer.post(f"{path}/hide") for path in paths))
+
+    assert get_status_codes(responses) == [200, 409]
+    assert await get_rating(guest, provider) == (None, 0)
+
+
+async def test_hidden_request_leaves_the_inbox(factory, customer, provider, reviewer):
+    request = await factory.create_request(customer)
+
+    await reviewer.post_json(f"{await create_report(provider, 'request', request['id'])}/hide")
+
+    assert await provider.get_items("/inbox") == []
+
+
+async def test_hidden_message_loses_its_text(factory, reviewer):
+    job = await factory.create_job()
+    message = await send_message(job, job.provider, text="An insult")
+
+    await reviewer.post_json(f"{await create_report(job.customer, 'message', message['id'])}/hide")
+
+    (item,) = await job.customer.get_items(f"{job.path}/messages", providerId=job.provider.id)
+    assert (item["text"], item["isHidden"]) == (None, True)
+
+
+async def test_hidden_profile_loses_bio_and_portfolio(customer, provider, reviewer):
+    await add_portfolio_photo(provider)
+
+    await reviewer.post_json(f"{await create_report(customer, 'profile', provider.id)}/hide")
+
+    profile = await customer.get_json(f"/providers/{provider.id}")
+    assert (profile["bio"], profile["portfolio"]) == ("", [])
+
+
+async def test_customer_profile_has_no_content_to_hide(factory, reviewer):
+    job = await factory.create_job()
+    report_path = await create_report(job.provider, "profile", job.customer.id)
+
+    assert (await reviewer.get_items("/reviewer/reports"))[0]["content"] is None
+    assert get_error(await reviewer.post(f"{report_path}/hide")) == (409, "action_not_allowed")
+
+
+@pytest.mark.parametrize(
+    ("decision", "status", "audit_action"),
+    [
+        ("dismiss", "dismissed", "dismiss_report"),
+        ("hide", "content_hidden", "hide_content"),
+        ("suspend", "user_suspended", "suspend_user"),
+    ],
+)
+async def test_decision_resolves_the_report_and_is_audited(
+    customer, provider, reviewer, decision, status, audit_action
+):
+    report_path = await create_report(customer, "profile", provider.id)
+
+    report = await reviewer.post_json(f"{report_path}/{decision}", reason="Fraud")
+
+    assert report["status"] == status
+    assert await reviewer.get_items("/reviewer/reports") == []
+    assert [entry["action"] for entry in await reviewer.get_items("/reviewer/audit-log")] == [audit_action]
+
+
+async def test_second_decision_on_a_report_is_a_conflict(customer, provider, reviewer):
+    report_path = await create_report(customer, "profile", provider.id)
+    await reviewer.post_json(f"{report_path}/dismiss")
+
+    assert get_error(await reviewer.post(f"{report_path}/hide")) == (409, "report_already_resolved")
+
+
+async def test_hiding_an_open_request_cancels_it(factory, reviewer):
+    job = await factory.create_job("open")
+
+    await reviewer.post_json(f"{await create_report(job.provider, 'request', job.id)}/hide")
+
+    request = await job.customer.get_json(job.path)
+    assert (request["status"], request["cancelledBy"], request["allowedActions"]) == (
+        "cancelled",
+        "reviewer",
+        [],
+    )
+
+
+async def test_hiding_an_open_request_notifies_its_customer_and_bidder(factory, database, reviewer):
+    job = await factory.create_job("open")
+
+    await reviewer.post_json(f"{await create_report(job.provider, 'request', job.id)}/hide")
+
+    for user in (job.customer, job.provider):
+        assert (await get_notification_types(database, user))[-1] == "request_cancelled"
+
+
+async def test_hiding_an_accepted_request_keeps_the_job(factory, reviewer):
+    job = await factory.create_job("accepted")
+
+    await reviewer.post_json(f"{await create_report(job.provider, 'request', job.id)}/hide")
+
+    request = await job.provider.get_json(job.path)
+    assert (request["status"], request["description"]) == ("accepted", "")
+
+
+async def test_suspending_a_reviews_author_hides_the_review(factory, guest, provider, reviewer):
+    review = await create_review(factory, provider, stars=1)
+
+    await reviewer.post_json(
+        f"{await create_report(provider, 'review', review['id'])}/suspend", reason="Abuse"
+    )
+
+    assert await get_rating(guest, provider) == (None, 0)
+
+
+async def test_suspending_a_messages_author_hides_the_message(factory, reviewer):
+    job = await factory.create_job()
+    message = await send_message(job, job.provider, text="An insult")
+
+    await reviewer.post_json(
+        f"{await create_report(job.customer, 'message', message['id'])}/suspend", reason="Abuse"
+    )
+
+    assert (await job.customer.get_items(f"{job.path}/messages"))[0]["isHidden"] is True
+
+
+async def test_suspending_a_reported_profile_keeps_its_bio(customer, provider, reviewer):
+    await reviewer.post_json(
+        f"{await create_report(customer, 'profile', provider.id)}/suspend", reason="Fraud"
+    )
+
+    assert (await provider.get_json("/me/provider"))["bio"] == "Pipes, taps and water heaters"
+
+
+async def test_suspension_resolves_every_report_on_the_item(factory, customer, provider, reviewer):
+    await create_report(await factory.create_customer(), "profile", provider.id)
+
+    await reviewer.post_json(
+        f"{await create_report(customer, 'profile', provider.id)}/suspend", reason="Fraud"
+    )
+
+    assert await reviewer.get_items("/reviewer/reports") == []
