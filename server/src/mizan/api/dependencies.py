@@ -66,7 +66,8 @@ class RequireCaller:
             await (await get_context(connection)).enforce_rate_limit(limit, str(caller.id))
         if self.needs_onboarding and not caller.is_onboarded:
             raise ForbiddenError(
-                ErrorCode.ONBOARDING_REQUIRED, "role, phone, areaId and acceptsTerms are not all set"
+                ErrorCode.ONBOARDING_REQUIRED,
+                "role, displayName, phone, areaId and acceptsTerms are not all set",
             )
         if self.role is not None and caller.role is not self.role:
             raise ForbiddenError(

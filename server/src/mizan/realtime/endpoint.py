@@ -39,6 +39,15 @@ async def read_frames(websocket: WebSocket, context: AppContext, connection: Con
             await handle_frame(context, connection, message.get("bytes") or message.get("text", "").encode())
 
 
+async def exchange_frames(websocket: WebSocket, context: AppContext, connection: Connection) -> None:
+    writer = asyncio.create_task(write_frames(websocket, connection))
+    try:
+        with OPEN_SOCKETS.track_inprogress():
+            await read_frames(websocket, context, connection)
+    finally:
+        writer.cancel()
+
+
 @router.websocket("/ws")
 async def serve_socket(websocket: WebSocket, context: Context) -> None:
     subprotocol = BEARER if BEARER in websocket.scope["subprotocols"] else None
@@ -51,13 +60,11 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
         await websocket.close(CloseCode.UNAUTHORIZED if is_unauthorized else CloseCode.TRY_AGAIN_LATER)
         return
 
-    await websocket.accept(subprotocol)
+    # Registering precedes the handshake, so that a sign-out during the handshake closes this socket.
     connection = Connection(caller.id, caller.session_id)
     context.registry.add_connection(connection)
-    writer = asyncio.create_task(write_frames(websocket, connection))
     try:
-        with OPEN_SOCKETS.track_inprogress():
-            await read_frames(websocket, context, connection)
+        await websocket.accept(subprotocol)
+        await exchange_frames(websocket, context, connection)
     finally:
         context.registry.remove_connection(connection)
-        writer.cancel()
