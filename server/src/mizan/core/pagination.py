@@ -15,6 +15,9 @@ MAX_PAGE_SIZE = 50
 CURSOR_SEPARATOR = "_"
 
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
+BOUND_CURSOR = tuple_(
+    bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
+)
 
 MIN_CURSOR_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_CURSOR_TIME = datetime(9000, 1, 1, tzinfo=UTC)
@@ -42,20 +45,17 @@ class PageRequest:
             raise ValidationError("cursor", "expected the nextCursor of the previous page") from None
         return values
 
-    def get_time_parameters(self) -> dict[str, Any]:
-        """Return the bound parameters of a statement built with `order_newest_first`."""
-        cursor_time, cursor_id = self.parse_cursor(TimeCursor, FIRST_TIME_CURSOR)
+    def get_time_parameters(self, first_cursor: Sequence[Any] = FIRST_TIME_CURSOR) -> dict[str, Any]:
+        """Return the bound parameters of a statement that uses BOUND_CURSOR and ROW_LIMIT."""
+        cursor_time, cursor_id = self.parse_cursor(TimeCursor, first_cursor)
         return {"cursor_time": cursor_time, "cursor_id": cursor_id, "row_limit": self.limit + 1}
 
 
 def order_newest_first(
     statement: Select[Any], time_column: SQLColumnExpression[Any], id_column: SQLColumnExpression[Any]
 ) -> Select[Any]:
-    cursor = tuple_(
-        bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
-    )
     return (
-        statement.where(tuple_(time_column, id_column) < cursor)
+        statement.where(tuple_(time_column, id_column) < BOUND_CURSOR)
         .order_by(time_column.desc(), id_column.desc())
         .limit(ROW_LIMIT)
     )
