@@ -48,6 +48,9 @@ class HazardFile(DataModel):
     signs: Terms
     cues: Terms
     harmless: Terms
+
+
+class HazardPairFile(DataModel):
     pairs: list[HazardPair]
 
 
@@ -146,6 +149,7 @@ COMMON_QUESTIONS = read_data_file("questions/common", CommonQuestionFile)
 CONTEXT = read_data_file("context", ContextFile)
 INTENTS = read_data_file("intents", IntentFile)
 HAZARDS = read_data_file("hazards", HazardFile)
+HAZARD_PAIRS = read_data_file("hazard_pairs", HazardPairFile).pairs
 LANGUAGES = read_data_file("languages", LanguageFile)
 
 QUESTIONS = [question for file in FIELD_QUESTIONS.values() for question in file.questions]
@@ -159,6 +163,6 @@ def collect_words(*models: DataModel) -> frozenset[str]:
 
 
 KEYWORDS = collect_words(
-    *VOCABULARIES.values(), HAZARDS, *HAZARDS.pairs, INTENTS, *(pair for _, pair in FIELD_PAIRS)
+    *VOCABULARIES.values(), HAZARDS, *HAZARD_PAIRS, INTENTS, *(pair for _, pair in FIELD_PAIRS)
 )
 KNOWN_WORDS = KEYWORDS | collect_words(UNRELATED_VOCABULARY, CONTEXT, LANGUAGES, *QUESTIONS)

@@ -1,5 +1,5 @@
 from mizan.assistant.context import Context
-from mizan.assistant.data_files import HAZARDS, HazardPair
+from mizan.assistant.data_files import HAZARD_PAIRS, HAZARDS, HazardPair
 from mizan.assistant.pairs import TermList, create_list_lexicon, find_index_pairs, group_indexes
 from mizan.assistant.terms import FieldMatch
 from mizan.assistant.tokens import Token
@@ -9,7 +9,7 @@ MAX_CUE_DISTANCE = 10
 # Their fixtures carry current, gas or water, or conduct current.
 FIXTURE_FIELDS = (ServiceField.ELECTRIC, ServiceField.PLUMBING, ServiceField.HVAC, ServiceField.METALWORK)
 
-PAIR_TERM_LISTS = [terms for pair in HAZARDS.pairs for terms in (pair.first, pair.second, pair.unless)]
+PAIR_TERM_LISTS = [terms for pair in HAZARD_PAIRS for terms in (pair.first, pair.second, pair.unless)]
 HAZARD_LEXICON = create_list_lexicon([HAZARDS.signs, HAZARDS.cues, HAZARDS.harmless, *PAIR_TERM_LISTS])
 
 
@@ -33,5 +33,5 @@ def detect_hazard(tokens: list[Token], matches: list[FieldMatch], context: Conte
     return bool(
         indexes_by_list[HAZARDS.signs]
         or find_index_pairs(indexes_by_list[HAZARDS.cues], find_fixture_indexes(matches), MAX_CUE_DISTANCE)
-        or any(has_pair(pair, indexes_by_list, context) for pair in HAZARDS.pairs)
+        or any(has_pair(pair, indexes_by_list, context) for pair in HAZARD_PAIRS)
     )

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from mizan.assistant.arabizi import ArabiziIndex, convert_latin_to_sounds
 from mizan.assistant.data_files import (
     CONTEXT,
+    HAZARD_PAIRS,
     HAZARDS,
     INTENTS,
     KEYWORDS,
@@ -42,7 +43,7 @@ STANDALONE_WORDS = ORDINARY_WORDS | {
     if len(term) == 1
 }
 # No longer word may hide these, since a missed hazard costs more than a false warning.
-HAZARD_WORDS = collect_words(*HAZARDS.pairs) - STANDALONE_WORDS | {
+HAZARD_WORDS = collect_words(*HAZARD_PAIRS) - STANDALONE_WORDS | {
     term[0] for term in HAZARDS.cues if len(term) == 1
 }
 # Latin spellings of short everyday words collide with keywords: "daw" is ضو (light) or دوا (medicine).
