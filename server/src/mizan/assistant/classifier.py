@@ -36,7 +36,7 @@ def states_job(matches: list[FieldMatch], job_indexes: set[int], context: Contex
     """
     if 0 in find_section_indexes(matches, "decisive", "main_objects"):
         return True
-    topics = [match.start for match in matches if any(field is None for field, _ in match.labels)]
+    topics = [start for start, _, labels in matches for field, _ in labels if field is None]
     specific = find_section_indexes(matches, "trades", "decisive", "main_objects", "materials", "objects")
     terms = (specific | find_section_indexes(matches, "related")) - context.rejected
     return any(

@@ -1,6 +1,5 @@
 """Scores each field by the vocabulary terms that a text contains."""
 
-import math
 from collections import defaultdict
 from typing import NamedTuple
 
@@ -43,14 +42,16 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 
 
 def calculate_discount(index: int, context: Context) -> float:
-    factors = [
-        (BODY_FACTOR, not context.is_in_opening(index)),
-        (CIRCUMSTANCE_FACTOR, index in context.circumstances),
-        (LOCATION_FACTOR, index in context.locations and index not in context.circumstances),
-        (ABSENCE_FACTOR, index in context.absent),
-        (SUPERSEDED_FACTOR, index in context.superseded),
-    ]
-    return math.prod(factor for factor, applies in factors if applies)
+    factor = 1 if context.is_in_opening(index) else BODY_FACTOR
+    if index in context.circumstances:
+        factor *= CIRCUMSTANCE_FACTOR
+    elif index in context.locations:
+        factor *= LOCATION_FACTOR
+    if index in context.absent:
+        factor *= ABSENCE_FACTOR
+    if index in context.superseded:
+        factor *= SUPERSEDED_FACTOR
+    return factor
 
 
 def combine_weights(weights: list[float]) -> float:

@@ -110,11 +110,15 @@ ENGLISH_TERMS = frozenset(
 )
 
 
+def count_words(words: list[str], vocabulary: frozenset[str]) -> int:
+    return sum(map(words.count, vocabulary.intersection(words)))
+
+
 def is_english_text(text: str, words: list[str]) -> bool:
     lowercase = text.lower()
-    english_count = sum(word in ENGLISH_WORDS for word in words) + len(ENGLISH_SPELLING.findall(lowercase))
-    english_count += sum(word in ENGLISH_TERMS for word in words) // 2
-    arabizi_count = sum(word in ARABIZI_WORDS for word in words) + len(ARABIZI_SPELLING.findall(lowercase))
+    english_count = count_words(words, ENGLISH_WORDS) + len(ENGLISH_SPELLING.findall(lowercase))
+    english_count += count_words(words, ENGLISH_TERMS) // 2
+    arabizi_count = count_words(words, ARABIZI_WORDS) + len(ARABIZI_SPELLING.findall(lowercase))
     return english_count > arabizi_count
 
 
@@ -124,4 +128,9 @@ def tokenize_text(text: str) -> list[Token]:
     is_english = is_english_text(text, words)
     definite_words = set(DEFINITE_WORD.findall(normalized_text))
     tokens = [create_token(word, is_english) for word in words]
-    return [token._replace(is_definite=True) if token.word in definite_words else token for token in tokens]
+    return [
+        Token(token.word, token.stems, token.is_typo, is_definite=True)
+        if token.word in definite_words
+        else token
+        for token in tokens
+    ]

@@ -7,13 +7,13 @@ from itertools import product
 from mizan.core.text import normalize_search_text
 
 # Dialect writes these letters interchangeably: ثلاجة and تلاجة, تنظيف and تنضيف.
-DIALECT_LETTERS = str.maketrans(
-    {"ث": "ت", "ذ": "د", "ظ": "ض", "ڤ": "ف", "پ": "ب", "چ": "ج", "'": None, "’": None}
-)
+DIALECT_LETTERS = {"ث": "ت", "ذ": "د", "ظ": "ض", "ڤ": "ف", "پ": "ب", "چ": "ج"}
+# Arabizi writes 3' and 7' for the dotted letters غ and خ. Other apostrophes are dropped.
+REPLACEMENTS = {"3'": "8", "7'": "5", "'": "", "’": "", **DIALECT_LETTERS}
 ELONGATION = re.compile(r"(\D)\1\1+")
-CONJUNCTION_BEFORE_ARTICLE = re.compile(r"\bو(?=(?:[بفعه]?ال|لل)\w\w)")
+CONJUNCTION_BEFORE_ARTICLE = re.compile(r"و(?<!\wو)(?=(?:[بفعه]?ال|لل)\w\w)")
 ARTICLE = re.compile(r"\b(?:(?:[بفعه]?ال|لل)(?=\w\w))+|\b(?:[eia]l|l)\b")
-# Arabizi writes ad-han to keep d and h apart, and 3' and 7' for the dotted letters غ and خ.
+# Arabizi writes ad-han to keep d and h apart.
 HYPHEN_BEFORE_H = re.compile(r"-(?<=[dt]-)(?=h[aei]n)")
 WORD_OR_PUNCTUATION = re.compile(r"[ء-ي]+|[a-z0-9]+|[^\W_]+|[.,;:!?،؛؟()]")
 PUNCTUATION = frozenset(".,;:!?،؛؟()")
@@ -39,10 +39,10 @@ class Affixes:
             if word.endswith(suffix) and len(stem := word.removesuffix(suffix) + ending) >= MIN_STEM_LENGTH:
                 stems.append(stem)
         forms_with_prefix = tuple(stems)
-        for prefix in self.prefixes_by_first_letter.get(word[0], ()):
-            if word.startswith(prefix):
-                min_length = len(prefix) + MIN_STEM_LENGTH
-                stems += [form[len(prefix) :] for form in forms_with_prefix if len(form) >= min_length]
+        for prefix in filter(word.startswith, self.prefixes_by_first_letter.get(word[0], ())):
+            for form in forms_with_prefix:
+                if len(stem := form[len(prefix) :]) >= MIN_STEM_LENGTH:
+                    stems.append(stem)
         stems.sort(key=len, reverse=True)
         return stems
 
@@ -77,8 +77,10 @@ ARABIZI_AFFIXES = Affixes(
 
 def normalize_spelling(text: str) -> str:
     normalized = normalize_search_text(text.replace("\n", " . "))
-    normalized = HYPHEN_BEFORE_H.sub("", normalized).replace("3'", "8").replace("7'", "5")
-    return ELONGATION.sub(r"\1", normalized.translate(DIALECT_LETTERS))
+    normalized = HYPHEN_BEFORE_H.sub("", normalized)
+    for old, new in REPLACEMENTS.items():
+        normalized = normalized.replace(old, new)
+    return ELONGATION.sub(r"\1", normalized)
 
 
 def split_words(normalized_text: str) -> list[str]:
