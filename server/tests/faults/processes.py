@@ -159,7 +159,7 @@ class Deployment:
             "TIMER_INTERVAL_SECONDS": "0.5",
         }
         self.apis = [ApiProcess(directory, environment, *ports) for ports in (api_ports[:2], api_ports[2:])]
-        worker_command = [Path(sys.executable).with_name("mizan"), "run-worker"]
+        worker_command = [sys.executable, "-m", "mizan", "run-worker"]
         self.worker = Process(directory / "worker.log", worker_command, env=environment)
         self.processes = [self.postgres, self.redis, *self.apis, self.worker]
 

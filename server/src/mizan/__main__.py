@@ -1,0 +1,3 @@
+from mizan.cli import app
+
+app(prog_name="mizan")
