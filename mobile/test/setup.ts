@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { FlatList, Platform } from 'react-native';
 
 import { createFakeAdapters } from './fakeAdapters';
 import { fakeApi } from './fakeApi';
@@ -34,6 +34,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// A toast's animation frames would run outside act().
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 // A list renders its first rows at once, and the others on a timer that would fire outside act().
 Object.assign(FlatList, { defaultProps: { updateCellsBatchingPeriod: 60_000 } });
 

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { buildRequestParams, useRequestAction } from './requests';
+import { useIdempotencyKey } from './useIdempotencyKey';
 import { callApi } from '../api/client';
 import { invalidateRequestLists, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -58,11 +57,10 @@ export function useRepostRequest({
   lng,
   areaId,
 }: ParticipantRequest) {
-  // One id for all attempts, so that a retry after a lost response posts nothing twice.
-  const [id] = useState(randomUUID);
-  const body = { id, field, description, photos, addressText: addressText ?? '', lat, lng, areaId };
+  const getId = useIdempotencyKey();
+  const values = { field, description, photos, addressText: addressText ?? '', lat, lng, areaId };
   return useMutation({
-    mutationFn: () => callApi((api) => api.POST('/requests', { body })),
+    mutationFn: () => callApi((api) => api.POST('/requests', { body: { ...values, id: getId(values) } })),
     onSuccess: (request) => {
       queryClient.setQueryData(queryKeys.requestDetail(request.id), request);
       invalidateRequestLists();

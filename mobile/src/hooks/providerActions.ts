@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
+import { useIdempotencyKey } from './useIdempotencyKey';
 import { callApi } from '../api/client';
 import { invalidateRequest, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -19,21 +18,23 @@ export function useAdvanceStage(requestId: string) {
   );
 }
 
-/** Every attempt of one mounted caller has the same id, so a retry does not add the delay twice. */
 export function useAnnounceDelay(requestId: string) {
-  const [id] = useState(randomUUID);
+  const getId = useIdempotencyKey();
   const params = buildRequestParams(requestId);
   return useRequestAction(requestId, (delay: Omit<DelayInput, 'id'>) =>
-    callApi((api) => api.POST('/requests/{request_id}/delay', { params, body: { ...delay, id } })),
+    callApi((api) =>
+      api.POST('/requests/{request_id}/delay', { params, body: { ...delay, id: getId(delay) } }),
+    ),
   );
 }
 
-/** Every attempt of one mounted caller has the same id, so a retry does not create a second proposal. */
 export function useProposePrice(requestId: string) {
-  const [id] = useState(randomUUID);
+  const getId = useIdempotencyKey();
   const params = buildRequestParams(requestId);
   return useRequestAction(requestId, (change: Omit<PriceChangeInput, 'id'>) =>
-    callApi((api) => api.POST('/requests/{request_id}/price-changes', { params, body: { ...change, id } })),
+    callApi((api) =>
+      api.POST('/requests/{request_id}/price-changes', { params, body: { ...change, id: getId(change) } }),
+    ),
   );
 }
 

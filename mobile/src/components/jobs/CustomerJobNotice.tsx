@@ -13,14 +13,17 @@ import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
 
+const CANCELLATION_TITLES = {
+  customer: 'requests.ended.cancelledByYou',
+  provider: 'requests.ended.cancelledByProvider',
+  reviewer: 'requests.ended.cancelledByReviewer',
+} as const;
+
 function CancellationNotice({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
   const { cancelledBy, cancelReason, acceptedOffer, isInspectionFeeOwed } = request;
-  const title = t(
-    cancelledBy === 'provider' ? 'requests.ended.cancelledByProvider' : 'requests.ended.cancelledByYou',
-  );
   return (
-    <Notice icon={CircleX} title={title}>
+    <Notice icon={CircleX} title={t(CANCELLATION_TITLES[cancelledBy ?? 'reviewer'])}>
       <Quote text={cancelReason} />
       {acceptedOffer && isInspectionFeeOwed && (
         <DetailRow

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatName } from '../../format/names';
@@ -35,7 +36,7 @@ export function SuspendSheet({
   name,
   isProvider,
   ...props
-}: ReasonedDecisionProps & { name: string | null; isProvider: boolean }) {
+}: ReasonedDecisionProps & { name: string | null; isProvider: boolean; children?: ReactNode }) {
   const { t } = useTranslation();
   return (
     <ReasonSheet

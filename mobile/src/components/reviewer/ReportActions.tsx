@@ -6,6 +6,7 @@ import type { QueuedReport } from '../../api/schema';
 import type { ReportDecision } from '../../hooks/reviewerDecisions';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Hint } from '../ui/Hint';
 import { Row } from '../ui/Stack';
 
 interface ReportActionsProps {
@@ -64,7 +65,11 @@ export function ReportActions({ report, isSubmitting, onDecide }: ReportActionsP
           name={displayName}
           isProvider={role === 'provider'}
           onConfirm={(reason) => onDecide({ action, reason })}
-        />
+        >
+          {report.subjectType !== 'profile' && (
+            <Hint tone="warning" text={t('reviewer.suspend.contentHidden')} />
+          )}
+        </SuspendSheet>
       )}
     </>
   );

@@ -90,6 +90,12 @@ test('shows the fee that a cancelled job owes', async () => {
   expect(await screen.findByText('Inspection fee owed')).toBeOnTheScreen();
 });
 
+test('says that a reviewer cancelled the request', async () => {
+  renderRequest(buildRequest({ status: 'cancelled', cancelledBy: 'reviewer', allowedActions: [] }));
+
+  expect(await screen.findByText('Our reviewers cancelled this request')).toBeOnTheScreen();
+});
+
 test('a rating needs stars', async () => {
   renderRequest(buildJob({ status: 'closed', allowedActions: ['review'] }));
 

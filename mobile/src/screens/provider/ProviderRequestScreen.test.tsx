@@ -116,6 +116,20 @@ describe('the price sheet', () => {
     expect(fakeApi.getCalls(STAGE_ROUTE)[0]?.body).toEqual({ status: 'price_set', price: 150, reason: '' });
   });
 
+  test('sends an edited proposal under a new id after a network error', async () => {
+    renderRequest(REJECTED_JOB);
+    await pressButton('Propose a new price');
+    await enterPrice('300', 'Cheaper pipe');
+    await pressButton('Ask for approval');
+    await screen.findByText(/No connection/);
+
+    await enterPrice('280');
+    await pressButton('Ask for approval');
+
+    const calls = fakeApi.getCalls('POST /requests/request-1/price-changes');
+    expect(new Set(calls.map(({ body }) => (body as { id: string }).id)).size).toBe(2);
+  });
+
   test('retries a proposal with the same id and input after a network error', async () => {
     const route = 'POST /requests/request-1/price-changes';
     renderRequest(REJECTED_JOB);

@@ -126,6 +126,14 @@ describe('a report', () => {
     expect(screen.queryByRole('button', { name: 'Hide content' })).toBeNull();
   });
 
+  test('warns that a suspension also hides the reported review', async () => {
+    renderReport();
+
+    await pressButton('Suspend user');
+
+    expect(screen.getByText('The reported content is hidden too.')).toBeOnTheScreen();
+  });
+
   test('offers no suspension of a suspended user', async () => {
     renderReport({ reportedUser: { ...buildQueuedReport().reportedUser, isSuspended: true } });
 
