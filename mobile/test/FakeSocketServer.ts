@@ -1,4 +1,3 @@
-import { buildMessage, THREAD_KEY } from './chatBuilders';
 import type {
   ClientFrame,
   ErrorFrame,
@@ -7,6 +6,7 @@ import type {
   PageEventResponse,
   ServerFrame,
 } from '../src/api/schema';
+import { buildMessage, THREAD_KEY } from './chatBuilders';
 
 const EVENT_PAGE_SIZE = 20;
 

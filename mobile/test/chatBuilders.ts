@@ -1,5 +1,5 @@
-import { CREATED_AT } from './builders';
 import type { MessageResponse, NotificationResponse, ThreadResponse } from '../src/api/schema';
+import { CREATED_AT } from './builders';
 
 export const THREAD_KEY = { requestId: 'request-1', providerId: 'provider-1' };
 

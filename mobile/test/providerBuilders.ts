@@ -1,5 +1,5 @@
-import { buildProviderSummary, CREATED_AT, REQUEST_BASE } from './builders';
 import type { BidderRequest, InboxItem, ProviderAccount } from '../src/api/schema';
+import { buildProviderSummary, CREATED_AT, REQUEST_BASE } from './builders';
 
 export function buildProviderAccount(overrides: Partial<ProviderAccount> = {}): ProviderAccount {
   return {

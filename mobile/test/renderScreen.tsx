@@ -2,10 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { buildUser } from './builders';
 import type { UserResponse } from '../src/api/schema';
 import { AppProviders } from '../src/AppProviders';
 import { useSessionStore } from '../src/stores/session';
+import { buildUser } from './builders';
 
 interface RenderOptions {
   params?: object;

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderScreen } from './renderScreen';
 import { NewRequestScreen } from '../src/screens/customer/NewRequestScreen';
+import { renderScreen } from './renderScreen';
 
 export const DESCRIPTION = 'The kitchen tap drips all night';
 

@@ -1,6 +1,6 @@
+import type { ProviderAccount, QueuedReport } from '../src/api/schema';
 import { CREATED_AT } from './builders';
 import { buildProviderAccount } from './providerBuilders';
-import type { ProviderAccount, QueuedReport } from '../src/api/schema';
 
 export function buildApplication(overrides: Partial<ProviderAccount> = {}): ProviderAccount {
   return buildProviderAccount({

@@ -3,8 +3,6 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { FlatList, Platform } from 'react-native';
 
-import { createFakeAdapters } from './fakeAdapters';
-import { fakeApi } from './fakeApi';
 import { registerAdapters } from '../src/adapters/registry';
 import { queryClient } from '../src/api/queryClient';
 import { initializeI18n } from '../src/i18n';
@@ -13,6 +11,8 @@ import { useChatDraftStore } from '../src/stores/chatDrafts';
 import { useDraftsStore } from '../src/stores/drafts';
 import { usePreferencesStore } from '../src/stores/preferences';
 import { useSessionStore } from '../src/stores/session';
+import { createFakeAdapters } from './fakeAdapters';
+import { fakeApi } from './fakeApi';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock factory cannot use imports */
 jest.mock('@react-native-async-storage/async-storage', () =>

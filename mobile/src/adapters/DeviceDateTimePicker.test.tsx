@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { AndroidPicker, IosPicker } from './DeviceDateTimePicker';
 import { renderScreen } from '../../test/renderScreen';
+import { AndroidPicker, IosPicker } from './DeviceDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { DateTimePickerProps } from './types';
 import { DateTimeSheet } from '../components/newRequest/DateTimeSheet';
 import { useIsDark } from '../theme/useColors';
+import type { DateTimePickerProps } from './types';
 
 /** Levantine month names with Western digits. */
 const ARABIC_LOCALE = 'ar_PS@numbers=latn';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, type Region, UrlTile } from 'react-native-maps';
 
+import { useColors } from '../theme/useColors';
 import { MapboxAttribution } from './MapboxAttribution';
 import type { Adapters, PinMapProps } from './types';
-import { useColors } from '../theme/useColors';
 
 const TILE_URL = 'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256';
 const TILE_CHECK_TIMEOUT_MS = 20_000;

@@ -1,9 +1,9 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError, createApiError } from './errors';
-import type { paths } from './schema';
 import { getAdapters } from '../adapters/registry';
 import { expireToken, useSessionStore } from '../stores/session';
+import { ApiError, createApiError } from './errors';
+import type { paths } from './schema';
 
 /** Long enough for a round trip on 2G. */
 const DEFAULT_TIMEOUT_MS = 30_000;

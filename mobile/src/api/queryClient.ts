@@ -1,8 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+import { showErrorToast } from '../services/toasts';
 import { ApiError } from './errors';
 import { queryKeys, REQUEST_LIST_KEYS } from './queryKeys';
-import { showErrorToast } from '../services/toasts';
 
 export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 15_000;

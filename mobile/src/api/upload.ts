@@ -1,8 +1,8 @@
+import { getAdapters } from '../adapters/registry';
+import { useSessionStore } from '../stores/session';
 import { buildApiUrl, buildAuthorizationHeaders, throwApiError } from './client';
 import { ApiError } from './errors';
 import type { MediaPurpose, MediaResponse } from './schema';
-import { getAdapters } from '../adapters/registry';
-import { useSessionStore } from '../stores/session';
 
 /** Restarts at each progress event, because the total duration on 2G has no useful bound. */
 export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;

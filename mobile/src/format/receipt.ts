@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
+import type { ParticipantRequest } from '../api/schema';
 import { formatMoney } from './money';
 import { formatName } from './names';
 import { formatDate, formatDateWithYear, formatTime } from './time';
-import type { ParticipantRequest } from '../api/schema';
 
 interface ReceiptLine {
   label: string;

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
-import { isolateLtr } from './text';
 import type { ProviderSummary } from '../api/schema';
+import { isolateLtr } from './text';
 
 export function formatPercent(percent: number): string {
   return isolateLtr(`${percent}%`);

@@ -1,5 +1,5 @@
-import { LIMITS } from './limits';
 import openapi from '../../../server/openapi.json';
+import { LIMITS } from './limits';
 
 /** An optional property holds its constraints in its first alternative. */
 function getServerLimit(reference) {

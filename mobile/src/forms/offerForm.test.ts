@@ -1,5 +1,5 @@
-import { buildOfferValues, offerSchema, type OfferValues } from './offerForm';
 import { removeDirectionMarks } from '../format/text';
+import { buildOfferValues, offerSchema, type OfferValues } from './offerForm';
 
 const TERMS = { inspectionFee: 50, estMin: 100, estMax: 200, arrivalMinutes: 45, note: '' };
 

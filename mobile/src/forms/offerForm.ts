@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { buildAmountSchema, buildTextSchema } from './fieldSchemas';
-import { LIMITS } from './limits';
 import type { OfferInput } from '../api/schema';
 import { formatMoney, parseAmount } from '../format/money';
 import { formatDuration } from '../format/time';
+import { buildAmountSchema, buildTextSchema } from './fieldSchemas';
+import { LIMITS } from './limits';
 
 export type OfferTermsInput = Omit<OfferInput, 'id' | 'requestId' | 'replacesOfferId'>;
 

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { buildTextSchema } from './fieldSchemas';
-import { LIMITS } from './limits';
 import type { ProviderAccount, ProviderKind, ServiceField, UserResponse } from '../api/schema';
 import { buildUploadedPhoto, photoItemSchema } from '../services/photos';
+import { buildTextSchema } from './fieldSchemas';
+import { LIMITS } from './limits';
 
 export const PROVIDER_KINDS = ['craftsperson', 'shop'] as const satisfies ProviderKind[];
 

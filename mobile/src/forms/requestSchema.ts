@@ -3,12 +3,12 @@ import { isFuture } from 'date-fns/isFuture';
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { buildTextSchema } from './fieldSchemas';
-import { LIMITS } from './limits';
-import { type RequestDraft, requestDraftSchema } from './requestDraft';
 import { ApiError } from '../api/errors';
 import type { RequestInput } from '../api/schema';
 import { SERVICE_FIELDS } from '../api/serviceFields';
+import { buildTextSchema } from './fieldSchemas';
+import { LIMITS } from './limits';
+import { type RequestDraft, requestDraftSchema } from './requestDraft';
 
 /** The server accepts a preferredAt less than 365 days ahead. */
 const MAX_DAYS_AHEAD = 363;

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { storeOwnProvider } from './ownProvider';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -12,6 +11,7 @@ import { deletePhotoFiles, type PhotoItem, uploadPhoto } from '../services/photo
 import { storeUser } from '../services/session';
 import { showToast } from '../services/toasts';
 import { clearApplicationDraft } from '../stores/applicationDraft';
+import { storeOwnProvider } from './ownProvider';
 
 /** Uploads one photo at a time, which suits a slow link. A photo that has a path is not sent again. */
 async function uploadPhotos(photos: PhotoItem[], purpose: MediaPurpose): Promise<string[]> {

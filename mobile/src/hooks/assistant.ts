@@ -1,12 +1,12 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useDebouncedValue } from './useDebouncedValue';
 import { callApi } from '../api/client';
 import type { AssistantResponse, ServiceField } from '../api/schema';
 import { LIMITS } from '../forms/limits';
 import { type AnswerIndexes, buildDescription, joinSentences } from '../services/assistantDescription';
 import { usePreferencesStore } from '../stores/preferences';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const ASSISTANT_TIMEOUT_MS = 8000;
 const HAZARD_DEBOUNCE_MS = 700;

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { buildRequestParams } from './requests';
-import { useIsOnline } from './useIsOnline';
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ThreadResponse } from '../api/schema';
 import { patchThread } from '../services/realtime/cacheUpdates';
 import { scheduleRefresh } from '../services/realtime/queryRefresh';
+import { buildRequestParams } from './requests';
+import { useIsOnline } from './useIsOnline';
+import { usePagedQuery } from './usePagedQuery';
 
 /** All threads of a request share one query. `data` is null if the provider has no thread. */
 export function useThread(requestId: string, providerId: string) {

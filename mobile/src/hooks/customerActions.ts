@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { buildRequestParams, useRequestAction } from './requests';
-import { useIdempotencyKey } from './useIdempotencyKey';
 import { callApi } from '../api/client';
 import { invalidateRequestLists, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ParticipantRequest } from '../api/schema';
 import { playSuccessHaptic } from '../services/haptics';
+import { buildRequestParams, useRequestAction } from './requests';
+import { useIdempotencyKey } from './useIdempotencyKey';
 
 export function useConvertRequest(requestId: string) {
   return useRequestAction(requestId, () =>

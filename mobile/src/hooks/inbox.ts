@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { showToast } from '../services/toasts';
+import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useInbox() {
   return usePagedQuery(queryKeys.inbox, (cursor) =>

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { fetchAllPages } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
@@ -9,6 +8,7 @@ import { queryKeys } from '../api/queryKeys';
 import type { ReportInput } from '../api/schema';
 import { showToast } from '../services/toasts';
 import { useCurrentUser } from '../stores/session';
+import { usePagedQuery } from './usePagedQuery';
 
 function fetchBlockedUsers(query: { cursor?: string; limit?: number }) {
   return callApi((api) => api.GET('/blocks', { params: { query } }));

@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import type { NotificationSettings } from '../api/schema';
 import { fetchNotifications, markNotificationsRead, settingsQuery } from '../services/notifications/api';
 import { notificationKeys } from '../services/notifications/queryKeys';
 import { useCurrentUser } from '../stores/session';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useNotifications() {
   return usePagedQuery(notificationKeys.list, fetchNotifications);

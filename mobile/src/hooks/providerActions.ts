@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
-import { useIdempotencyKey } from './useIdempotencyKey';
 import { callApi } from '../api/client';
 import { invalidateRequest, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { DelayInput, PriceChangeInput, ReviewResponse, StageInput } from '../api/schema';
 import { explainMasking } from '../services/contactMasking';
 import { playSuccessHaptic } from '../services/haptics';
+import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
+import { useIdempotencyKey } from './useIdempotencyKey';
 
 export function useAdvanceStage(requestId: string) {
   const params = buildRequestParams(requestId);

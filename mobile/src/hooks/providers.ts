@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
 import type { operations } from '../api/schema';
+import { usePagedQuery } from './usePagedQuery';
 
 type ProviderFilter = NonNullable<operations['list_providers']['parameters']['query']>;
 

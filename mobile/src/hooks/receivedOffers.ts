@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
 import { callApi } from '../api/client';
 import { fetchAllPages } from '../api/pagination';
 import { invalidateRequest } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ReceivedOffer } from '../api/schema';
 import { playSuccessHaptic } from '../services/haptics';
+import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
 
 /** Reads every page, because a comparison over some of the offers would mislead. */
 export function useReceivedOffers(requestId: string) {

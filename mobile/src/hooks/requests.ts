@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { ApiError } from '../api/errors';
 import { invalidateRequest, invalidateRequestLists, queryClient } from '../api/queryClient';
@@ -10,6 +9,7 @@ import type { BidderRequest, ParticipantRequest, StatusGroup } from '../api/sche
 import { socketClient } from '../services/realtime';
 import { scheduleRefresh } from '../services/realtime/queryRefresh';
 import { useCurrentUser } from '../stores/session';
+import { usePagedQuery } from './usePagedQuery';
 
 export type RequestView = ParticipantRequest | BidderRequest;
 

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import type { Page } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ProviderStatus } from '../api/schema';
+import { usePagedQuery } from './usePagedQuery';
 
 function refetchStaleLists(): void {
   void queryClient.refetchQueries(

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { refreshAfterFailure } from './requests';
 import { callApi } from '../api/client';
 import { invalidateRequest, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ParticipantRequest } from '../api/schema';
 import { explainMasking } from '../services/contactMasking';
 import { showToast } from '../services/toasts';
+import { refreshAfterFailure } from './requests';
 
 /** Creates the request's review, or edits the one that it has. */
 export function useSaveReview({ id: requestId, review }: ParticipantRequest) {

@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { refreshAfterFailure } from './requests';
-import { usePagedQuery } from './usePagedQuery';
 import { callApi } from '../api/client';
 import { invalidateRequest } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -10,6 +8,8 @@ import type { OfferInput, OfferResponse } from '../api/schema';
 import { explainMasking } from '../services/contactMasking';
 import { enqueueOffer } from '../services/queue';
 import { showToast } from '../services/toasts';
+import { refreshAfterFailure } from './requests';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useSentOffers() {
   return usePagedQuery(queryKeys.sentOffers, (cursor) =>

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSubmitApplication } from './application';
 import { ApiError } from '../api/errors';
 import type { ProviderAccount, UserResponse } from '../api/schema';
 import {
@@ -15,6 +14,7 @@ import {
 } from '../forms/providerForm';
 import { showErrorToast } from '../services/toasts';
 import { saveApplicationDraft, useApplicationDraft } from '../stores/applicationDraft';
+import { useSubmitApplication } from './application';
 
 const PHOTO_FIELD_NAMES = ['portfolio', 'identityPhoto'] as const;
 

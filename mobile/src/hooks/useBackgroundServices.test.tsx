@@ -1,8 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { useMessages, useThread } from './chat';
-import { useRequest } from './requests';
-import { useBackgroundServices } from './useBackgroundServices';
 import { buildRequest } from '../../test/builders';
 import {
   buildMessage,
@@ -23,6 +20,9 @@ import { Text } from '../components/ui/Text';
 import { navigationRef } from '../navigation/navigationRef';
 import { enqueueMessage } from '../services/queue';
 import { useSessionStore } from '../stores/session';
+import { useMessages, useThread } from './chat';
+import { useRequest } from './requests';
+import { useBackgroundServices } from './useBackgroundServices';
 
 const DETAIL_ROUTE = 'GET /requests/request-1';
 const MESSAGES_ROUTE = 'GET /requests/request-1/messages';

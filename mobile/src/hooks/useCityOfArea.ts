@@ -1,5 +1,5 @@
-import { useCities } from './locations';
 import type { City } from '../api/schema';
+import { useCities } from './locations';
 
 /** Undefined until the cities have loaded. */
 export function useCityOfArea(areaId: string | null): City | undefined {

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useUpdateUser } from './account';
 import { ApiError } from '../api/errors';
 import type { UserResponse, UserUpdate } from '../api/schema';
 import { toLocalPhone } from '../format/phone';
@@ -11,6 +10,7 @@ import { buildTextSchema } from '../forms/fieldSchemas';
 import { LIMITS } from '../forms/limits';
 import { showErrorToast } from '../services/toasts';
 import { useSessionStore } from '../stores/session';
+import { useUpdateUser } from './account';
 
 // The server alone knows the forms of a valid phone number.
 const contactSchema = z.object({

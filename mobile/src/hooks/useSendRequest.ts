@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import type { RequestForm } from './useRequestForm';
 import { buildRequestBody, getRejectedFields, type RequestValues } from '../forms/requestSchema';
 import { enqueueRequest } from '../services/queue';
 import { showErrorToast } from '../services/toasts';
+import type { RequestForm } from './useRequestForm';
 
 interface SendRequestOptions {
   form: RequestForm;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCities, useLocationNames } from './locations';
 import type { ProviderProfile } from '../api/schema';
+import { useCities, useLocationNames } from './locations';
 
 /** The areas that a provider serves, as one phrase if they are the whole city. */
 export function useServiceAreaNames({ cityId, areaIds }: ProviderProfile): string {

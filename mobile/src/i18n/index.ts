@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { Locale } from '../api/schema';
 import { ar } from './ar';
 import { en } from './en';
-import type { Locale } from '../api/schema';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
+import openapi from '../../../server/openapi.json';
 import { ar } from './ar';
 import { en } from './en';
-import openapi from '../../../server/openapi.json';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import type { RootRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { LocationScreen } from '../screens/auth/LocationScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -27,6 +25,8 @@ import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { RequestScreen } from '../screens/shared/RequestScreen';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

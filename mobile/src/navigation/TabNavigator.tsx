@@ -14,7 +14,6 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TabRoutes } from './routes';
 import type { Role } from '../api/schema';
 import { Icon } from '../components/ui/Icon';
 import { FavouritesScreen } from '../screens/browse/FavouritesScreen';
@@ -30,6 +29,7 @@ import { AccountScreen } from '../screens/settings/AccountScreen';
 import { useCurrentUser } from '../stores/session';
 import { getScript, getTextStyle } from '../theme/typography';
 import { useColors } from '../theme/useColors';
+import type { TabRoutes } from './routes';
 
 interface TabDefinition {
   name: keyof TabRoutes;

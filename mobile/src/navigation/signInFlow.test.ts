@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { navigationRef } from './navigationRef';
-import { continueSignIn, requireAccount, restartSignIn } from './signInFlow';
 import { buildProviderUser, buildUser } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
+import { navigationRef } from './navigationRef';
+import { continueSignIn, requireAccount, restartSignIn } from './signInFlow';
 
 const action = jest.fn();
 

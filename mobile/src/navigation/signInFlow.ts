@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 
-import { navigationRef } from './navigationRef';
 import type { UserResponse } from '../api/schema';
 import { getActiveUser, useSessionStore } from '../stores/session';
+import { navigationRef } from './navigationRef';
 
 let pendingAction: (() => void) | undefined;
 

@@ -3,11 +3,11 @@ import { reloadAppAsync } from 'expo';
 import i18next, { t } from 'i18next';
 import { I18nManager } from 'react-native';
 
-import { showToast } from './toasts';
 import { callApi } from '../api/client';
 import type { Locale } from '../api/schema';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
+import { showToast } from './toasts';
 
 const RELOADED_FOR_KEY = 'mizan.reloaded-for-language';
 const LOCALE_TIMEOUT_MS = 3000;

@@ -1,9 +1,9 @@
 import i18next, { t } from 'i18next';
 import { Linking } from 'react-native';
 
-import { showToast } from './toasts';
 import { buildApiUrl } from '../api/client';
 import { buildPhoneUrl } from '../format/phone';
+import { showToast } from './toasts';
 
 type PublicPage = 'terms' | 'privacy' | 'support' | 'account-deletion';
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { openUrl } from './links';
 import type { Coordinates } from '../adapters/types';
+import { openUrl } from './links';
 
 /** Shows the position in the phone's maps app. */
 export function openInMaps({ lat, lng }: Coordinates): void {

@@ -1,8 +1,8 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { importPhoto } from './photoCompression';
 import { buildUser } from '../../test/builders';
 import { useSessionStore } from '../stores/session';
+import { importPhoto } from './photoCompression';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { PhotoItem } from './photos';
 import { getAdapters } from '../adapters/registry';
 import { getSignedInUserId } from '../stores/session';
+import type { PhotoItem } from './photos';
 
 const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;

@@ -1,10 +1,10 @@
-import { uploadPhoto } from './photos';
 import { buildUser } from '../../test/builders';
 import { fakeApi } from '../../test/fakeApi';
 import { getAdapters } from '../adapters/registry';
 import type { UploadRequest } from '../adapters/types';
 import { UPLOAD_IDLE_TIMEOUT_MS } from '../api/upload';
 import { useSessionStore } from '../stores/session';
+import { uploadPhoto } from './photos';
 
 const PHOTO = { id: 'p1', uri: 'file:///photos/p1.jpg' };
 

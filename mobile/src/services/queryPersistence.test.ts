@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { CACHE_STORAGE_KEY, discardQueryCache, MAX_CACHE_BYTES, restoreQueryCache } from './queryPersistence';
-import { signOut, startAccountCache } from './session';
 import { buildRequest, buildUser } from '../../test/builders';
 import { buildPage } from '../../test/fakeApi';
 import { signInAs } from '../../test/renderScreen';
@@ -9,6 +7,8 @@ import { ApiError } from '../api/errors';
 import { CACHE_LIFETIME_MS, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { expireToken } from '../stores/session';
+import { CACHE_STORAGE_KEY, discardQueryCache, MAX_CACHE_BYTES, restoreQueryCache } from './queryPersistence';
+import { signOut, startAccountCache } from './session';
 
 const DETAIL_KEY = queryKeys.requestDetail('request-1');
 /** Longer than the persister's throttle. */

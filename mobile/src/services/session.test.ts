@@ -1,4 +1,3 @@
-import { signOut } from './session';
 import { buildUser } from '../../test/builders';
 import { THREAD_KEY } from '../../test/chatBuilders';
 import { getAdapters } from '../adapters/registry';
@@ -6,6 +5,7 @@ import { buildEmptyDraft } from '../forms/requestDraft';
 import { setChatDraft, useChatDraftStore } from '../stores/chatDrafts';
 import { getDraft, setDraft } from '../stores/drafts';
 import { useSessionStore } from '../stores/session';
+import { signOut } from './session';
 
 const DRAFT = { ...buildEmptyDraft(null), description: 'Unsent' };
 

@@ -1,7 +1,5 @@
 import { Image } from 'expo-image';
 
-import { persistQueryCache } from './queryPersistence';
-import { deleteQueuedItems } from './queue/activeQueue';
 import { getAdapters } from '../adapters/registry';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
@@ -12,6 +10,8 @@ import { deleteChatDrafts } from '../stores/chatDrafts';
 import { setDraft } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
+import { persistQueryCache } from './queryPersistence';
+import { deleteQueuedItems } from './queue/activeQueue';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 

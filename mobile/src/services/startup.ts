@@ -1,15 +1,15 @@
 import { loadAsync as loadFonts } from 'expo-font';
 
 import { initializeI18n } from '../i18n';
-import { watchConnectivity } from './connectivity';
-import { applyLayoutDirection } from './language';
-import { restoreQueryCache } from './queryPersistence';
-import { restoreSession } from './session';
 import { useApplicationDraftStore } from '../stores/applicationDraft';
 import { useChatDraftStore } from '../stores/chatDrafts';
 import { useDraftsStore } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { FONT_ASSETS } from '../theme/typography';
+import { watchConnectivity } from './connectivity';
+import { applyLayoutDirection } from './language';
+import { restoreQueryCache } from './queryPersistence';
+import { restoreSession } from './session';
 
 export interface StartupResult {
   isDirectionCorrect: boolean;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { buildPersistOptions } from './persistence';
 import { applicationDraftSchema } from '../forms/providerForm';
+import { buildPersistOptions } from './persistence';
 
 const draftSchema = z.object({
   userId: z.string(),

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import type { ThreadResponse } from '../api/schema';
 import { buildPersistOptions } from './persistence';
 import { useSessionStore } from './session';
-import type { ThreadResponse } from '../api/schema';
 
 const chatDraftsSchema = z.object({ textByKey: z.record(z.string(), z.string()) });
 

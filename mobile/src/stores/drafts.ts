@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { buildPersistOptions } from './persistence';
 import { type RequestDraft, requestDraftSchema } from '../forms/requestDraft';
+import { buildPersistOptions } from './persistence';
 
 const draftsSchema = z.object({ draftsByUserId: z.record(z.string(), requestDraftSchema.optional()) });
 

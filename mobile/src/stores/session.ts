@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { buildPersistOptions } from './persistence';
 import type { UserResponse } from '../api/schema';
+import { buildPersistOptions } from './persistence';
 
 interface SessionState {
   /** Stored by the token storage adapter, never in AsyncStorage. */

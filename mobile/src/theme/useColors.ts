@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 
-import { type Colors, darkColors, lightColors } from './colors';
 import { usePreferencesStore } from '../stores/preferences';
+import { type Colors, darkColors, lightColors } from './colors';
 
 export function useIsDark(): boolean {
   const systemScheme = useColorScheme();

@@ -3,12 +3,12 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STEP_ICONS } from './stepIcons';
 import { APPLICATION_STEPS } from '../../forms/providerForm';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { STEP_ICONS } from './stepIcons';
 
 export function ApplicationOutline({ completedStepCount }: { completedStepCount: number }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { STEP_ICONS } from './stepIcons';
 import { joinWithDots } from '../../format/text';
 import {
   APPLICATION_STEPS,
@@ -12,6 +11,7 @@ import { useLocationNames } from '../../hooks/locations';
 import { Hint } from '../ui/Hint';
 import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
+import { STEP_ICONS } from './stepIcons';
 
 const MAX_LISTED_AREA_COUNT = 4;
 

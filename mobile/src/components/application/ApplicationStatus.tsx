@@ -5,9 +5,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApplicationOutline } from './ApplicationOutline';
-import { ReviewerReason } from './ReviewerReason';
-import { SwitchRoleButton } from './SwitchRoleButton';
 import type { ProviderStatus, UserResponse } from '../../api/schema';
 import { invalidateProviderAccount, useOwnProvider } from '../../hooks/ownProvider';
 import { openPublicPage } from '../../services/links';
@@ -16,6 +13,9 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Column } from '../ui/Stack';
+import { ApplicationOutline } from './ApplicationOutline';
+import { ReviewerReason } from './ReviewerReason';
+import { SwitchRoleButton } from './SwitchRoleButton';
 
 interface ApplicationStatusProps {
   user: UserResponse;

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CheckboxPills } from './CheckboxPills';
 import type { ProfileValues } from '../../forms/providerForm';
 import { useCities, useLocationNames } from '../../hooks/locations';
 import { CityPills } from '../locations/CityPills';
@@ -12,6 +11,7 @@ import { QueryFallback } from '../ui/QueryFallback';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
+import { CheckboxPills } from './CheckboxPills';
 
 /** One city, and any number of its areas. */
 export function AreaPicker() {

@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CheckboxPills } from './CheckboxPills';
 import { SERVICE_FIELDS } from '../../api/serviceFields';
 import type { ProfileValues } from '../../forms/providerForm';
 import { FIELD_ICONS } from '../requests/fieldIcons';
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
+import { CheckboxPills } from './CheckboxPills';
 
 export function ServiceFieldPicker() {
   const { t } = useTranslation();

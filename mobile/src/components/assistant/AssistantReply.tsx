@@ -1,15 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
-import { AssistantBubble } from './AssistantBubble';
-import { SafetyAdvice } from './SafetyAdvice';
-import { SuggestionCard } from './SuggestionCard';
 import type { ServiceField } from '../../api/schema';
 import type { Conversation } from '../../hooks/assistant';
 import { getCandidateFields } from '../../services/assistantDescription';
 import { FieldPills } from '../requests/FieldPills';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { AssistantBubble } from './AssistantBubble';
+import { SafetyAdvice } from './SafetyAdvice';
+import { SuggestionCard } from './SuggestionCard';
 
 interface AssistantReplyProps {
   conversation: Conversation;

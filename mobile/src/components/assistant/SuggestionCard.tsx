@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SuggestedField } from './SuggestedField';
 import type { ServiceField } from '../../api/schema';
 import type { Conversation } from '../../hooks/assistant';
 import { spacing } from '../../theme/layout';
@@ -11,6 +10,7 @@ import { Divider } from '../ui/Divider';
 import { PillGroup } from '../ui/PillGroup';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { SuggestedField } from './SuggestedField';
 
 interface SuggestionCardProps {
   conversation: Conversation;

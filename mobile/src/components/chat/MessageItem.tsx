@@ -3,8 +3,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Bubble } from './Bubble';
-import type { MessageRow } from './chatRows';
 import type { MessageResponse, ThreadResponse } from '../../api/schema';
 import { formatTime } from '../../format/time';
 import { getPhotoSource } from '../../services/photos';
@@ -16,6 +14,8 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Bubble } from './Bubble';
+import type { MessageRow } from './chatRows';
 
 interface MessageActions {
   /** Absent while the thread is read-only. */

@@ -4,10 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { buildChatRows, type ChatRow } from './chatRows';
-import { ChatSkeleton } from './ChatSkeleton';
-import { MessageItem } from './MessageItem';
-import { useMessageMenu } from './useMessageMenu';
 import type { MessageResponse, ParticipantRequest, ThreadResponse } from '../../api/schema';
 import { joinWithDots } from '../../format/text';
 import { formatDay, formatTime } from '../../format/time';
@@ -22,6 +18,10 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { Column } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { buildChatRows, type ChatRow } from './chatRows';
+import { ChatSkeleton } from './ChatSkeleton';
+import { MessageItem } from './MessageItem';
+import { useMessageMenu } from './useMessageMenu';
 
 const ENTER_DURATION_MS = 200;
 /** A new message scrolls into view only for a reader who is near the end. */

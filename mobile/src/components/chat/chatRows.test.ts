@@ -1,8 +1,8 @@
-import { buildChatRows } from './chatRows';
 import { buildJob } from '../../../test/builders';
 import { buildMessage, THREAD_KEY } from '../../../test/chatBuilders';
 import type { PriceChangeResponse } from '../../api/schema';
 import { removeDirectionMarks } from '../../format/text';
+import { buildChatRows } from './chatRows';
 
 const PROPOSED_AT = '2027-01-10T10:10:00Z';
 const DECIDED_AT = '2027-01-10T10:12:00Z';

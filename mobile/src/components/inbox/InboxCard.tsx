@@ -3,7 +3,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeclineRequestSheet } from './DeclineRequestSheet';
 import type { InboxItem } from '../../api/schema';
 import { joinWithDots } from '../../format/text';
 import { formatDateTime, formatTimeAgo } from '../../format/time';
@@ -18,6 +17,7 @@ import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { DeclineRequestSheet } from './DeclineRequestSheet';
 
 function InboxSummary({ item }: { item: InboxItem }) {
   const { t } = useTranslation();

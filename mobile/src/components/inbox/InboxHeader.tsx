@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { AvailabilityToggle } from './AvailabilityToggle';
 import { joinWithDots } from '../../format/text';
 import { useLocationNames } from '../../hooks/locations';
 import { useOwnProvider } from '../../hooks/ownProvider';
@@ -10,6 +9,7 @@ import { NotificationBell } from '../notifications/NotificationBell';
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { AvailabilityToggle } from './AvailabilityToggle';
 
 /** Below this window width the avatar would leave too little space for the name. */
 const MIN_WIDTH_FOR_AVATAR = 360;

@@ -3,9 +3,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InboxCard } from './InboxCard';
-import { OverviewTiles } from './OverviewTiles';
-import { UnavailableNotice } from './UnavailableNotice';
 import { useInbox } from '../../hooks/inbox';
 import { useOwnProvider, useProviderOverview } from '../../hooks/ownProvider';
 import { QueuedOffers } from '../queue/QueuedOffers';
@@ -13,6 +10,9 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
+import { InboxCard } from './InboxCard';
+import { OverviewTiles } from './OverviewTiles';
+import { UnavailableNotice } from './UnavailableNotice';
 
 /** The body of an approved provider's inbox. */
 export function InboxList() {

@@ -1,7 +1,6 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerJobNotice } from './CustomerJobNotice';
 import { invalidateRequest } from '../../api/queryClient';
 import type { ParticipantRequest } from '../../api/schema';
 import { ContactCard } from '../requests/ContactCard';
@@ -13,6 +12,7 @@ import { Timeline } from '../requests/Timeline';
 import { ReviewCard } from '../reviews/ReviewCard';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
+import { CustomerJobNotice } from './CustomerJobNotice';
 
 /** The body of a request that is no longer open, for its customer. */
 export function CustomerJobBody({ request }: { request: ParticipantRequest }) {

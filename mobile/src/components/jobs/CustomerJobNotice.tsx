@@ -4,7 +4,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
-import { PriceDecisionCard } from './PriceDecisionCard';
 import type { ParticipantRequest } from '../../api/schema';
 import { formatMoney } from '../../format/money';
 import { ArrivalCard } from '../requests/ArrivalCard';
@@ -12,6 +11,7 @@ import { DetailRow } from '../ui/DetailRow';
 import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
+import { PriceDecisionCard } from './PriceDecisionCard';
 
 const CANCELLATION_TITLES = {
   customer: 'requests.ended.cancelledByYou',

@@ -2,7 +2,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 
-import { ProviderJobNotice, type ProviderJobProps } from './ProviderJobNotice';
 import { invalidateRequest } from '../../api/queryClient';
 import type { ParticipantRequest } from '../../api/schema';
 import { openInMaps } from '../../services/maps';
@@ -19,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { ProviderJobNotice, type ProviderJobProps } from './ProviderJobNotice';
 
 function CustomerAddress({ request: { addressText, lat, lng } }: { request: ParticipantRequest }) {
   const { t } = useTranslation();

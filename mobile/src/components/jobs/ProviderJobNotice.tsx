@@ -3,7 +3,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
-import type { JobSheetName } from './useProviderActions';
 import type { ParticipantRequest, PriceChangeResponse } from '../../api/schema';
 import { formatMoney } from '../../format/money';
 import { ArrivalCard } from '../requests/ArrivalCard';
@@ -15,6 +14,7 @@ import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import type { JobSheetName } from './useProviderActions';
 
 export interface ProviderJobProps {
   request: ParticipantRequest;

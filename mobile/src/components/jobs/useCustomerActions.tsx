@@ -7,12 +7,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerCancelSheet } from './CustomerCancelSheet';
-import { NotFixedSheet } from './NotFixedSheet';
 import type { ParticipantRequest, RequestAction } from '../../api/schema';
 import { useConfirmJob, useConvertRequest, useRepostRequest } from '../../hooks/customerActions';
 import { RatingSheet } from '../reviews/RatingSheet';
 import { Button } from '../ui/Button';
+import { CustomerCancelSheet } from './CustomerCancelSheet';
+import { NotFixedSheet } from './NotFixedSheet';
 
 type SheetName = 'cancel' | 'notFixed' | 'rating';
 
@@ -28,6 +28,7 @@ export function useCustomerActions(request: ParticipantRequest) {
 
   const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
   const closeSheet = () => setSheetName(null);
+  const openCancelSheet = () => setSheetName('cancel');
   const confirmCompletion = () => confirmJob.mutate(undefined, { onSuccess: () => setSheetName('rating') });
   const repostAndOpenRequest = () =>
     repostRequest.mutate(undefined, {
@@ -71,11 +72,6 @@ export function useCustomerActions(request: ParticipantRequest) {
           onPress={repostAndOpenRequest}
         />
       );
-    if (request.status === 'open' && request.offerCount === 0) {
-      return (
-        <Button variant="danger" label={t('requests.cancel.action')} onPress={() => setSheetName('cancel')} />
-      );
-    }
     return null;
   };
 
@@ -101,7 +97,7 @@ export function useCustomerActions(request: ParticipantRequest) {
       title: t('requests.cancel.action'),
       icon: CircleX,
       isDestructive: true,
-      onPress: () => setSheetName('cancel'),
+      onPress: openCancelSheet,
     },
   ];
 
@@ -110,5 +106,5 @@ export function useCustomerActions(request: ParticipantRequest) {
     notFixed: <NotFixedSheet requestId={request.id} onClose={closeSheet} />,
     rating: <RatingSheet request={request} onClose={closeSheet} />,
   };
-  return { footer: renderFooter(), menuItems, sheet: sheetName && sheets[sheetName] };
+  return { footer: renderFooter(), openCancelSheet, menuItems, sheet: sheetName && sheets[sheetName] };
 }

@@ -5,16 +5,16 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DelaySheet } from './DelaySheet';
-import { FinishJobSheet } from './FinishJobSheet';
-import { PriceSheet } from './PriceSheet';
-import { ProviderCancelSheet } from './ProviderCancelSheet';
-import { ReviewReplySheet } from './ReviewReplySheet';
 import type { ParticipantRequest, RequestAction, RequestStatus } from '../../api/schema';
 import { useAdvanceStage } from '../../hooks/providerActions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';
+import { DelaySheet } from './DelaySheet';
+import { FinishJobSheet } from './FinishJobSheet';
+import { PriceSheet } from './PriceSheet';
+import { ProviderCancelSheet } from './ProviderCancelSheet';
+import { ReviewReplySheet } from './ReviewReplySheet';
 
 export type JobSheetName = 'delay' | 'firstPrice' | 'newPrice' | 'finish' | 'cancel' | 'reply';
 

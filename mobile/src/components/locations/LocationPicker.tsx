@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CityPills } from './CityPills';
 import type { Area, City } from '../../api/schema';
 import { normalizeSearchText } from '../../format/text';
 import { useCities, useLocationNames } from '../../hooks/locations';
@@ -18,6 +17,7 @@ import { SearchField } from '../ui/SearchField';
 import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { CityPills } from './CityPills';
 
 const MAX_MATCH_COUNT = 30;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BlockSheetProps } from './BlockSheet';
 import { formatName } from '../../format/names';
 import { isolateText } from '../../format/text';
 import { useSetBlocked } from '../../hooks/moderation';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import type { BlockSheetProps } from './BlockSheet';
 
 export function UnblockSheet({ target, onClose }: BlockSheetProps) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { useModerationMenu } from './useModerationMenu';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/screenActions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { OverflowMenu } from '../ui/OverflowMenu';
+import { useModerationMenu } from './useModerationMenu';
 
 function Menu() {
   const { menuItems, sheet } = useModerationMenu({

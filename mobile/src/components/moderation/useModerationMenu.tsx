@@ -4,12 +4,12 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlockSheet, type BlockTarget } from './BlockSheet';
-import { ReportFormSheet, type ReportedSubject } from './ReportFormSheet';
-import { UnblockSheet } from './UnblockSheet';
 import { useIsBlocked } from '../../hooks/moderation';
 import { requireAccount } from '../../navigation/signInFlow';
 import type { OverflowAction } from '../ui/OverflowMenu';
+import { BlockSheet, type BlockTarget } from './BlockSheet';
+import { ReportFormSheet, type ReportedSubject } from './ReportFormSheet';
+import { UnblockSheet } from './UnblockSheet';
 
 interface ModerationTargets {
   report?: ReportedSubject;

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from './PickerRow';
 import { useLocationNames } from '../../hooks/locations';
 import { useCityOfArea } from '../../hooks/useCityOfArea';
 import type { RequestControl } from '../../hooks/useRequestForm';
 import { LocationPicker } from '../locations/LocationPicker';
 import { Sheet } from '../ui/Sheet';
+import { PickerRow } from './PickerRow';
 
 export function AreaRow({ control }: { control: RequestControl }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldSelector } from './FieldSelector';
 import { isNotFoundError } from '../../api/errors';
 import { formatName } from '../../format/names';
 import { useProviderProfile } from '../../hooks/providers';
@@ -16,6 +15,7 @@ import { Hint } from '../ui/Hint';
 import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { FieldSelector } from './FieldSelector';
 
 /** The provider of a direct request, and the choice among that provider's fields. */
 export function DirectRequestFields({ form, providerId }: { form: RequestForm; providerId: string }) {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from './PickerRow';
-import { PinSheet } from './PinSheet';
 import { useCityOfArea } from '../../hooks/useCityOfArea';
 import type { RequestControl } from '../../hooks/useRequestForm';
+import { PickerRow } from './PickerRow';
+import { PinSheet } from './PinSheet';
 
 export function PinRow({ control }: { control: RequestControl }) {
   const { t } = useTranslation();

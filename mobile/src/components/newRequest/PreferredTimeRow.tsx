@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from './PickerRow';
 import { getAdapters } from '../../adapters/registry';
 import { formatDateTime } from '../../format/time';
 import { getLatestPreferredTime } from '../../forms/requestSchema';
 import type { RequestForm } from '../../hooks/useRequestForm';
+import { PickerRow } from './PickerRow';
 
 const DEFAULT_HOURS_AHEAD = 2;
 

@@ -2,8 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { BiddingEndedNotice, getBiddingEndReason } from './BiddingEndedNotice';
-import { OwnOfferCard } from './OwnOfferCard';
 import { invalidateRequest } from '../../api/queryClient';
 import type { BidderRequest } from '../../api/schema';
 import { QueuedOffers } from '../queue/QueuedOffers';
@@ -11,6 +9,8 @@ import { RequestContent } from '../requests/RequestContent';
 import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
+import { BiddingEndedNotice, getBiddingEndReason } from './BiddingEndedNotice';
+import { OwnOfferCard } from './OwnOfferCard';
 
 /** The body of a request, for a provider whose offer has not been accepted. */
 export function BidderRequestBody({ request }: { request: BidderRequest }) {

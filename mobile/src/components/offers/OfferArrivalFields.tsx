@@ -1,13 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { OfferFieldsProps } from './OfferPriceFields';
 import { formatDuration } from '../../format/time';
 import { ARRIVAL_PRESET_MINUTES, DURATION_UNITS } from '../../forms/offerForm';
 import { PillField } from '../ui/PillField';
 import { PillGroup } from '../ui/PillGroup';
 import { Column } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
+import type { OfferFieldsProps } from './OfferPriceFields';
 
 export function OfferArrivalFields({ form }: OfferFieldsProps) {
   const { t } = useTranslation();

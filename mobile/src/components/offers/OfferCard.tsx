@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AcceptOfferSheet } from './AcceptOfferSheet';
 import type { ReceivedOffer } from '../../api/schema';
 import { formatMoney, formatMoneyRange } from '../../format/money';
 import { formatName } from '../../format/names';
@@ -28,6 +27,7 @@ import { Quote } from '../ui/Quote';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { AcceptOfferSheet } from './AcceptOfferSheet';
 
 interface OfferCardProps {
   offer: ReceivedOffer;

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { EndedOfferCard } from './EndedOfferCard';
-import { OfferCard } from './OfferCard';
-import { RoutingNotice } from './RoutingNotice';
 import { invalidateRequest } from '../../api/queryClient';
 import type { ParticipantRequest, ReceivedOffer } from '../../api/schema';
 import { useReceivedOffers } from '../../hooks/receivedOffers';
@@ -18,14 +15,25 @@ import {
 } from '../../services/offerComparison';
 import { spacing } from '../../theme/layout';
 import { RequestContent } from '../requests/RequestContent';
+import { Timeline } from '../requests/Timeline';
+import { Button } from '../ui/Button';
 import { PillGroup } from '../ui/PillGroup';
 import { QueryFallback } from '../ui/QueryFallback';
 import { bodyStyles } from '../ui/ScrollBody';
 import { SkeletonCards } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
 import { usePullToRefresh } from '../ui/usePullToRefresh';
+import { EndedOfferCard } from './EndedOfferCard';
+import { OfferCard } from './OfferCard';
+import { RoutingNotice } from './RoutingNotice';
+
+interface OfferComparisonProps {
+  request: ParticipantRequest;
+  onCancel(): void;
+}
 
 /** The body of an open request, for its customer. */
-export function OfferComparison({ request }: { request: ParticipantRequest }) {
+export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
   const { t } = useTranslation();
   const offersQuery = useReceivedOffers(request.id);
   const [criterion, setCriterion] = useState<OfferCriterion>('total');
@@ -76,7 +84,13 @@ export function OfferComparison({ request }: { request: ParticipantRequest }) {
       keyExtractor={(offer) => offer.id}
       renderItem={({ item }) => renderOffer(item)}
       ListHeaderComponent={renderHeader()}
-      ListFooterComponent={<RequestContent request={request} addressText={request.addressText} />}
+      ListFooterComponent={
+        <Column>
+          <RequestContent request={request} addressText={request.addressText} />
+          <Timeline request={request} />
+          <Button isCompact variant="danger" label={t('requests.cancel.action')} onPress={onCancel} />
+        </Column>
+      }
       refreshControl={usePullToRefresh(() => invalidateRequest(request.id))}
       contentContainerStyle={[bodyStyles.content, { gap: spacing.md }]}
     />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { OfferOutcomeTag } from './OfferOutcomeTag';
 import type { OfferResponse, RequestStatus } from '../../api/schema';
 import { formatDuration } from '../../format/time';
 import { OfferTerms } from '../requests/OfferTerms';
@@ -8,6 +7,7 @@ import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Quote } from '../ui/Quote';
 import { SectionHeader } from '../ui/SectionHeader';
+import { OfferOutcomeTag } from './OfferOutcomeTag';
 
 export function OwnOfferCard({
   offer,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OfferOutcomeTag } from './OfferOutcomeTag';
 import type { SentOffer } from '../../api/schema';
 import { formatMoney } from '../../format/money';
 import { joinWithDots } from '../../format/text';
@@ -12,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { OfferOutcomeTag } from './OfferOutcomeTag';
 
 export function SentOfferCard({ offer }: { offer: SentOffer }) {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WithdrawOfferSheet } from './WithdrawOfferSheet';
 import type { BidderRequest, RequestAction } from '../../api/schema';
 import { useHideRequest } from '../../hooks/inbox';
 import { DeclineRequestSheet } from '../inbox/DeclineRequestSheet';
 import { Button } from '../ui/Button';
+import { WithdrawOfferSheet } from './WithdrawOfferSheet';
 
 type SheetName = 'decline' | 'withdraw';
 

@@ -4,11 +4,11 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { PhotoField } from './PhotoField';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { getAdapters } from '../../adapters/registry';
 import type { PhotoItem } from '../../services/photos';
+import { PhotoField } from './PhotoField';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),

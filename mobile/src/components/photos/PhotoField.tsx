@@ -4,11 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { PhotoTile } from './PhotoTile';
-import { PhotoViewer } from './PhotoViewer';
-import { TileGrid } from './TileGrid';
-import { usePhotoPicker } from './usePhotoPicker';
-import { usePhotoUploads } from './usePhotoUploads';
 import { ApiError } from '../../api/errors';
 import type { MediaPurpose } from '../../api/schema';
 import { isolateLtr } from '../../format/text';
@@ -21,6 +16,11 @@ import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
+import { PhotoTile } from './PhotoTile';
+import { PhotoViewer } from './PhotoViewer';
+import { TileGrid } from './TileGrid';
+import { usePhotoPicker } from './usePhotoPicker';
+import { usePhotoUploads } from './usePhotoUploads';
 
 /** In a narrower window, the remove button would cover the centre of a tile. */
 const MIN_FOUR_COLUMN_WIDTH = 375;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PressableScale } from '../ui/PressableScale';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { TileGrid } from './TileGrid';
-import { PressableScale } from '../ui/PressableScale';
 
 interface PhotoGridProps {
   paths: string[];

@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Photo } from './Photo';
 import { isolateLtr } from '../../format/text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPhotoSource, type PhotoItem } from '../../services/photos';
@@ -14,6 +13,7 @@ import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
+import { Photo } from './Photo';
 
 interface PhotoTileProps {
   photo: PhotoItem;

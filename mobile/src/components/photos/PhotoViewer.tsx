@@ -9,14 +9,14 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getIndexAfterSwipe } from './paging';
-import { Photo } from './Photo';
-import { ZoomableView } from './ZoomableView';
 import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { getIndexAfterSwipe } from './paging';
+import { Photo } from './Photo';
+import { ZoomableView } from './ZoomableView';
 
 const SWIPE_ACTIVATION_DISTANCE = 12;
 

@@ -4,8 +4,6 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FavouriteButton } from './FavouriteButton';
-import { RatingLine } from './RatingLine';
 import type { ProviderCard } from '../../api/schema';
 import { formatName } from '../../format/names';
 import { getReliabilityLabels } from '../../format/reliability';
@@ -16,6 +14,8 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { FavouriteButton } from './FavouriteButton';
+import { RatingLine } from './RatingLine';
 
 interface ProviderListCardProps {
   provider: ProviderCard;

@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueueStatus } from './QueueStatus';
 import { deleteQueueItem, type QueueItemOf, sendWithoutPhotos } from '../../services/queue';
 import { isUploadFailing } from '../../services/queue/items';
 import { Button } from '../ui/Button';
@@ -10,6 +9,7 @@ import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+import { QueueStatus } from './QueueStatus';
 
 interface QueuedCardProps {
   item: QueueItemOf<'request' | 'offer'>;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { QueuedCard } from './QueuedCard';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { formatMoney, formatMoneyRange } from '../../format/money';
@@ -9,6 +8,7 @@ import type { RequestView } from '../../hooks/requests';
 import { type QueueItemOf, useQueuedItems } from '../../services/queue';
 import { DetailRow } from '../ui/DetailRow';
 import { Text } from '../ui/Text';
+import { QueuedCard } from './QueuedCard';
 
 function QueuedOffer({ item, showsRequest }: { item: QueueItemOf<'offer'>; showsRequest: boolean }) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 
-import { QueuedCard } from './QueuedCard';
 import { useQueuedItems } from '../../services/queue';
 import { FieldTitle } from '../requests/FieldTitle';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { QueuedCard } from './QueuedCard';
 
 export function QueuedRequests() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIELD_ICONS } from './fieldIcons';
 import type { ServiceField } from '../../api/schema';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { FIELD_ICONS } from './fieldIcons';
 
 /** The first row of a request's card. `children` is a tag at its end. */
 export function FieldTitle({ field, children }: { field: ServiceField; children?: ReactNode }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { OfferTerms } from './OfferTerms';
 import type { ParticipantRequest } from '../../api/schema';
 import { formatMoney } from '../../format/money';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 import { SectionHeader } from '../ui/SectionHeader';
+import { OfferTerms } from './OfferTerms';
 
 /** The offer's estimate until a price is agreed, and that price afterwards. */
 export function PriceSummary({

@@ -4,9 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FieldTitle } from './FieldTitle';
-import { StageProgress } from './StageProgress';
-import { StatusTag } from './StatusTag';
 import type { RequestSummary } from '../../api/schema';
 import { formatMoney } from '../../format/money';
 import { joinWithDots } from '../../format/text';
@@ -18,6 +15,9 @@ import { Card, CARD_PADDING } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { FieldTitle } from './FieldTitle';
+import { StageProgress } from './StageProgress';
+import { StatusTag } from './StatusTag';
 
 /** What waits for the customer, if anything. */
 function getPrompt(request: RequestSummary, t: TFunction): { title: string; action: string } | null {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldTitle } from './FieldTitle';
-import { StatusTag } from './StatusTag';
 import { formatDateTime } from '../../format/time';
 import { useLocationNames } from '../../hooks/locations';
 import type { RequestView } from '../../hooks/requests';
@@ -10,6 +8,8 @@ import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
+import { FieldTitle } from './FieldTitle';
+import { StatusTag } from './StatusTag';
 
 interface RequestContentProps {
   request: RequestView;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { isJobStage, JOB_STAGES } from './stages';
 import type { RequestStatus } from '../../api/schema';
 import { StepProgress } from '../ui/StepProgress';
+import { isJobStage, JOB_STAGES } from './stages';
 
 export function StageProgress({ status }: { status: RequestStatus }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isJobStage, JOB_STAGES } from './stages';
 import type { ParticipantRequest, RequestStatus } from '../../api/schema';
 import { formatShortDateTime } from '../../format/time';
 import { radius } from '../../theme/layout';
@@ -11,6 +10,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { isJobStage, JOB_STAGES } from './stages';
 
 type StepState = 'past' | 'current' | 'future';
 
@@ -22,13 +22,14 @@ interface Step {
 
 /** What has happened, in order, followed by the stages that remain. */
 function buildSteps({ timeline, status }: ParticipantRequest): Step[] {
-  const isActiveJob = isJobStage(status);
-  const history = timeline.filter((entry) => entry.status !== 'open');
-  const remainingStages = isActiveJob ? JOB_STAGES.slice(JOB_STAGES.indexOf(status) + 1) : [];
+  const isActive = status === 'open' || isJobStage(status);
+  const history =
+    status === 'open' ? timeline.slice(-1) : timeline.filter((entry) => entry.status !== 'open');
+  const remainingStages = isActive ? JOB_STAGES.slice(JOB_STAGES.indexOf(status) + 1) : [];
   return [
     ...history.map((entry, index): Step => ({
       ...entry,
-      state: isActiveJob && index === history.length - 1 ? 'current' : 'past',
+      state: isActive && index === history.length - 1 ? 'current' : 'past',
     })),
     ...remainingStages.map((stage): Step => ({ status: stage, state: 'future' })),
   ];

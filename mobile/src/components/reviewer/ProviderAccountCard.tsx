@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { ProviderTags } from './ProviderTags';
 import type { ProviderAccount } from '../../api/schema';
 import { joinWithDots } from '../../format/text';
 import { formatTimeAgo } from '../../format/time';
@@ -10,6 +9,7 @@ import { useLocationNames } from '../../hooks/locations';
 import { UserSummary } from '../moderation/UserSummary';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { ProviderTags } from './ProviderTags';
 
 export function ProviderAccountCard({ account }: { account: ProviderAccount }) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReinstateSheet, RejectSheet, SuspendSheet } from './DecisionSheets';
 import type { ProviderAccount } from '../../api/schema';
 import type { ProviderDecision, useProviderDecision } from '../../hooks/reviewerDecisions';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
+import { ReinstateSheet, RejectSheet, SuspendSheet } from './DecisionSheets';
 
 interface ProviderActionsProps {
   account: ProviderAccount;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SuspendSheet } from './DecisionSheets';
 import type { QueuedReport } from '../../api/schema';
 import type { ReportDecision } from '../../hooks/reviewerDecisions';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Hint } from '../ui/Hint';
 import { Row } from '../ui/Stack';
+import { SuspendSheet } from './DecisionSheets';
 
 interface ReportActionsProps {
   report: QueuedReport;

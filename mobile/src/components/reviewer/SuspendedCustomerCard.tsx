@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReinstateSheet } from './DecisionSheets';
 import type { SuspendedCustomer } from '../../api/schema';
 import { formatDate } from '../../format/time';
 import { useReinstateCustomer } from '../../hooks/reviewerDecisions';
@@ -9,6 +8,7 @@ import { UserSummary } from '../moderation/UserSummary';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Quote } from '../ui/Quote';
+import { ReinstateSheet } from './DecisionSheets';
 
 export function SuspendedCustomerCard({ customer }: { customer: SuspendedCustomer }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ReviewCard } from './ReviewCard';
 import type { PublicReview } from '../../api/schema';
 import { formatName } from '../../format/names';
 import { joinWithDots } from '../../format/text';
@@ -11,6 +10,7 @@ import { useModerationMenu } from '../moderation/useModerationMenu';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { ReviewCard } from './ReviewCard';
 
 export function PublicReviewCard({ review }: { review: PublicReview }) {
   const { t } = useTranslation();

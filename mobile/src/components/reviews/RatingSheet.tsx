@@ -3,7 +3,6 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { StarInput } from './StarInput';
 import type { ParticipantRequest } from '../../api/schema';
 import { formatName, getFirstName } from '../../format/names';
 import { isolateText } from '../../format/text';
@@ -14,6 +13,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Hint } from '../ui/Hint';
 import { Column } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
+import { StarInput } from './StarInput';
 
 export function RatingSheet({ request, onClose }: { request: ParticipantRequest; onClose(): void }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Stars } from './Stars';
 import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Stars } from './Stars';
 
 interface ReviewCardProps {
   title: string;

@@ -2,11 +2,11 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RATING_SCALE } from './Stars';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { RATING_SCALE } from './Stars';
 
 /** `value` is 0 until a star is chosen. */
 export function StarInput({ value, onChange }: { value: number; onChange(value: number): void }) {

@@ -4,10 +4,10 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup } from './SettingsGroup';
 import { openPublicPage } from '../../services/links';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { SettingsGroup } from './SettingsGroup';
 
 const PAGES = [
   { page: 'support', icon: LifeBuoy, titleKey: 'settings.support' },

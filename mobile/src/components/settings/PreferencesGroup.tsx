@@ -6,13 +6,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
-import { OptionRow } from './OptionRow';
-import { SettingsGroup } from './SettingsGroup';
 import { useLocationNames } from '../../hooks/locations';
 import { changeLanguage } from '../../services/language';
 import { usePreferencesStore } from '../../stores/preferences';
 import { useCurrentUser } from '../../stores/session';
 import { ListRow } from '../ui/ListRow';
+import { OptionRow } from './OptionRow';
+import { SettingsGroup } from './SettingsGroup';
 
 const LANGUAGES = ['ar', 'en'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;

@@ -6,9 +6,9 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup } from './SettingsGroup';
 import type { UserResponse } from '../../api/schema';
 import { ListRow } from '../ui/ListRow';
+import { SettingsGroup } from './SettingsGroup';
 
 export function ProviderGroup({ user: { id, providerStatus } }: { user: UserResponse }) {
   const { t } = useTranslation();

@@ -6,12 +6,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup } from './SettingsGroup';
 import { useUnsentCount } from '../../services/queue';
 import { signOut } from '../../services/session';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { SettingsGroup } from './SettingsGroup';
 
 function SignOutSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();

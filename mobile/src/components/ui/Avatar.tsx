@@ -1,9 +1,9 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 
+import { useColors } from '../../theme/useColors';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { useColors } from '../../theme/useColors';
 
 interface AvatarProps {
   name: string | null;

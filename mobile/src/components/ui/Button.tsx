@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
-import { Text } from './Text';
 import type { ColorName } from '../../theme/colors';
 import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
 
 const VARIANTS = {
   primary: { fill: 'accent', border: 'accent', label: 'onAccent' },

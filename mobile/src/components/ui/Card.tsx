@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PressableScale } from './PressableScale';
 import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { PressableScale } from './PressableScale';
 
 export const CARD_PADDING = 14;
 

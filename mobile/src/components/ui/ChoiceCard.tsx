@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { radius, spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { CARD_PADDING } from './Card';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-import { radius, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 interface ChoiceCardProps {
   icon: LucideIcon;

@@ -1,6 +1,6 @@
+import type { ColorName } from '../../theme/colors';
 import { Row } from './Stack';
 import { Text } from './Text';
-import type { ColorName } from '../../theme/colors';
 
 interface DetailRowProps {
   label: string;

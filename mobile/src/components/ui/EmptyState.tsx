@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme/layout';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { spacing } from '../../theme/layout';
 
 interface EmptyStateProps {
   icon: LucideIcon;

@@ -2,9 +2,9 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../i18n/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { getErrorMessage } from '../../i18n/errorMessages';
 
 export interface FailedQuery {
   error: unknown;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconProps } from './Icon';
-import { PressableScale } from './PressableScale';
-import { Text } from './Text';
 import { isolateLtr } from '../../format/text';
 import { radius, TOUCH_TARGET } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { Icon, type IconProps } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
 
 interface IconButtonProps extends IconProps {
   /** Read by screen readers. */

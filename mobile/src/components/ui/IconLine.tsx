@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '../../theme/colors';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import type { ColorName } from '../../theme/colors';
 
 interface IconLineProps {
   icon: LucideIcon;

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import { useColors } from '../../theme/useColors';
+import { Icon } from './Icon';
 
 interface IconTileProps {
   icon: LucideIcon;

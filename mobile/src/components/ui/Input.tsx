@@ -10,11 +10,11 @@ import {
   type View,
 } from 'react-native';
 
-import { FocusedFrameContext } from './FormScrollView';
-import { Row } from './Stack';
 import { radius, spacing } from '../../theme/layout';
 import { getScript, getTextStyle, MAX_FONT_SCALE } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { FocusedFrameContext } from './FormScrollView';
+import { Row } from './Stack';
 
 export interface InputProps extends TextInputProps {
   value: string;

@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 export interface ListRowProps {
   title: string;

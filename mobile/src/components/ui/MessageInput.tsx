@@ -2,11 +2,11 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TOUCH_TARGET } from '../../theme/layout';
 import { Hint } from './Hint';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 import { Row } from './Stack';
-import { TOUCH_TARGET } from '../../theme/layout';
 
 /** About five lines. Longer text scrolls inside the input. */
 const MAX_INPUT_HEIGHT = 132;

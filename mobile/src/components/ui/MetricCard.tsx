@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme/layout';
 import { Card } from './Card';
 import { Text } from './Text';
-import { spacing } from '../../theme/layout';
 
 /** Place two or three in a `Row` with align="stretch". */
 export function MetricCard({ label, value }: { label: string; value: string }) {

@@ -2,12 +2,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from './Icon';
-import { Row } from './Stack';
-import { Text } from './Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 export function OfflineBanner() {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { spacing } from '../../theme/layout';
 import { Button } from './Button';
 import { QueryFallback } from './QueryFallback';
 import { bodyStyles } from './ScrollBody';
 import { SkeletonCards } from './Skeleton';
 import { Column } from './Stack';
 import { usePullToRefresh } from './usePullToRefresh';
-import type { PagedQuery } from '../../hooks/usePagedQuery';
-import { spacing } from '../../theme/layout';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;

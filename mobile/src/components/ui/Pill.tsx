@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { radius, spacing, TOUCH_TARGET } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-import { radius, spacing, TOUCH_TARGET } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 const PILL_HEIGHT = 38;
 

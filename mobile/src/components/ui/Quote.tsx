@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from './Text';
 import { isolateText } from '../../format/text';
+import { Text } from './Text';
 
 /** Another user's words, such as a note or a reason. */
 export function Quote({ text, numberOfLines }: { text: string | null; numberOfLines?: number }) {

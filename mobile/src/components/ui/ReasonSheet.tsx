@@ -3,11 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { buildTextSchema } from '../../forms/fieldSchemas';
+import { LIMITS } from '../../forms/limits';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 import { PillGroup } from './PillGroup';
 import { TextField } from './TextField';
-import { buildTextSchema } from '../../forms/fieldSchemas';
-import { LIMITS } from '../../forms/limits';
 
 interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
   onConfirm(reason: string): void;

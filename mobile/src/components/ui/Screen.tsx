@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from './OfflineBanner';
 import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
   header: ReactNode;

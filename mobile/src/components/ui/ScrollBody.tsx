@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing, type SpacingName } from '../../theme/layout';
 import { FormScrollView } from './FormScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
-import { spacing, type SpacingName } from '../../theme/layout';
 
 interface ScrollBodyProps {
   children: ReactNode;

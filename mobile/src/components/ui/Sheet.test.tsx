@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
 
-import { ReasonSheet } from './ReasonSheet';
-import { Text } from './Text';
 import { renderScreen } from '../../../test/renderScreen';
 import { fillField, pressButton } from '../../../test/screenActions';
+import { ReasonSheet } from './ReasonSheet';
+import { Text } from './Text';
 
 const onClose = jest.fn();
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -8,14 +8,14 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetStore } from '../../stores/sheets';
+import { radius, spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { DiscardPrompt } from './DiscardPrompt';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { useSheetStore } from '../../stores/sheets';
-import { radius, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 const ENTER_DURATION_MS = 220;
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { Card } from './Card';
-import { Column, Row } from './Stack';
 import { radius } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { Card } from './Card';
+import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 800;
 

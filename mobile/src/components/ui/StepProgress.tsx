@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from './Stack';
 import { radius } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
+import { Row } from './Stack';
 
 interface StepProgressProps {
   /** Read by screen readers. */

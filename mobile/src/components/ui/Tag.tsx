@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { radius, spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { radius, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 

@@ -1,11 +1,11 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { countCharacters, isolateLtr } from '../../format/text';
 import { Hint } from './Hint';
 import { Input, type InputProps } from './Input';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { countCharacters, isolateLtr } from '../../format/text';
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   InputProps,

@@ -7,11 +7,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { radius, spacing } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { radius, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
 
 function ToastCard({
   icon,

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FavouritesScreen } from './FavouritesScreen';
-import { HomeScreen } from './HomeScreen';
-import { ProviderListScreen } from './ProviderListScreen';
-import { ProviderProfileScreen } from './ProviderProfileScreen';
 import { buildProviderSummary, buildUser } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigationRef';
+import { FavouritesScreen } from './FavouritesScreen';
+import { HomeScreen } from './HomeScreen';
+import { ProviderListScreen } from './ProviderListScreen';
+import { ProviderProfileScreen } from './ProviderProfileScreen';
 
 function buildProfile(overrides = {}) {
   const details = {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { AssistantScreen } from './AssistantScreen';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigationRef';
+import { AssistantScreen } from './AssistantScreen';
 
 const UNAVAILABLE = 'Assistant unavailable — choose a field yourself';
 const SUGGESTION = {

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { CustomerRequestScreen } from './CustomerRequestScreen';
 import { buildJob, buildReceivedOffer, buildRequest, CREATED_AT } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/screenActions';
+import { CustomerRequestScreen } from './CustomerRequestScreen';
 
 const PENDING_PRICE = {
   id: 'change-1',
@@ -33,6 +33,19 @@ test("offers the city's providers when nobody was notified", async () => {
   renderRequest(buildRequest({ notifiedCount: 0 }));
 
   expect(await screen.findByRole('button', { name: "Browse the city's providers" })).toBeOnTheScreen();
+});
+
+test('cancels an open request that has offers without asking for a reason', async () => {
+  renderRequest(buildRequest({ offerCount: 1 }), [buildReceivedOffer()]);
+  fakeApi.stubRoute(
+    'POST /requests/request-1/cancel',
+    buildRequest({ status: 'cancelled', cancelledBy: 'customer' }),
+  );
+
+  await pressButton('Cancel request');
+  await pressButton('Yes, cancel');
+
+  expect(await screen.findByText('You cancelled this request')).toBeOnTheScreen();
 });
 
 test('explains a withdrawn offer in place', async () => {

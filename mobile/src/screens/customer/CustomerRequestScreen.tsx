@@ -36,7 +36,7 @@ function getOverline({ field, status, description, expiresAt }: ParticipantReque
 
 function LoadedRequest({ request }: { request: ParticipantRequest }) {
   const { t } = useTranslation();
-  const { footer, menuItems, sheet } = useCustomerActions(request);
+  const { footer, openCancelSheet, menuItems, sheet } = useCustomerActions(request);
   const providerId = request.provider?.id ?? request.targetProviderId;
   // A deleted account has no name, and can be neither reported nor blocked.
   const name = request.provider ? request.provider.displayName : request.targetProviderName;
@@ -55,7 +55,7 @@ function LoadedRequest({ request }: { request: ParticipantRequest }) {
       footer={footer}
     >
       {request.status === 'open' ? (
-        <OfferComparison request={request} />
+        <OfferComparison request={request} onCancel={openCancelSheet} />
       ) : (
         <CustomerJobBody request={request} />
       )}

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MyRequestsScreen } from './MyRequestsScreen';
 import { buildRequestSummary } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { MyRequestsScreen } from './MyRequestsScreen';
 
 test('shows skeletons while the list loads', async () => {
   fakeApi.stubRoute('GET /requests', buildPage([]));

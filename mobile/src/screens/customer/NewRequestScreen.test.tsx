@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { useEffect } from 'react';
 
-import { NewRequestScreen } from './NewRequestScreen';
 import { buildProviderSummary, buildUser } from '../../../test/builders';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -18,6 +17,7 @@ import type { DateTimePickerProps, PinMapProps } from '../../adapters/types';
 import { ApiError } from '../../api/errors';
 import { navigationRef } from '../../navigation/navigationRef';
 import { enqueueRequest } from '../../services/queue';
+import { NewRequestScreen } from './NewRequestScreen';
 
 jest.mock('../../services/queue', () => ({ enqueueRequest: jest.fn() }));
 jest.mock('expo-location', () => ({

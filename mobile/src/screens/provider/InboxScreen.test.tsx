@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { InboxScreen } from './InboxScreen';
 import { buildProviderUser, buildUser } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { buildBidderRequest, buildInboxItem, buildProviderAccount } from '../../../test/providerBuilders';
@@ -8,6 +7,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/screenActions';
 import type { InboxItem, ProviderAccount, UserResponse } from '../../api/schema';
 import { useSessionStore } from '../../stores/session';
+import { InboxScreen } from './InboxScreen';
 
 function renderInbox(
   items: InboxItem[],

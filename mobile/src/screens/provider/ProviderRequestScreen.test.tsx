@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ProviderRequestScreen } from './ProviderRequestScreen';
 import { buildJob, buildOffer, buildProviderUser, CREATED_AT } from '../../../test/builders';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildBidderRequest } from '../../../test/providerBuilders';
@@ -8,6 +7,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { fillField, pressButton } from '../../../test/screenActions';
 import { invalidateRequest } from '../../api/queryClient';
 import type { RequestView } from '../../hooks/requests';
+import { ProviderRequestScreen } from './ProviderRequestScreen';
 
 const STAGE_ROUTE = 'POST /requests/request-1/stage';
 const INSPECTING_JOB = buildJob({

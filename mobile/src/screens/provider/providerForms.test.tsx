@@ -1,9 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { OfferFormScreen } from './OfferFormScreen';
-import { ProviderApplicationScreen } from './ProviderApplicationScreen';
-import { ProviderProfileEditScreen } from './ProviderProfileEditScreen';
 import { buildOffer, buildProviderUser } from '../../../test/builders';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildBidderRequest, buildProviderAccount } from '../../../test/providerBuilders';
@@ -13,6 +10,9 @@ import { invalidateRequest } from '../../api/queryClient';
 import { buildApplicationValues } from '../../forms/providerForm';
 import { navigationRef } from '../../navigation/navigationRef';
 import { saveApplicationDraft } from '../../stores/applicationDraft';
+import { OfferFormScreen } from './OfferFormScreen';
+import { ProviderApplicationScreen } from './ProviderApplicationScreen';
+import { ProviderProfileEditScreen } from './ProviderProfileEditScreen';
 
 const APPLICANT = buildProviderUser({ providerStatus: null });
 

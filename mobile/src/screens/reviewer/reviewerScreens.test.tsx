@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildUser, CREATED_AT } from '../../../test/builders';
+import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { buildApplication, buildQueuedReport } from '../../../test/reviewerBuilders';
+import { pressButton } from '../../../test/screenActions';
 import { ApplicationsScreen } from './ApplicationsScreen';
 import { AuditLogScreen } from './AuditLogScreen';
 import { ReviewerProviderScreen } from './ReviewerProviderScreen';
 import { ReviewerProvidersScreen } from './ReviewerProvidersScreen';
 import { ReviewerReportScreen } from './ReviewerReportScreen';
 import { SuspendedCustomersScreen } from './SuspendedCustomersScreen';
-import { buildUser, CREATED_AT } from '../../../test/builders';
-import { buildPage, fakeApi } from '../../../test/fakeApi';
-import { renderScreen } from '../../../test/renderScreen';
-import { buildApplication, buildQueuedReport } from '../../../test/reviewerBuilders';
-import { pressButton } from '../../../test/screenActions';
 
 const user = buildUser({ id: 'reviewer-1', role: 'reviewer' });
 const PROVIDER_PATH = '/reviewer/providers/provider-1';

@@ -1,10 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { AccountScreen } from './AccountScreen';
-import { BlockedUsersScreen } from './BlockedUsersScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { EditAccountScreen } from './EditAccountScreen';
 import { buildProviderUser, buildUser, CREATED_AT, REQUEST_BASE } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -12,6 +8,10 @@ import { pressButton } from '../../../test/screenActions';
 import { enqueueFavourite } from '../../services/queue';
 import { usePreferencesStore } from '../../stores/preferences';
 import { useSessionStore } from '../../stores/session';
+import { AccountScreen } from './AccountScreen';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { EditAccountScreen } from './EditAccountScreen';
 
 describe('the account tab', () => {
   test('offers a guest sign-in and no account actions', async () => {

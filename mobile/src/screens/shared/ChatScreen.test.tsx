@@ -2,13 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ChatScreen } from './ChatScreen';
 import { buildJob, buildRequest, buildUser } from '../../../test/builders';
 import { buildMessage, buildThread, THREAD_KEY } from '../../../test/chatBuilders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import type { MessageResponse, ThreadResponse } from '../../api/schema';
 import { ChatButton } from '../../components/chat/ChatButton';
+import { ChatScreen } from './ChatScreen';
 
 const MESSAGES_PATH = '/requests/request-1/messages';
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { NotificationsScreen } from './NotificationsScreen';
 import { buildNotification, NOTIFICATION_SETTINGS, THREAD_KEY } from '../../../test/chatBuilders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -8,6 +7,7 @@ import type { NotificationResponse } from '../../api/schema';
 import { en } from '../../i18n/en';
 import { navigationRef } from '../../navigation/navigationRef';
 import { NotificationSettingsScreen } from '../settings/NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
 
 function openList(...notifications: NotificationResponse[]) {
   fakeApi.stubRoute('GET /notifications', buildPage(notifications));

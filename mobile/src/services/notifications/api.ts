@@ -1,9 +1,9 @@
 import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 
-import { notificationKeys } from './queryKeys';
 import { callApi } from '../../api/client';
 import type { NotificationResponse, PageNotificationResponse, UnreadCount } from '../../api/schema';
 import { patchQueryData } from '../realtime/queryRefresh';
+import { notificationKeys } from './queryKeys';
 
 export const settingsQuery = queryOptions({
   queryKey: notificationKeys.settings,

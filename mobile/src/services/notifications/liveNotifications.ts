@@ -1,7 +1,3 @@
-import { settingsQuery } from './api';
-import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
-import { notificationKeys } from './queryKeys';
-import { getNotificationDetail, getNotificationTitle } from './text';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { NotificationResponse } from '../../api/schema';
@@ -10,6 +6,10 @@ import { socketClient } from '../realtime';
 import { refreshRequestAndChats, refreshRequestLists } from '../realtime/cacheUpdates';
 import { scheduleRefresh } from '../realtime/queryRefresh';
 import { showToast } from '../toasts';
+import { settingsQuery } from './api';
+import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
+import { notificationKeys } from './queryKeys';
+import { getNotificationDetail, getNotificationTitle } from './text';
 
 function refreshAccount(): void {
   scheduleRefresh(queryKeys.me);

@@ -1,12 +1,12 @@
 import { StackActions } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 
-import { markNotificationRead, markNotificationsRead } from './api';
-import { notificationKeys } from './queryKeys';
 import { queryClient } from '../../api/queryClient';
 import type { NotificationResponse, UnreadCount } from '../../api/schema';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { RootRoutes } from '../../navigation/routes';
+import { markNotificationRead, markNotificationsRead } from './api';
+import { notificationKeys } from './queryKeys';
 
 /** The params of the current route, if it is `routeName` and the app is in the foreground. */
 function getVisibleParams<Name extends 'Request' | 'Chat'>(routeName: Name): RootRoutes[Name] | undefined {

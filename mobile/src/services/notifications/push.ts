@@ -1,10 +1,10 @@
-import { fetchNotifications } from './api';
-import { refreshNotifiedData } from './liveNotifications';
-import { openNotification } from './navigation';
 import type { PushGateway, PushMessage } from '../../adapters/types';
 import { callApi } from '../../api/client';
 import { navigationRef } from '../../navigation/navigationRef';
 import { socketClient } from '../realtime';
+import { fetchNotifications } from './api';
+import { refreshNotifiedData } from './liveNotifications';
+import { openNotification } from './navigation';
 
 /** Falls back to the list for a notification that is not on its first page. */
 async function openPushedNotification(notificationId: string): Promise<void> {

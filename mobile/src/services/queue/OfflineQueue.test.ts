@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
+import { ApiError } from '../../api/errors';
 import type { NewQueueItem, QueueItem } from './items';
 import { OfflineQueue, type QueueHandlers } from './OfflineQueue';
 import { readStoredItems } from './storage';
-import { ApiError } from '../../api/errors';
 
 const USER_ID = 'customer-1';
 const NETWORK_ERROR = new ApiError(0, 'network_error', 'timeout');

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { getPartitionKey, type NewQueueItem, type QueueItem } from './items';
-import { deleteStoredItem, readStoredItems, storeItem } from './storage';
 import { ApiError } from '../../api/errors';
 import type { PhotoItem } from '../photos';
+import { getPartitionKey, type NewQueueItem, type QueueItem } from './items';
+import { deleteStoredItem, readStoredItems, storeItem } from './storage';
 
 export interface QueueHandlers {
   uploadPhoto(photo: PhotoItem, item: QueueItem): Promise<string>;

@@ -1,10 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { applyResponse, refreshAfterRejection, sendItem } from './delivery';
-import type { QueueItem } from './items';
-import { OfflineQueue } from './OfflineQueue';
-import { deleteStoredItems } from './storage';
 import type { ApiError } from '../../api/errors';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -13,6 +9,10 @@ import { getSignedInUserId, useSessionStore } from '../../stores/session';
 import { getRetryDelayMs } from '../backoff';
 import { deletePhotoFiles, uploadPhoto } from '../photos';
 import { showToast } from '../toasts';
+import { applyResponse, refreshAfterRejection, sendItem } from './delivery';
+import type { QueueItem } from './items';
+import { OfflineQueue } from './OfflineQueue';
+import { deleteStoredItems } from './storage';
 
 export type Outcome = { status: 'sent'; data: unknown } | { status: 'queued' } | { error: ApiError };
 

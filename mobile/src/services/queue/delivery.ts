@@ -1,4 +1,3 @@
-import type { QueueItem, QueueItemOf } from './items';
 import { callApi } from '../../api/client';
 import { invalidateRequest, invalidateRequestLists, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
@@ -7,6 +6,7 @@ import type { RequestView } from '../../hooks/requests';
 import { explainMasking } from '../contactMasking';
 import { socketClient } from '../realtime';
 import { addMessageToCache } from '../realtime/cacheUpdates';
+import type { QueueItem, QueueItemOf } from './items';
 
 function getPhotoPaths(item: QueueItem): string[] {
   return item.photos.flatMap((photo) => photo.path ?? []);

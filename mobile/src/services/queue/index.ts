@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 
-import { flushQueue, getActiveQueue, type Outcome, outcomeListeners } from './activeQueue';
-import type { NewQueueItem, QueueItem, QueueItemKind, QueueItemOf } from './items';
 import type { OfferInput, OfferResponse, ParticipantRequest, RequestInput } from '../../api/schema';
 import { useQueueStore } from '../../stores/queue';
 import { deletePhotoFiles, type PhotoItem } from '../photos';
+import { flushQueue, getActiveQueue, type Outcome, outcomeListeners } from './activeQueue';
+import type { NewQueueItem, QueueItem, QueueItemKind, QueueItemOf } from './items';
 
 export type { QueueItem, QueueItemOf } from './items';
 type EnqueueResult<Data> = { status: 'sent'; data: Data } | { status: 'queued' };

@@ -2,9 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { enqueueFavourite, enqueueMessage, enqueueOffer, enqueueRequest, getQueueItem } from '.';
-import { startQueue } from './activeQueue';
-import { readStoredItems } from './storage';
 import { buildRequest, buildUser } from '../../../test/builders';
 import { buildMessage, THREAD_KEY } from '../../../test/chatBuilders';
 import { fakeApi } from '../../../test/fakeApi';
@@ -16,6 +13,9 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { useSessionStore } from '../../stores/session';
 import { changeLanguage } from '../language';
 import { signOut } from '../session';
+import { startQueue } from './activeQueue';
+import { readStoredItems } from './storage';
+import { enqueueFavourite, enqueueMessage, enqueueOffer, enqueueRequest, getQueueItem } from '.';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => undefined) }));
 

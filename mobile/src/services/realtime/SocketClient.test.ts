@@ -1,8 +1,8 @@
-import { SocketClient } from './SocketClient';
-import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from './SocketConnection';
 import { THREAD_KEY } from '../../../test/chatBuilders';
 import { FakeSocketServer } from '../../../test/FakeSocketServer';
 import { ApiError } from '../../api/errors';
+import { SocketClient } from './SocketClient';
+import { HEARTBEAT_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from './SocketConnection';
 
 const FIRST_RETRY_MS = 1000;
 const MESSAGE = { ...THREAD_KEY, id: 'message-1', text: 'Hello' };

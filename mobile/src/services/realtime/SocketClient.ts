@@ -1,5 +1,3 @@
-import { type ChannelHandlers, RequestChannel } from './RequestChannel';
-import { SocketConnection } from './SocketConnection';
 import { ApiError } from '../../api/errors';
 import type {
   ErrorFrame,
@@ -8,6 +6,8 @@ import type {
   SendMessageFrame,
   ServerFrame,
 } from '../../api/schema';
+import { type ChannelHandlers, RequestChannel } from './RequestChannel';
+import { SocketConnection } from './SocketConnection';
 
 const CHANNEL_PREFIX = 'request:';
 

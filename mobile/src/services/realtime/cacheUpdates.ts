@@ -1,10 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-import { patchQueryData, scheduleRefresh } from './queryRefresh';
-import type { RequestEvent } from './RequestChannel';
 import { queryKeys, REQUEST_LIST_KEYS } from '../../api/queryKeys';
 import type { MessageResponse, PageMessageResponse, ThreadResponse } from '../../api/schema';
 import { useSessionStore } from '../../stores/session';
+import { patchQueryData, scheduleRefresh } from './queryRefresh';
+import type { RequestEvent } from './RequestChannel';
 
 export function refreshRequestLists(): void {
   for (const queryKey of REQUEST_LIST_KEYS) scheduleRefresh(queryKey);

@@ -1,10 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { applyEvent, refreshRequestAndChats } from './cacheUpdates';
-import { type SessionHandlers, SocketClient } from './SocketClient';
 import { buildApiUrl, callApi } from '../../api/client';
 import { MAX_PAGE_SIZE } from '../../api/pagination';
 import { expireToken } from '../../stores/session';
+import { applyEvent, refreshRequestAndChats } from './cacheUpdates';
+import { type SessionHandlers, SocketClient } from './SocketClient';
 
 export const socketClient = new SocketClient({
   fetchEvents: (requestId, since) => {
