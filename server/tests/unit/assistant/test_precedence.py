@@ -46,6 +46,26 @@ def test_source_of_a_hazard_outweighs_the_activity():
     assert get_field("I was mopping and the socket sparked") == "electric"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("I smell gas in the kitchen", "plumbing"), ("طلعت نار من مفتاح الصالون", "electric")],
+)
+def test_hazard_with_a_weak_term_gets_a_field(text, expected):
+    assert get_field(text) == expected
+
+
+@pytest.mark.parametrize("text", ["inta bot?", "بتقبلو فيزا", "eza ebni bdo shway"])
+def test_everyday_word_does_not_match_a_similar_term(text):
+    assert get_field(text) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("بدي خزانة خشب تغطي الطبلون", "carpentry"), ("بدي قفص للمكيف", "metalwork")]
+)
+def test_housing_outweighs_the_appliance_inside_it(text, expected):
+    assert get_field(text) == expected
+
+
 def test_weak_term_is_enough_as_the_first_word():
     assert get_field("الكنب عليه شوكلاتة") == "cleaning"
 
