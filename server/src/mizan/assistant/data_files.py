@@ -5,12 +5,13 @@ import tomllib
 from importlib.resources import files
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, RootModel
+from pydantic import BaseModel, BeforeValidator, ConfigDict
 
 from mizan.assistant.words import normalize_spelling, split_words
 from mizan.models.enums import Locale, ServiceField
 
 TERM_SEPARATOR = re.compile(r"[,،\n]")
+PAIR_PRECEDENCE = "plumbing carpentry metalwork hvac general cleaning painting unrelated supplies electric"
 
 Term = tuple[str, ...]
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -127,8 +128,8 @@ class IntentFile(DataModel):
     neutral: Terms
 
 
-class FieldPairFile(RootModel[dict[ServiceField | Literal["unrelated"], list[FieldPair]]]):
-    pass
+class FieldPairFile(DataModel):
+    pairs: list[FieldPair]
 
 
 class LanguageFile(DataModel):
@@ -140,9 +141,9 @@ class LanguageFile(DataModel):
 VOCABULARIES = {field: read_data_file(f"vocabulary/{field}", VocabularyFile) for field in ServiceField}
 UNRELATED_VOCABULARY = read_data_file("vocabulary/unrelated", VocabularyFile)
 FIELD_PAIRS = [
-    (None if name == "unrelated" else name, pair)
-    for name, pairs in read_data_file("pairs", FieldPairFile).root.items()
-    for pair in pairs
+    (None if name == "unrelated" else ServiceField(name), pair)
+    for name in PAIR_PRECEDENCE.split()
+    for pair in read_data_file(f"pairs/{name}", FieldPairFile).pairs
 ]
 FIELD_QUESTIONS = {field: read_data_file(f"questions/{field}", FieldQuestionFile) for field in ServiceField}
 COMMON_QUESTIONS = read_data_file("questions/common", CommonQuestionFile)

@@ -1,4 +1,4 @@
-"""Finds the terms of each field's vocabulary, and the pairs of data/pairs.toml."""
+"""Finds the terms of each field's vocabulary, and the pairs of data/pairs/."""
 
 from mizan.assistant.context import Context
 from mizan.assistant.data_files import FIELD_PAIRS, UNRELATED_VOCABULARY, VOCABULARIES
