@@ -9,8 +9,9 @@ import { playSuccessHaptic } from '../services/haptics';
 import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
 
 /** Reads every page, because a comparison over some of the offers would mislead. */
-export function useReceivedOffers(requestId: string) {
+export function useReceivedOffers(requestId: string, { enabled = true } = {}) {
   return useQuery({
+    enabled,
     queryKey: queryKeys.requestOffers(requestId),
     queryFn: () =>
       fetchAllPages((query) =>

@@ -92,6 +92,7 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
         </Column>
       }
       refreshControl={usePullToRefresh(() => invalidateRequest(request.id))}
+      style={bodyStyles.viewport}
       contentContainerStyle={[bodyStyles.content, { gap: spacing.md }]}
     />
   );

@@ -15,13 +15,13 @@ const INPUT_BOTTOM_MARGIN = 32;
 /** `Input` calls it with its frame when it gains focus or grows, and with null when it loses focus. */
 export const FocusedFrameContext = createContext<((frame: View | null) => void) | null>(null);
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface FormScrollViewProps extends Pick<ScrollViewProps, 'refreshControl' | 'style'> {
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;
 }
 
 /** Keeps the focused input visible when the keyboard shrinks the viewport. iOS does not, for multiline text. */
-export function FormScrollView({ children, contentStyle, refreshControl }: FormScrollViewProps) {
+export function FormScrollView({ children, contentStyle, refreshControl, style }: FormScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focusedFrame = useRef<View>(null);
@@ -44,6 +44,7 @@ export function FormScrollView({ children, contentStyle, refreshControl }: FormS
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      style={style}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onLayout={handleLayout}

@@ -67,6 +67,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
+      style={bodyStyles.viewport}
       contentContainerStyle={[bodyStyles.content, hasGap && { gap: spacing.md }]}
     />
   );

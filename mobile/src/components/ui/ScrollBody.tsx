@@ -15,6 +15,7 @@ export function ScrollBody({ children, gap = 'md', onRefresh }: ScrollBodyProps)
   return (
     <FormScrollView
       refreshControl={usePullToRefresh(onRefresh)}
+      style={bodyStyles.viewport}
       contentStyle={[bodyStyles.content, { gap: spacing[gap] }]}
     >
       {children}
@@ -23,5 +24,6 @@ export function ScrollBody({ children, gap = 'md', onRefresh }: ScrollBodyProps)
 }
 
 export const bodyStyles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: spacing.xl },
 });

@@ -41,6 +41,7 @@ function FavouriteList() {
       )}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       refreshControl={usePullToRefresh(query.refetch)}
+      style={bodyStyles.viewport}
       contentContainerStyle={[bodyStyles.content, { gap: spacing.md }]}
     />
   );

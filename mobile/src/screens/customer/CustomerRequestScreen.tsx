@@ -13,6 +13,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { joinWithDots } from '../../format/text';
 import { formatApproximateDuration } from '../../format/time';
+import { useReceivedOffers } from '../../hooks/receivedOffers';
 import { useRequest } from '../../hooks/requests';
 
 function getTitle(
@@ -68,6 +69,8 @@ function LoadedRequest({ request }: { request: ParticipantRequest }) {
 export function CustomerRequestScreen({ requestId }: { requestId: string }) {
   const { t } = useTranslation();
   const query = useRequest(requestId);
+  // Loading the offers beside the request saves a round trip on a slow link.
+  useReceivedOffers(requestId, { enabled: query.data === undefined });
   if (query.data?.view !== 'participant')
     return <QueryFallbackScreen title={t('requests.content.title')} query={query} />;
   return <LoadedRequest request={query.data} />;
