@@ -13,7 +13,7 @@ from mizan.models.enums import ServiceField
 
 MIN_STRENGTH = 2.5
 LENIENT_MIN_STRENGTH = 1.5
-# A long text on any topic contains some terms by chance, so it needs more of them.
+# A long text on any topic contains some terms by chance, so it needs more, unless its title has one.
 MIN_STRENGTH_PER_TOKEN = 0.04
 # Just under 2, so that a related topic (school) loses to an object (socket).
 UNRELATED_FACTOR_WITHOUT_INTENT = 1.9
@@ -21,6 +21,7 @@ UNRELATED_FACTOR_WITHOUT_INTENT = 1.9
 HAZARD_FIXTURE_FACTOR = 2.5
 MAX_JOB_DISTANCE = 3
 JOB_INTENTS = ("request", "labour", "fault")
+SPECIFIC_SECTIONS = ("trades", "decisive", "main_objects", "materials", "objects")
 
 
 def find_section_indexes(matches: list[FieldMatch], *sections: str) -> set[int]:
@@ -37,12 +38,19 @@ def states_job(matches: list[FieldMatch], job_indexes: set[int], context: Contex
     if 0 in find_section_indexes(matches, "decisive", "main_objects"):
         return True
     topics = [start for start, _, labels in matches for field, _ in labels if field is None]
-    specific = find_section_indexes(matches, "trades", "decisive", "main_objects", "materials", "objects")
+    specific = find_section_indexes(matches, *SPECIFIC_SECTIONS)
     terms = (specific | find_section_indexes(matches, "related")) - context.rejected
     return any(
         index in specific or all(context.has_separator(index, topic) for topic in topics)
         for index, job_index in find_index_pairs(terms, job_indexes, MAX_JOB_DISTANCE)
         if index != job_index or index in specific
+    )
+
+
+def has_subject_in_title(matches: list[FieldMatch], context: Context) -> bool:
+    """Return whether a long text has a title that contains a term of `SPECIFIC_SECTIONS`."""
+    return context.title_length is not None and any(
+        map(context.is_in_opening, find_section_indexes(matches, *SPECIFIC_SECTIONS))
     )
 
 
@@ -95,14 +103,16 @@ def classify_tokens(
         factor_by_field[None] = 0
     elif not has_intent and not symptom_indexes:
         factor_by_field[None] = UNRELATED_FACTOR_WITHOUT_INTENT
-    if is_hazard:
+    has_subject = has_subject_in_title(open_matches, context)
+    if is_hazard and not has_subject:
         factor_by_field |= dict.fromkeys(FIXTURE_FIELDS, HAZARD_FIXTURE_FACTOR)
 
     evidence = collect_evidence(open_matches, tokens, context, factor_by_field)
     if is_purchase(intents, evidence, bool(symptom_indexes)):
         return [ServiceField.SUPPLIES]
 
-    min_strength = calculate_min_strength(open_matches, len(tokens), has_intent)
+    token_count = context.opening_length if has_subject else len(tokens)
+    min_strength = calculate_min_strength(open_matches, token_count, has_intent)
     fields = select_best_fields(evidence, min_strength, context)
     if not fields and not intents.isdisjoint(("fault", "request", "question")):
         # The fault has returned after a repair: "the tap was fixed, but it broke again".

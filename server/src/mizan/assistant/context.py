@@ -30,8 +30,12 @@ class Context:
     superseded: set[int] = field(default_factory=set)
     separators: set[int] = field(default_factory=set)
 
+    @property
+    def opening_length(self) -> int:
+        return self.title_length or OPENING_LENGTH
+
     def is_in_opening(self, index: int) -> bool:
-        return index < (self.title_length or OPENING_LENGTH)
+        return index < self.opening_length
 
     def is_negated(self, index: int) -> bool:
         return index in self.absent or index in self.rejected

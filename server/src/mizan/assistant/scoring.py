@@ -23,6 +23,8 @@ ABSENCE_FACTOR = 0.5
 SUPERSEDED_FACTOR = 0.5
 LOCATION_FACTOR = 0.375
 BODY_FACTOR = 0.25
+# A term this many tokens after the opening counts half of BODY_FACTOR.
+BODY_HALVING_DISTANCE = 60
 CIRCUMSTANCE_FACTOR = 0.25
 
 
@@ -42,7 +44,8 @@ def is_cancelled(section: str, index: int, context: Context) -> bool:
 
 
 def calculate_discount(index: int, context: Context) -> float:
-    factor = 1 if context.is_in_opening(index) else BODY_FACTOR
+    body_offset = index - context.opening_length
+    factor = 1 if body_offset < 0 else BODY_FACTOR / (1 + body_offset / BODY_HALVING_DISTANCE)
     if index in context.circumstances:
         factor *= CIRCUMSTANCE_FACTOR
     elif index in context.locations:
