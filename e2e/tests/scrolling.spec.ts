@@ -21,10 +21,10 @@ test('a list scrolls to the rows below the screen', async ({ openApp }) => {
 
 test('Home scrolls to the content below the screen', async ({ openApp }) => {
   const app = await openApp(await signIn('layla'));
-  const secondRequest = app.page.getByRole('progressbar', { name: 'Job progress' }).first();
-  await expect(secondRequest).toBeAttached();
+  const jobProgress = app.page.getByRole('progressbar', { name: 'Job progress' }).first();
+  await expect(jobProgress).toBeAttached();
 
   await scrollDown(app);
 
-  await expect(secondRequest).toBeInViewport();
+  await expect(jobProgress).toBeInViewport();
 });

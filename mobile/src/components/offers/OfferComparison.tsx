@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { invalidateRequest } from '../../api/queryClient';
@@ -13,16 +12,14 @@ import {
   selectLatestOffers,
   sortOffers,
 } from '../../services/offerComparison';
-import { spacing } from '../../theme/layout';
 import { RequestContent } from '../requests/RequestContent';
 import { Timeline } from '../requests/Timeline';
 import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
 import { PillGroup } from '../ui/PillGroup';
 import { QueryFallback } from '../ui/QueryFallback';
-import { bodyStyles } from '../ui/ScrollBody';
 import { SkeletonCards } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
-import { usePullToRefresh } from '../ui/usePullToRefresh';
 import { EndedOfferCard } from './EndedOfferCard';
 import { OfferCard } from './OfferCard';
 import { RoutingNotice } from './RoutingNotice';
@@ -79,9 +76,8 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
   };
 
   return (
-    <FlatList
+    <CardList
       data={[...pendingOffers, ...endedOffers]}
-      keyExtractor={(offer) => offer.id}
       renderItem={({ item }) => renderOffer(item)}
       ListHeaderComponent={renderHeader()}
       ListFooterComponent={
@@ -91,9 +87,7 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
           <Button isCompact variant="danger" label={t('requests.cancel.action')} onPress={onCancel} />
         </Column>
       }
-      refreshControl={usePullToRefresh(() => invalidateRequest(request.id))}
-      style={bodyStyles.viewport}
-      contentContainerStyle={[bodyStyles.content, { gap: spacing.md }]}
+      onRefresh={() => invalidateRequest(request.id)}
     />
   );
 }

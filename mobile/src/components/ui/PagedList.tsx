@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import type { PagedQuery } from '../../hooks/usePagedQuery';
-import { spacing } from '../../theme/layout';
 import { Button } from './Button';
+import { CardList } from './CardList';
 import { QueryFallback } from './QueryFallback';
-import { bodyStyles } from './ScrollBody';
 import { SkeletonCards } from './Skeleton';
 import { Column } from './Stack';
-import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -28,17 +25,7 @@ interface PagedListProps<Item> {
 
 /** A virtualised list with its loading, error and empty states, pagination and pull to refresh. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const {
-    query,
-    renderItem,
-    empty,
-    items = query.data,
-    header,
-    footer,
-    skeleton,
-    hasGap = true,
-    onRefresh,
-  } = props;
+  const { query, renderItem, empty, items = query.data, header, footer, skeleton, hasGap, onRefresh } = props;
   const { t } = useTranslation();
   const loadNextPage = () => void query.fetchNextPage();
   const hasFooter = Boolean(footer) || query.isFetchingNextPage || query.isFetchNextPageError;
@@ -52,9 +39,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     </Column>
   );
   return (
-    <FlatList
+    <CardList
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header ? <Column>{header}</Column> : null}
       ListEmptyComponent={
@@ -64,11 +50,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={
         query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadNextPage : null
       }
-      refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
-      windowSize={9}
-      keyboardShouldPersistTaps="handled"
-      style={bodyStyles.viewport}
-      contentContainerStyle={[bodyStyles.content, hasGap && { gap: spacing.md }]}
+      onRefresh={onRefresh ?? query.refetch}
+      hasGap={hasGap}
     />
   );
 }
