@@ -63,6 +63,20 @@ test('a 401 returns to Sign-in', async ({ openApp }) => {
   await expect(app.getText('Your session has ended')).toBeVisible();
 });
 
+test('Sign-in stays after a restart until the user leaves it', async ({ openApp }) => {
+  const customer = await createCustomer();
+  await customer.post('/auth/sign-out');
+  const app = await openApp(customer);
+  await expect(app.getButton('Continue with Google')).toBeVisible();
+
+  await app.page.reload();
+  await app.goBack();
+  await expect(app.getButton('New request')).toBeVisible();
+  await app.page.reload();
+
+  await expect(app.getButton('New request')).toBeVisible();
+});
+
 test.describe('on a phone set to English', () => {
   test.use({ locale: 'en-US' });
 

@@ -33,6 +33,17 @@ test.each(['{"state":', '{"state":{"user":7,"language":"xx","location":1},"versi
   },
 );
 
+test('a session that expired before a restart returns to Sign-in', async () => {
+  await AsyncStorage.setItem(
+    'mizan.session',
+    JSON.stringify({ state: { user: null, isExpired: true }, version: 1 }),
+  );
+
+  launchApp();
+
+  expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+});
+
 test('an app below the minimum version asks for an update', async () => {
   fakeApi.stubRoute('GET /health', { status: 'ok', minimumAppVersion: '1.10.0' });
 

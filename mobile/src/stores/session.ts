@@ -9,13 +9,14 @@ interface SessionState {
   /** Stored by the token storage adapter, never in AsyncStorage. */
   token: string | null;
   user: UserResponse | null;
-  /** True from a 401 until the next sign-in. */
+  /** True from a 401 until the user leaves Sign-in, also across a restart. */
   isExpired: boolean;
 }
 
 const userIdentitySchema = z.object({ id: z.string(), isOnboarded: z.boolean() });
 const storedSessionSchema = z.object({
   user: z.custom<UserResponse>((value) => userIdentitySchema.safeParse(value).success).nullable(),
+  isExpired: z.boolean().default(false),
 });
 
 export const useSessionStore = create<SessionState>()(
@@ -35,6 +36,10 @@ export function getSignedInUserId(): string {
   const { user } = useSessionStore.getState();
   if (!user) throw new Error('getSignedInUserId was called without a signed-in user');
   return user.id;
+}
+
+export function dismissExpiry(): void {
+  useSessionStore.setState({ isExpired: false });
 }
 
 /** A reviewer needs no phone or area. Anyone else can only browse until onboarding is complete. */

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/errors';
@@ -17,10 +18,12 @@ import { Text } from '../../components/ui/Text';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { continueSignIn } from '../../navigation/signInFlow';
 import { signIn } from '../../services/session';
+import { dismissExpiry } from '../../stores/session';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn, meta: { showsOwnError: true } });
+  useEffect(() => dismissExpiry, []);
   const startSignIn = () => mutate(undefined, { onSuccess: (user) => user && continueSignIn(user) });
   return (
     <Screen
