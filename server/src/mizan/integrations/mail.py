@@ -60,6 +60,6 @@ class SmtpEmailSender:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except aiosmtplib.SMTPRecipientsRefused as error:
-            if all(refusal.code >= 500 for refusal in error.recipients):
+            if all(recipient.code >= 500 for recipient in error.recipients):
                 raise RecipientRejectedError(f"the recipient of email id={email.id} is refused") from None
             raise

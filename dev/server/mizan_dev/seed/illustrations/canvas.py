@@ -38,7 +38,7 @@ PALETTES = [
 ]
 
 
-def scale(*values: float) -> list[float]:
+def scale_coordinates(*values: float) -> list[float]:
     return [value * SCALE for value in values]
 
 
@@ -50,16 +50,18 @@ class Canvas:
         self.draw_box(0, FLOOR_Y, WIDTH, HEIGHT - FLOOR_Y, self.floor)
 
     def draw_box(self, x: float, y: float, width: float, height: float, colour: str, radius: int = 0) -> None:
-        self.pen.rounded_rectangle(scale(x, y, x + width, y + height), radius * SCALE, colour)
+        self.pen.rounded_rectangle(scale_coordinates(x, y, x + width, y + height), radius * SCALE, colour)
 
     def draw_circle(self, x: float, y: float, radius: float, colour: str) -> None:
-        self.pen.ellipse(scale(x - radius, y - radius, x + radius, y + radius), colour)
+        self.pen.ellipse(scale_coordinates(x - radius, y - radius, x + radius, y + radius), colour)
 
     def draw_polygon(self, colour: str, *points: Point) -> None:
-        self.pen.polygon([value for point in points for value in scale(*point)], colour)
+        self.pen.polygon([value for point in points for value in scale_coordinates(*point)], colour)
 
     def draw_line(self, colour: str, width: int, *points: Point) -> None:
-        self.pen.line([value for point in points for value in scale(*point)], colour, width * SCALE)
+        self.pen.line(
+            [value for point in points for value in scale_coordinates(*point)], colour, width * SCALE
+        )
         for x, y in points:
             self.draw_circle(x, y, width / 2, colour)
 
