@@ -14,13 +14,13 @@ export interface FailedQuery {
   refetch(): Promise<unknown>;
 }
 
-export function ErrorState({ query }: { query: FailedQuery }) {
+export function ErrorState({ query, title }: { query: FailedQuery; title?: string }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={query.isPaused ? WifiOff : CloudAlert}
       tone="neutral"
-      title={t('common.loadFailed')}
+      title={title ?? t('common.loadFailed')}
       message={query.isPaused ? t('errors.network_error') : getErrorMessage(query.error)}
     >
       <Button

@@ -17,6 +17,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   skeleton?: ReactNode;
+  /** Names what failed to load. */
+  errorTitle?: string;
   /** Rows that draw their own separator have no gap. */
   hasGap?: boolean;
   /** Replaces `query.refetch`, when the header shows other queries. */
@@ -24,8 +26,18 @@ interface PagedListProps<Item> {
 }
 
 /** A virtualised list with its loading, error and empty states, pagination and pull to refresh. */
-export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, empty, items = query.data, header, footer, skeleton, hasGap, onRefresh } = props;
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  items = query.data,
+  header,
+  footer,
+  skeleton,
+  errorTitle,
+  hasGap,
+  onRefresh,
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
   const loadNextPage = () => void query.fetchNextPage();
   const hasFooter = Boolean(footer) || query.isFetchingNextPage || query.isFetchNextPageError;
@@ -44,7 +56,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header ? <Column>{header}</Column> : null}
       ListEmptyComponent={
-        <Column grows>{query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}</Column>
+        <Column grows>
+          {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />}
+        </Column>
       }
       ListFooterComponent={hasFooter ? footerContent : null}
       onEndReached={

@@ -6,9 +6,11 @@ import { SkeletonCards } from './Skeleton';
 interface QueryFallbackProps {
   query: FailedQuery;
   skeleton?: ReactNode;
+  /** Names what failed to load. */
+  errorTitle?: string;
 }
 
 /** What to show while a query has no data: its skeleton, or its error with Retry. */
-export function QueryFallback({ query, skeleton = <SkeletonCards /> }: QueryFallbackProps) {
-  return query.error || query.isPaused ? <ErrorState query={query} /> : skeleton;
+export function QueryFallback({ query, skeleton = <SkeletonCards />, errorTitle }: QueryFallbackProps) {
+  return query.error || query.isPaused ? <ErrorState query={query} title={errorTitle} /> : skeleton;
 }

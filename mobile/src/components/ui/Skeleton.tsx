@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ComponentProps, Fragment, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
@@ -6,9 +6,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 import { radius } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 800;
+const FORM_INPUT_HEIGHTS = [52, 52, 120, 52];
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -29,11 +31,16 @@ export function Skeleton({ width = '100%', height = 14 }: SkeletonProps) {
   );
 }
 
+/** Announces the placeholders in it as one loading indicator. */
+export function SkeletonGroup(props: ComponentProps<typeof Column>) {
+  const { t } = useTranslation();
+  return <Column accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
+
 /** Placeholders in the shape of the cards that most screens show. */
 export function SkeletonCards({ count = 4 }: { count?: number }) {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
@@ -47,6 +54,40 @@ export function SkeletonCards({ count = 4 }: { count?: number }) {
           <Skeleton width="70%" />
         </Card>
       ))}
-    </Column>
+    </SkeletonGroup>
+  );
+}
+
+/** Placeholders in the shape of list rows: an icon, a title and a description. */
+export function SkeletonRows({ count = 6 }: { count?: number }) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <Fragment key={index}>
+          <Row gap="md">
+            <Skeleton width={40} height={40} />
+            <Column gap="sm" grows>
+              <Skeleton width="55%" />
+              <Skeleton width="80%" height={10} />
+            </Column>
+          </Row>
+          <Divider />
+        </Fragment>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** Placeholders in the shape of labelled inputs. */
+export function SkeletonForm() {
+  return (
+    <SkeletonGroup gap="page">
+      {FORM_INPUT_HEIGHTS.map((height, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="30%" height={10} />
+          <Skeleton height={height} />
+        </Column>
+      ))}
+    </SkeletonGroup>
   );
 }
