@@ -1,14 +1,8 @@
-from datetime import datetime, timedelta
-
 import pytest
 
 from mizan.models import Event
 from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import STAGES
-
-
-async def get_arrival_time(job):
-    return datetime.fromisoformat((await job.customer.get_json(job.path))["expectedArrivalAt"])
 
 
 async def test_timeline_lists_every_stage_in_order(factory):
@@ -107,37 +101,3 @@ async def test_allowed_actions_follow_status_and_role(factory, status, customer_
 
     assert set((await job.customer.get_json(job.path))["allowedActions"]) == customer_actions
     assert set((await job.provider.get_json(job.path))["allowedActions"]) == provider_actions
-
-
-async def test_delay_postpones_the_arrival_time(factory):
-    job = await factory.create_job("on_the_way")
-    arrival_time = await get_arrival_time(job)
-
-    await job.provider.post_json(f"{job.path}/delay", minutes=30, reason="checkpoint")
-
-    assert await get_arrival_time(job) == arrival_time + timedelta(minutes=30)
-
-
-async def test_customer_sees_the_delay_reason(factory):
-    job = await factory.create_job("on_the_way")
-
-    await job.provider.post_json(f"{job.path}/delay", minutes=30, reason="road_closed")
-
-    assert (await job.customer.get_json(job.path))["delayReason"] == "road_closed"
-
-
-async def test_delay_of_an_overdue_provider_counts_from_now(factory, clock):
-    job = await factory.create_job("on_the_way")
-    clock.advance(hours=3)
-
-    await job.provider.post_json(f"{job.path}/delay", minutes=30, reason="traffic")
-
-    assert await get_arrival_time(job) > clock.time + timedelta(minutes=29)
-
-
-async def test_delay_cannot_be_announced_after_arrival(factory):
-    job = await factory.create_job("inspecting")
-
-    response = await job.provider.post(f"{job.path}/delay", json={"minutes": 30, "reason": "traffic"})
-
-    assert get_error(response) == (409, "action_not_allowed")

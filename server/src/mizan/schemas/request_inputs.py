@@ -53,6 +53,9 @@ class DeclineInput(InputSchema):
 
 
 class DelayInput(InputSchema):
+    """minutes is added to previousArrivalAt, which defaults to the request's expectedArrivalAt."""
+
     id: UUID = Field(default_factory=uuid4)
     minutes: int = Field(ge=5, le=1440)
     reason: DelayReason
+    previous_arrival_at: AwareDatetime | None = None

@@ -3,16 +3,14 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, ValidationError
-from mizan.models import Event
-from mizan.models.enums import EventType, RequestStatus
+from mizan.models.enums import RequestStatus
 from mizan.models.notification import NotificationType
-from mizan.schemas.request_inputs import DelayInput, StageInput
+from mizan.schemas.request_inputs import StageInput
 from mizan.schemas.request_views import RequestAction
-from mizan.services.events import change_status, record_event
+from mizan.services.events import change_status
 from mizan.services.locks import lock_visible_request
 from mizan.services.notifications import notify_customer
 from mizan.services.prices import get_first_price, set_first_price
@@ -63,23 +61,3 @@ async def advance_stage(
         request.reminder_at = now + FIRST_REMINDER_DELAY
     change_status(session, request, body.status, now)
     await notify_customer(session, request, STAGE_NOTIFICATIONS[body.status], provider_id, now)
-
-
-async def announce_delay(
-    session: AsyncSession, request_id: UUID, provider_id: UUID, body: DelayInput, now: datetime
-) -> None:
-    locked = await lock_visible_request(session, request_id, provider_id, now)
-    locked.require_accepted_provider()
-    is_stored = exists().where(
-        Event.request_id == request_id, Event.type == EventType.DELAY, Event.subject_id == body.id
-    )
-    if await session.scalar(select(is_stored)):
-        return
-    locked.require_action(RequestAction.ANNOUNCE_DELAY)
-    request = locked.request
-    request.expected_arrival_at = max(request.expected_arrival_at or now, now) + timedelta(
-        minutes=body.minutes
-    )
-    request.delay_reason = body.reason
-    record_event(session, request, EventType.DELAY, subject_id=body.id, provider_id=provider_id, now=now)
-    await notify_customer(session, request, NotificationType.PROVIDER_DELAYED, provider_id, now)

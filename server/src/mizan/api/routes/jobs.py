@@ -7,7 +7,7 @@ from mizan.models.enums import PriceChangeStatus
 from mizan.schemas.base import ReasonInput
 from mizan.schemas.request_inputs import DelayInput, PriceChangeInput, StageInput
 from mizan.schemas.request_views import RequestView
-from mizan.services import completion, prices, stages
+from mizan.services import completion, delays, prices, stages
 from mizan.services.request_detail import get_request_view
 
 router = APIRouter(tags=["jobs"])
@@ -25,7 +25,7 @@ async def advance_stage(
 async def announce_delay(
     request_id: UUID, body: DelayInput, user: CurrentUser, session: WriteSession, now: Now
 ) -> RequestView:
-    await stages.announce_delay(session, request_id, user.id, body, now)
+    await delays.announce_delay(session, request_id, user.id, body, now)
     return await get_request_view(session, request_id, user.id, now)
 
 
