@@ -68,6 +68,12 @@ class PriceChangeStatus(StrEnum):
     SUPERSEDED = auto()
 
 
+class MessageStatus(StrEnum):
+    """The status of a message event that reports a change. The event of a new message has none."""
+
+    HIDDEN = auto()
+
+
 class DelayReason(StrEnum):
     CHECKPOINT = auto()
     ROAD_CLOSED = auto()

@@ -92,7 +92,7 @@ class NotificationFrame(OutputSchema):
 
 
 class EventFrame(OutputSchema):
-    """message is set when type is `message`."""
+    """message is set for a new message: type is `message` and event.status is null."""
 
     type: EventType
     event: EventResponse

@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode
 from mizan.models import Message, Provider, Review
-from mizan.models.enums import RequestStatus, Role
+from mizan.models.enums import EventType, MessageStatus, RequestStatus, Role
 from mizan.models.moderation import ReportSubject
 from mizan.models.notification import NotificationType
 from mizan.services.cancellation import end_open_request
+from mizan.services.events import record_event
 from mizan.services.locks import lock_request
 from mizan.services.notifications import notify_customer
 from mizan.services.provider_applications import replace_portfolio
@@ -52,7 +53,15 @@ async def hide_message(session: AsyncSession, message_id: UUID, now: datetime) -
     message = await session.get_one(Message, message_id)
     request = await lock_request(session, message.request_id)
     message.is_hidden = True
-    request.updated_at = now
+    record_event(
+        session,
+        request,
+        EventType.MESSAGE,
+        subject_id=message.id,
+        provider_id=message.provider_id,
+        status=MessageStatus.HIDDEN,
+        now=now,
+    )
 
 
 HIDE_BY_SUBJECT = {
