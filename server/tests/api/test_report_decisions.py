@@ -1,4 +1,5 @@
 import asyncio
+from operator import attrgetter
 
 import pytest
 
@@ -9,6 +10,7 @@ from tests.support.moderation import (
     create_review,
     send_message,
 )
+from tests.support.races import race_on_request
 
 
 async def get_rating(guest, provider):
@@ -52,6 +54,26 @@ async def test_hidden_message_loses_its_text(factory, reviewer):
 
     (item,) = await job.customer.get_items(f"{job.path}/messages", providerId=job.provider.id)
     assert (item["text"], item["isHidden"]) == (None, True)
+
+
+async def test_hiding_a_message_records_an_event_for_its_thread(factory, reviewer):
+    job = await factory.create_job()
+    message = await send_message(job, job.provider, text="An insult")
+
+    await reviewer.post_json(f"{await create_report(job.customer, 'message', message['id'])}/hide")
+
+    (event,) = await job.customer.get_items(f"{job.path}/events", since=message["sentAt"])
+    assert (event["type"], event["status"], event["subjectId"]) == ("message", "hidden", message["id"])
+
+
+async def test_competing_provider_gets_no_event_for_a_hidden_message(factory, provider, reviewer):
+    job = await factory.create_job("open")
+    await factory.create_offer(provider, job.id)
+    message = await send_message(job, job.provider, text="An insult")
+
+    await reviewer.post_json(f"{await create_report(job.customer, 'message', message['id'])}/hide")
+
+    assert await provider.get_items(f"{job.path}/events", since=message["sentAt"]) == []
 
 
 async def test_hidden_profile_loses_bio_and_portfolio(customer, provider, reviewer):
@@ -166,3 +188,21 @@ async def test_suspension_resolves_every_report_on_the_item(factory, customer, p
     )
 
     assert await reviewer.get_items("/reviewer/reports") == []
+
+
+@pytest.mark.parametrize("reported_index", [0, 1], ids=["lower_request_id", "higher_request_id"])
+@pytest.mark.parametrize("status", ["open", "closed"])
+async def test_suspension_over_a_message_does_not_deadlock_with_an_account_deletion(
+    factory, customer, provider, reviewer, reported_index, status
+):
+    jobs = [await factory.create_job("open", customer, provider) for _ in range(2)]
+    job = sorted(jobs, key=attrgetter("id"))[reported_index]
+    message = await send_message(job, provider, text="An insult")
+    report_path = await create_report(customer, "message", message["id"])
+    if status == "closed":
+        await factory.advance_job(job, status)
+    suspension = reviewer.post(f"{report_path}/suspend", json={"reason": "Abuse"})
+
+    responses = await race_on_request(factory.database, job, suspension, customer.delete("/me"))
+
+    assert get_status_codes(responses) == [200, 204]

@@ -1,16 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, NotFoundError
 from mizan.core.sql import has_value
-from mizan.models import Report, User
+from mizan.models import Message, Report, User
 from mizan.models.moderation import AuditAction, ReportStatus, ReportSubject
 from mizan.services.audit_log import StaffContext, record_staff_action
+from mizan.services.bulk_requests import lock_requests
 from mizan.services.content_hiding import HIDE_BY_SUBJECT
-from mizan.services.suspensions import lock_target, suspend_user
+from mizan.services.suspensions import lock_target, select_affected_requests, suspend_user
 
 
 async def get_open_report(session: AsyncSession, report_id: UUID) -> Report:
@@ -66,6 +67,10 @@ async def suspend_reported_user(
 ) -> Report:
     """Also hide the reported item, since a resolved report takes no second decision."""
     report, user = await lock_report(session, report_id)
+    if report.subject_type is ReportSubject.MESSAGE:
+        # Hiding and suspension each lock requests. Locking both sets in one statement keeps the id order.
+        message_request_id = select(Message.request_id).where(Message.id == report.subject_id)
+        await lock_requests(session, union(message_request_id, select_affected_requests(user.id)))
     # The suspension itself hides a profile, and keeps its content for a reinstatement.
     if report.subject_type is not ReportSubject.PROFILE:
         await HIDE_BY_SUBJECT[report.subject_type](session, report.subject_id, staff.now)

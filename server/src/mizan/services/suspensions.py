@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import CompoundSelect, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.errors import ConflictError, ErrorCode, NotFoundError
@@ -29,9 +29,9 @@ async def lock_target(session: AsyncSession, user_id: UUID, role: Role | None = 
     return user
 
 
-async def suspend_provider_work(session: AsyncSession, provider_id: UUID, now: datetime) -> None:
-    """Withdraw the pending offers, and notify the customers with a direct request or an active job."""
-    request_ids = union(
+def select_affected_requests(provider_id: UUID) -> CompoundSelect[UUID]:
+    """Select the ids of the requests that the provider's suspension locks."""
+    return union(
         select_requests_with_pending_offer(provider_id),
         select(ServiceRequest.id).where(
             ServiceRequest.target_provider_id == provider_id,
@@ -42,9 +42,12 @@ async def suspend_provider_work(session: AsyncSession, provider_id: UUID, now: d
             ServiceRequest.provider_id == provider_id, has_value(ServiceRequest.status, *JOB_STATUSES)
         ),
     )
-    for request in await lock_requests(
-        session, request_ids, has_value(ServiceRequest.status, *ACTIVE_STATUSES)
-    ):
+
+
+async def suspend_provider_work(session: AsyncSession, provider_id: UUID, now: datetime) -> None:
+    """Withdraw the pending offers, and notify the customers with a direct request or an active job."""
+    is_active = has_value(ServiceRequest.status, *ACTIVE_STATUSES)
+    for request in await lock_requests(session, select_affected_requests(provider_id), is_active):
         await withdraw_pending_offer(session, request, provider_id, now)
         if provider_id in (request.provider_id, request.target_provider_id):
             await notify_customer(session, request, NotificationType.PROVIDER_SUSPENDED, provider_id, now)
