@@ -1,7 +1,7 @@
 import asyncio
 
 from tests.support.assertions import get_invalid_fields, get_status_codes
-from tests.support.factories import ADDRESS, DESCRIPTION
+from tests.support.factories import ADDRESS, DESCRIPTION, UNKNOWN_ID
 from tests.support.moderation import (
     create_report,
     create_review,
@@ -74,3 +74,30 @@ async def test_queue_shows_a_reviews_stars_and_comment(factory, provider, review
     (report,) = await reviewer.get_items("/reviewer/reports")
 
     assert (report["content"]["stars"], report["content"]["text"]) == (1, "An insult")
+
+
+async def test_open_report_reads_as_it_does_in_the_queue(customer, provider, reviewer):
+    report_path = await create_report(customer, "profile", provider.id)
+
+    assert [await reviewer.get_json(report_path)] == await reviewer.get_items("/reviewer/reports")
+
+
+async def test_resolved_report_shows_its_decision_without_the_item(factory, reviewer):
+    job = await factory.create_job()
+    message = await send_message(job, job.provider, text="A private message")
+    report_path = await create_report(job.customer, "message", message["id"])
+    await reviewer.post_json(f"{report_path}/dismiss")
+
+    report = await reviewer.get_json(report_path)
+
+    assert (report["status"], report["content"]) == ("dismissed", None)
+
+
+async def test_unknown_report_is_not_found(reviewer):
+    assert (await reviewer.get(f"/reviewer/reports/{UNKNOWN_ID}")).status_code == 404
+
+
+async def test_reporter_cannot_read_the_report(customer, provider):
+    report_path = await create_report(customer, "profile", provider.id)
+
+    assert (await customer.get(report_path)).status_code == 403

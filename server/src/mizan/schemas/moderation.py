@@ -44,7 +44,7 @@ class ReportedContent(OutputSchema):
 
 
 class QueuedReport(ReportResponse):
-    """content is null for a customer's profile, which has nothing to hide."""
+    """content is null for a resolved report, and for a customer's profile, which has nothing to hide."""
 
     reported_user: ReportedUser
     content: ReportedContent | None

@@ -1,12 +1,14 @@
-"""The open reports, each with the reported item and nothing else of its request or thread."""
+"""Reads of reports. An open report shows the reported item, and nothing else of its request or thread."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import JSON, ScalarSelect, SQLColumnExpression, case, func, select, type_coerce
+from sqlalchemy import JSON, ScalarSelect, SQLColumnExpression, bindparam, case, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import array
 
 from mizan.core.database import Executor
-from mizan.core.pagination import PageRequest, build_page
+from mizan.core.errors import NotFoundError
+from mizan.core.pagination import PageRequest, build_page, get_row_dicts
 from mizan.core.queue_pagination import get_queue_parameters, order_oldest_first
 from mizan.core.sql import build_json_object, has_value, label_columns
 from mizan.models import Message, Provider, Report, Review, ServiceRequest, User
@@ -35,25 +37,31 @@ CONTENT_BY_SUBJECT = {
     ),
 }
 
-SELECT_OPEN_REPORTS = order_oldest_first(
-    select(
-        *label_columns(
-            **map_columns(Report.id, Report.subject_type, Report.subject_id, Report.reason, Report.note),
-            **map_columns(Report.status, Report.created_at),
-            reported_user=build_json_object(
-                **map_columns(User.id, User.display_name, User.role),
-                is_suspended=User.suspended_at.is_not(None),
-            ),
-            content=type_coerce(case(CONTENT_BY_SUBJECT, value=Report.subject_type), JSON),
-        )
+IS_OPEN = has_value(Report.status, ReportStatus.OPEN)
+CONTENT = case((IS_OPEN, case(CONTENT_BY_SUBJECT, value=Report.subject_type)))
+
+SELECT_REPORTS = select(
+    *label_columns(
+        **map_columns(Report.id, Report.subject_type, Report.subject_id, Report.reason, Report.note),
+        **map_columns(Report.status, Report.created_at),
+        reported_user=build_json_object(
+            **map_columns(User.id, User.display_name, User.role),
+            is_suspended=User.suspended_at.is_not(None),
+        ),
+        content=type_coerce(CONTENT, JSON),
     )
-    .join_from(Report, User, User.id == Report.reported_user_id)
-    .where(has_value(Report.status, ReportStatus.OPEN)),
-    Report.created_at,
-    Report.id,
-)
+).join_from(Report, User, User.id == Report.reported_user_id)
+SELECT_OPEN_REPORTS = order_oldest_first(SELECT_REPORTS.where(IS_OPEN), Report.created_at, Report.id)
+SELECT_REPORT = SELECT_REPORTS.where(Report.id == bindparam("report_id"))
 
 
 async def list_open_reports(executor: Executor, page: PageRequest) -> Page[QueuedReport]:
     result = await executor.execute(SELECT_OPEN_REPORTS, get_queue_parameters(page))
     return Page[QueuedReport].model_validate(build_page(result, page))
+
+
+async def get_report(executor: Executor, report_id: UUID) -> QueuedReport:
+    rows = get_row_dicts(await executor.execute(SELECT_REPORT, {"report_id": report_id}))
+    if not rows:
+        raise NotFoundError("report_id", report_id)
+    return QueuedReport.model_validate(rows[0])

@@ -80,6 +80,11 @@ async def list_open_reports(database: ReadDatabase, page: PageQuery) -> Page[Que
     return await report_queue.list_open_reports(database, page)
 
 
+@router.get("/reports/{report_id}")
+async def get_report(report_id: UUID, database: ReadDatabase) -> QueuedReport:
+    return await report_queue.get_report(database, report_id)
+
+
 @router.post("/reports/{report_id}/dismiss")
 async def dismiss_report(report_id: UUID, staff: Staff, session: WriteSession) -> ReportResponse:
     return ReportResponse.model_validate(await report_decisions.dismiss_report(session, report_id, staff))
