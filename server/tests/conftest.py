@@ -1,6 +1,5 @@
 import asyncio
 from dataclasses import replace
-from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport
@@ -14,9 +13,9 @@ from mizan.integrations.adapters import Adapters
 from mizan.integrations.rate_limiter import RateLimiter
 from mizan.main import create_app
 from mizan.models import Base
-from mizan_dev.databases import create_database, drop_database, replace_database_name
 from mizan_dev.fakes import FakeTokenVerifier
 from tests.support.clock import FakeClock
+from tests.support.databases import create_temporary_database
 from tests.support.factories import Factory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -32,11 +31,9 @@ DELETE_ALL_ROWS = text(
 @pytest.fixture(scope="session")
 async def database_url():
     """A database of this test process alone, built by the migrations."""
-    url = replace_database_name(DatabaseSettings().database_url, f"mizan_test_{uuid4().hex}")
-    await create_database(url)
-    await asyncio.to_thread(migrate_database, DatabaseSettings(database_url=url))
-    yield url
-    await drop_database(url)
+    async with create_temporary_database() as url:
+        await asyncio.to_thread(migrate_database, DatabaseSettings(database_url=url))
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,5 @@
 import asyncio
 from itertools import pairwise, product
-from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport
@@ -13,26 +12,24 @@ from mizan.integrations.adapters import Adapters
 from mizan.main import create_app
 from mizan.models import Event, Notification, Provider, User
 from mizan.models.enums import RequestStatus, ServiceField
-from mizan_dev.databases import create_database, drop_database, replace_database_name
 from mizan_dev.fakes import FakeTokenVerifier
 from mizan_dev.seed import seed_database
 from tests.support.assertions import count_rows
+from tests.support.databases import create_temporary_database
 from tests.support.factories import AREA, Factory
 from tests.support.recounts import find_miscounted_providers
 
 
 @pytest.fixture(scope="module")
-async def settings(shared_app, database_url, tmp_path_factory):
+async def settings(shared_app, tmp_path_factory):
     """The settings of a seeded database, which the tests of this module only read."""
-    url = replace_database_name(database_url, f"mizan_test_{uuid4().hex}")
-    seeded_settings = shared_app.state.context.settings.model_copy(
-        update={"database_url": url, "media_directory": tmp_path_factory.mktemp("seed")}
-    )
-    await create_database(url)
-    await asyncio.to_thread(migrate_database, seeded_settings)
-    await seed_database(seeded_settings)
-    yield seeded_settings
-    await drop_database(url)
+    async with create_temporary_database() as url:
+        seeded_settings = shared_app.state.context.settings.model_copy(
+            update={"database_url": url, "media_directory": tmp_path_factory.mktemp("seed")}
+        )
+        await asyncio.to_thread(migrate_database, seeded_settings)
+        await seed_database(seeded_settings)
+        yield seeded_settings
 
 
 @pytest.fixture

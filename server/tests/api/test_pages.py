@@ -4,6 +4,7 @@ import pytest
 
 from mizan.services.application_decisions import IDENTITY_PHOTO_RETENTION
 from mizan.services.attachments import UNATTACHED_LIFETIME
+from mizan.services.retention import NOTIFICATION_RETENTION
 from mizan.services.sessions import SESSION_LIFETIME
 from mizan.services.visibility import CONTACT_RETENTION
 
@@ -40,5 +41,11 @@ async def test_operator_name_stays_text(app, guest):
 async def test_privacy_policy_states_the_retention_periods_that_the_server_applies(guest, lang):
     html = (await guest.get("/privacy", params={"lang": lang})).text
 
-    periods = [CONTACT_RETENTION, IDENTITY_PHOTO_RETENTION, UNATTACHED_LIFETIME, SESSION_LIFETIME]
+    periods = [
+        CONTACT_RETENTION,
+        IDENTITY_PHOTO_RETENTION,
+        UNATTACHED_LIFETIME,
+        SESSION_LIFETIME,
+        NOTIFICATION_RETENTION,
+    ]
     assert re.findall(r"(\d+) (?:days|أيام|يوماً)", html) == [str(period.days) for period in periods]

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from mizan.models.base import Base, PrimaryKey
 
@@ -66,7 +66,7 @@ class Notification(Base):
     type: Mapped[NotificationType]
     request_id: Mapped[UUID | None]
     actor_id: Mapped[UUID | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
     # Each deadline is cleared when a timer has processed it.
     email_due_at: Mapped[datetime | None]

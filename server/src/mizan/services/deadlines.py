@@ -5,14 +5,13 @@ SKIP LOCKED lets every API process run them at once: a row goes to one process, 
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.sql import NOW, has_value
-from mizan.models import ServiceRequest, UserSession
+from mizan.models import ServiceRequest
 from mizan.models.enums import RequestStatus
 from mizan.models.notification import NotificationType
-from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
 from mizan.services.cancellation import end_open_request
 from mizan.services.notifications import notify_customer
 from mizan.services.stages import SECOND_REMINDER_DELAY
@@ -34,12 +33,6 @@ CLAIM_EXPIRED = claim_requests(
 )
 CLAIM_UNANSWERED = claim_requests(ServiceRequest.direct_notice_at <= NOW)
 CLAIM_UNCONFIRMED = claim_requests(ServiceRequest.reminder_at <= NOW)
-CLAIM_EXPIRED_SESSIONS = (
-    select(UserSession)
-    .where(UserSession.expires_at <= NOW)
-    .limit(BATCH_SIZE)
-    .with_for_update(skip_locked=True)
-)
 
 
 async def expire_requests(session: AsyncSession, now: datetime) -> int:
@@ -70,13 +63,3 @@ async def send_due_reminders(session: AsyncSession, now: datetime) -> int:
             session, request, NotificationType.CONFIRMATION_REMINDER, request.provider_id, now
         )
     return len(requests)
-
-
-async def delete_expired_sessions(session: AsyncSession, now: datetime) -> int:
-    expired = (await session.scalars(CLAIM_EXPIRED_SESSIONS, {"now": now})).all()
-    if expired:
-        await session.execute(delete(UserSession).where(UserSession.id.in_([item.id for item in expired])))
-        queue_broadcasts(
-            session, *(SessionsRevoked(user_id=item.user_id, session_id=item.id) for item in expired)
-        )
-    return len(expired)

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mizan.context import AppContext
 from mizan.core.metrics import TIMER_FAILURES
 from mizan.integrations.media_storage import MediaStorage
-from mizan.services import deadlines
+from mizan.services import deadlines, retention
 from mizan.services.deliveries import enqueue_due_deliveries
 from mizan.services.delivery_scheduling import schedule_emails, schedule_pushes
 from mizan.services.media_cleanup import delete_due_media
@@ -45,16 +45,23 @@ async def process_media(context: AppContext) -> None:
     await delete_due_media(context.database, storage, context.adapters.clock.get_time())
 
 
+async def process_old_notifications(context: AppContext) -> None:
+    """One batch per run, so that a backlog does not delay the other timers."""
+    async with context.database.begin_transaction() as session:
+        await retention.delete_old_notifications(session, context.adapters.clock.get_time())
+
+
 # In this order, one run takes a deadline all the way to the delivery queue.
 TIMERS: dict[str, Timer] = {
     "expiry": partial(process_batches, deadlines.expire_requests),
     "direct_notices": partial(process_batches, deadlines.send_direct_notices),
     "reminders": partial(process_batches, deadlines.send_due_reminders),
-    "sessions": partial(process_batches, deadlines.delete_expired_sessions),
+    "sessions": partial(process_batches, retention.delete_expired_sessions),
     "pushes": process_pushes,
     "emails": partial(process_batches, schedule_emails),
     "deliveries": process_deliveries,
     "media": process_media,
+    "old_notifications": process_old_notifications,
 }
 
 

@@ -35,6 +35,8 @@
   <dd>Deleted after 7 days.</dd>
   <dt>Sign-in and push token</dt>
   <dd>Until you sign out, and at most 90 days.</dd>
+  <dt>Notifications</dt>
+  <dd>Deleted after 180 days.</dd>
   <dt>Everything else</dt>
   <dd>Until you <a href="account-deletion?lang=en">delete your account</a>. That page lists what remains afterwards.</dd>
 </dl>
