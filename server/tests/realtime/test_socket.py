@@ -1,6 +1,7 @@
 from uuid import UUID, uuid4
 
 import pytest
+from fastapi import WebSocket
 
 from mizan.core.request_limits import WRITE_LIMIT
 from tests.support.sockets import open_socket, wait_until
@@ -38,6 +39,23 @@ async def test_sign_out_closes_only_the_sockets_of_that_session(connect, factory
     assert await socket.get_close_code() == 4401
     await other_socket.send_frame("ping")
     assert await other_socket.receive_frame("pong")
+
+
+async def test_sign_out_during_the_handshake_closes_the_socket(connect, customer, monkeypatch):
+    earlier_socket = await connect(customer)
+    accept = WebSocket.accept
+
+    async def sign_out_and_accept(websocket, subprotocol):
+        await customer.post("/auth/sign-out")
+        # The earlier socket closes when the revocation has been dispatched.
+        await earlier_socket.get_close_code()
+        await accept(websocket, subprotocol)
+
+    monkeypatch.setattr(WebSocket, "accept", sign_out_and_accept)
+
+    socket = await connect(customer)
+
+    assert await socket.get_close_code() == 4401
 
 
 async def test_message_is_acknowledged_and_reaches_the_counterpart(connect, factory):
