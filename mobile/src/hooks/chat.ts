@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { callApi } from '../api/client';
@@ -12,13 +12,23 @@ import { buildRequestParams } from './requests';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 
-/** All threads of a request share one query. `data` is null if the provider has no thread. */
-export function useThread(requestId: string, providerId: string) {
+function buildThreadsQuery(requestId: string) {
   const params = buildRequestParams(requestId);
-  return useQuery({
+  return queryOptions({
     queryKey: queryKeys.requestThreads(requestId),
     queryFn: async () =>
       (await callApi((api) => api.GET('/requests/{request_id}/threads', { params }))).items,
+  });
+}
+
+export function useThreads(requestId: string) {
+  return useQuery(buildThreadsQuery(requestId));
+}
+
+/** `data` is null if the provider has no thread. */
+export function useThread(requestId: string, providerId: string) {
+  return useQuery({
+    ...buildThreadsQuery(requestId),
     select: (threads) => threads.find((thread) => thread.providerId === providerId) ?? null,
   });
 }

@@ -76,6 +76,16 @@ export function useProviderDecision(providerId: string) {
   );
 }
 
+export function useReport(reportId: string) {
+  const params = { path: { report_id: reportId } };
+  return useQuery({
+    queryKey: [...queryKeys.reviewer, 'report', reportId],
+    queryFn: () => callApi((api) => api.GET('/reviewer/reports/{report_id}', { params })),
+    // Another reviewer can decide the report at any time.
+    staleTime: 0,
+  });
+}
+
 export function useReportDecision(reportId: string) {
   const params = { path: { report_id: reportId } };
   return useDecision(
