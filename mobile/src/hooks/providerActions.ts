@@ -1,9 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { callApi } from '../api/client';
 import { invalidateRequest, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
-import type { DelayInput, PriceChangeInput, ReviewResponse, StageInput } from '../api/schema';
+import type {
+  DelayInput,
+  ParticipantRequest,
+  PriceChangeInput,
+  ReviewResponse,
+  StageInput,
+} from '../api/schema';
 import { explainMasking } from '../services/contactMasking';
 import { playSuccessHaptic } from '../services/haptics';
 import { buildRequestParams, refreshAfterFailure, useRequestAction } from './requests';
@@ -21,9 +28,16 @@ export function useAdvanceStage(requestId: string) {
 export function useAnnounceDelay(requestId: string) {
   const getId = useIdempotencyKey();
   const params = buildRequestParams(requestId);
-  return useRequestAction(requestId, (delay: Omit<DelayInput, 'id'>) =>
+  // Read once: every attempt counts from the same time, so an edit replaces one whose response was lost.
+  const [previousArrivalAt] = useState(
+    () => queryClient.getQueryData<ParticipantRequest>(queryKeys.requestDetail(requestId))?.expectedArrivalAt,
+  );
+  return useRequestAction(requestId, (delay: Omit<DelayInput, 'id' | 'previousArrivalAt'>) =>
     callApi((api) =>
-      api.POST('/requests/{request_id}/delay', { params, body: { ...delay, id: getId(delay) } }),
+      api.POST('/requests/{request_id}/delay', {
+        params,
+        body: { ...delay, previousArrivalAt, id: getId(delay) },
+      }),
     ),
   );
 }
