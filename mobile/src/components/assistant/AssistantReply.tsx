@@ -8,6 +8,7 @@ import { FieldPills } from '../requests/FieldPills';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { AssistantBubble } from './AssistantBubble';
+import { EmergencyNotice } from './EmergencyNotice';
 import { SafetyAdvice } from './SafetyAdvice';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -39,6 +40,7 @@ export function AssistantReply({ conversation, onUse }: AssistantReplyProps) {
       {field && status !== 'pending' && (
         <SuggestionCard conversation={conversation} field={field} onUse={() => onUse(field)} />
       )}
+      {status === 'error' && !isHazard && <EmergencyNotice />}
     </>
   );
 }

@@ -1,20 +1,14 @@
-import Phone from 'lucide-react-native/icons/phone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { callPhone } from '../../services/links';
 import { useColors } from '../../theme/useColors';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { EmergencyCallButtons } from './EmergencyCallButtons';
 
 const STEPS = ['gas', 'electricity', 'injury'] as const;
-const EMERGENCY_NUMBERS = [
-  { service: 'civilDefence', number: '102' },
-  { service: 'ambulance', number: '101' },
-] as const;
 
 export function SafetyAdvice() {
   const { t } = useTranslation();
@@ -34,16 +28,7 @@ export function SafetyAdvice() {
           <Text variant="secondary">{t(`assistant.safety.${step}.text`)}</Text>
         </Column>
       ))}
-      {EMERGENCY_NUMBERS.map(({ service, number }) => (
-        <Button
-          key={service}
-          isCompact
-          variant="danger"
-          icon={Phone}
-          label={t(`assistant.safety.${service}`, { number })}
-          onPress={() => callPhone(number)}
-        />
-      ))}
+      <EmergencyCallButtons />
     </Card>
   );
 }

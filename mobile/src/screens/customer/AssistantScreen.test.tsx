@@ -121,6 +121,25 @@ test.each([
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
 
+test('offers the emergency numbers after a failure', async () => {
+  startConversation();
+
+  await screen.findByText(UNAVAILABLE);
+
+  expect(screen.getAllByRole('button', { name: /^Call .* 10[12]$/ })).toHaveLength(2);
+});
+
+test('shows the emergency numbers once when a failure follows a hazard', async () => {
+  startConversation({ isHazard: true });
+  await screen.findByTestId('suggestion');
+  fakeApi.stubError('POST /assistant', 503, 'service_unavailable');
+
+  sendMessage('in the kitchen');
+  await screen.findByText(UNAVAILABLE);
+
+  expect(screen.getAllByRole('button', { name: 'Call civil defence 102' })).toHaveLength(1);
+});
+
 test('carries the typed text into the form after a failure', async () => {
   startConversation();
   await screen.findByText(UNAVAILABLE);
