@@ -22,13 +22,19 @@ export interface UploadRequest {
   onProgress(fraction: number): void;
 }
 
+interface UploadResponse {
+  status: number;
+  headers?: Record<string, string>;
+  body: string;
+}
+
 export interface FileAdapter {
   /** Copies a file out of the cache directory, which the system may clear, and returns a URI to store. */
   persistFile(uri: string, userId: string): Promise<string>;
   /** Returns the current URI of a persisted file, or null if the file no longer exists. */
   resolveUri(storedUri: string): string | null;
   /** Posts a JPEG as the multipart field `file`. Rejects only if no response arrives. */
-  uploadFile(uri: string, request: UploadRequest): Promise<{ status: number; body: string }>;
+  uploadFile(uri: string, request: UploadRequest): Promise<UploadResponse>;
   deleteFile(storedUri: string): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { buildErrorResponse, fakeApi } from '../../test/fakeApi';
 import { useSessionStore } from '../stores/session';
 import { callApi } from './client';
 
-const getMe = (timeoutMs) => callApi((api) => api.GET('/me'), timeoutMs);
+const getMe = (timeoutMs?: number) => callApi((api) => api.GET('/me'), timeoutMs);
 
 test('an error response rejects with its code and field errors', async () => {
   fakeApi.stubError('GET /me', 422, 'validation_failed', { phone: 'invalid' });
@@ -18,6 +18,21 @@ test("a proxy's error page is a transient error", async () => {
   fakeApi.stubRoute('GET /me', () => new Response('<h1>Bad gateway</h1>', { status: 502 }));
 
   await expect(getMe()).rejects.toMatchObject({ code: 'service_unavailable', isTransient: true });
+});
+
+test('a response that ends before its body is a network error', async () => {
+  fakeApi.stubRoute('GET /me', () => new Response('', { status: 200 }));
+
+  await expect(getMe()).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test.each([
+  ['20', 20],
+  ['Sun, 10 Jan 2027 10:00:00 GMT', null],
+])('Retry-After %j gives retryAfterSeconds=%s', async (header, retryAfterSeconds) => {
+  fakeApi.stubRoute('GET /me', () => new Response('', { status: 429, headers: { 'Retry-After': header } }));
+
+  await expect(getMe()).rejects.toMatchObject({ retryAfterSeconds });
 });
 
 test('a call that gets no response ends as a network error', async () => {

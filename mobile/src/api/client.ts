@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import { getAdapters } from '../adapters/registry';
 import { expireToken, useSessionStore } from '../stores/session';
-import { ApiError, createApiError } from './errors';
+import { ApiError, createApiError, type ResponseHead } from './errors';
 import type { paths } from './schema';
 
 /** Long enough for a round trip on 2G. */
@@ -23,8 +23,8 @@ export function buildAuthorizationHeaders(token: string | null): Record<string, 
 }
 
 /** Also ends the session if the server rejected `token`. */
-export function throwApiError(status: number, body: unknown, token: string | null): never {
-  const error = createApiError(status, body);
+export function throwApiError(response: ResponseHead, body: unknown, token: string | null): never {
+  const error = createApiError(response, body);
   if (error.code === 'unauthorized' && token) expireToken(token);
   throw error;
 }
@@ -49,6 +49,9 @@ export async function callApi<Data>(
     })
     .finally(() => clearTimeout(timer));
 
+  // On Android, a connection that drops between the headers and the body yields an empty body and no error.
+  if (response.status === 200 && data === undefined)
+    throw new ApiError(0, 'network_error', 'status=200 without a JSON body');
   if (response.ok) return data as Data;
-  return throwApiError(response.status, error, token);
+  return throwApiError(response, error, token);
 }

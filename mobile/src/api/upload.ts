@@ -49,5 +49,5 @@ export async function postMedia(
     if (!body) throw new ApiError(0, 'network_error', 'status=200 without a JSON body');
     return (body as MediaResponse).path;
   }
-  return throwApiError(response.status, body, token);
+  return throwApiError({ status: response.status, headers: new Headers(response.headers) }, body, token);
 }

@@ -63,6 +63,12 @@ test.each([200, 502])('rejects an HTML body with status=%i as transient', async 
   await expect(uploadPhoto(PHOTO, 'request')).rejects.toMatchObject({ isTransient: true });
 });
 
+test("rejects with a 429's Retry-After", async () => {
+  getFiles().uploadFile.mockResolvedValue({ status: 429, headers: { 'retry-after': '20' }, body: '' });
+
+  await expect(uploadPhoto(PHOTO, 'request')).rejects.toMatchObject({ retryAfterSeconds: 20 });
+});
+
 describe('the idle timeout', () => {
   function startPendingUpload() {
     jest.useFakeTimers();

@@ -60,6 +60,39 @@ test.each([0, 401, 429, 500, 503])('status %i keeps an item waiting', async (sta
   expect(queue.getItem('1')).toMatchObject({ errorCode: null, retryCount: 1 });
 });
 
+describe('after a 429', () => {
+  async function createRateLimitedQueue(retryAfterSeconds: number) {
+    const error = new ApiError(429, 'rate_limited', '', {}, retryAfterSeconds);
+    const sendItem = jest.fn().mockRejectedValueOnce(error);
+    const queue = createQueue({ sendItem });
+    await addItems(queue, buildItem('1'));
+    return { queue, sendItem };
+  }
+
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test('no item is sent before Retry-After has passed', async () => {
+    const { queue, sendItem } = await createRateLimitedQueue(40);
+
+    await jest.advanceTimersByTimeAsync(39_999);
+    await addItems(queue, buildItem('2', 'request-2'));
+
+    expect(sendItem).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [40, 40_000],
+    [86_400, 300_000],
+  ])('an item with retryAfterSeconds=%i is sent after %i ms', async (retryAfterSeconds, expectedDelayMs) => {
+    await createRateLimitedQueue(retryAfterSeconds);
+
+    await jest.advanceTimersByTimeAsync(expectedDelayMs);
+
+    expect(await getStoredIds()).toEqual([]);
+  });
+});
+
 test('a rejected item keeps its cause and does not block the next', async () => {
   const sendItem = jest.fn().mockRejectedValueOnce(new ApiError(422, 'validation_failed', ''));
   const queue = createQueue({ sendItem });

@@ -16,6 +16,9 @@ export interface QueueHandlers {
   onDeferred(item: QueueItem): void;
 }
 
+/** Bounds the effect of a proxy's Retry-After. The server's own is at most a minute. */
+const MAX_PAUSE_SECONDS = 300;
+
 type ItemChanges = Partial<Pick<QueueItem, 'photos' | 'retryCount' | 'errorCode'>>;
 
 /** One user's unsent items. Each is stored before its first send and deleted after the server's answer. */
@@ -24,6 +27,8 @@ export class OfflineQueue {
   private readonly activePartitions = new Set<string>();
   private lastStorageOperation: Promise<unknown> = Promise.resolve();
   private isClosed = false;
+  /** Set while the server's Retry-After runs. */
+  private pauseTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     readonly userId: string,
@@ -69,6 +74,7 @@ export class OfflineQueue {
   /** Stops sending. Resolves once the last write is stored; the items stay for the user's next queue. */
   async close(): Promise<void> {
     this.isClosed = true;
+    clearTimeout(this.pauseTimer);
     await this.lastStorageOperation;
   }
 
@@ -83,8 +89,20 @@ export class OfflineQueue {
     if (!this.isClosed) this.handlers.onChange(items);
   }
 
+  /** Stops every partition, because the server's rate limits are per user. */
+  private pauseSending(durationSeconds: number): void {
+    clearTimeout(this.pauseTimer);
+    this.pauseTimer = setTimeout(
+      () => {
+        this.pauseTimer = undefined;
+        void this.flush();
+      },
+      Math.min(durationSeconds, MAX_PAUSE_SECONDS) * 1000,
+    );
+  }
+
   private getNextItem(partitionKey: string): QueueItem | undefined {
-    if (this.isClosed || !onlineManager.isOnline()) return undefined;
+    if (this.isClosed || this.pauseTimer !== undefined || !onlineManager.isOnline()) return undefined;
     return this.items.find((item) => item.errorCode === null && getPartitionKey(item) === partitionKey);
   }
 
@@ -123,6 +141,7 @@ export class OfflineQueue {
     const error = cause instanceof ApiError ? cause : new ApiError(400, 'internal_error', String(cause));
     // After a 401 the item waits for the user's next sign-in.
     if (error.isTransient || error.status === 401) {
+      if (error.retryAfterSeconds) this.pauseSending(error.retryAfterSeconds);
       const retryCount = item.retryCount + 1;
       this.updateItem(item.id, { retryCount });
       this.handlers.onDeferred({ ...item, retryCount });
