@@ -96,6 +96,20 @@ test('two users chat live, with an unread badge, a photo and read receipts', asy
   await expect(customerApp.getByTestId('message-list')).toContainText('On the way');
 });
 
+test('a message arrives on a network that blocks WebSockets', async ({ openApp }) => {
+  const job = await createJob('accepted');
+  await postMessage(job.provider, job, { text: 'Leaving now' });
+  const app = await openApp(job.customer);
+  await app.page.routeWebSocket(/\/ws$/, (socket) => socket.close());
+  await app.page.reload();
+  await openCustomerChat(app, job);
+  await expect(app.getText('Leaving now')).toBeVisible();
+
+  await postMessage(job.provider, job, { text: 'I am at the door' });
+
+  await expect(app.getText('I am at the door')).toBeVisible();
+});
+
 test('a notification raises a toast that opens its request and reads it', async ({ openApp }) => {
   const [customer, provider] = await Promise.all([createCustomer(), createProvider()]);
   const request = await createRequest(customer);

@@ -45,7 +45,7 @@ export class FakeSocketServer {
   isReachable = true;
   /** False simulates a link that is dead without having closed. */
   isResponding = true;
-  messageError?: Pick<ErrorFrame, 'status' | 'code'>;
+  messageError?: Pick<ErrorFrame, 'status' | 'code'> & Partial<Pick<ErrorFrame, 'retryAfterSeconds'>>;
 
   constructor() {
     const createSocket = (url: string, protocols: string[]) => this.acceptSocket(url, protocols);
@@ -63,14 +63,14 @@ export class FakeSocketServer {
 
   /** Stores an event, and sends it to the sockets that have joined the request. */
   recordEvent(overrides: Partial<EventResponse> = {}, message: MessageResponse | null = null): void {
-    const number = this.events.length + 1;
+    const eventNumber = this.events.length + 1;
     const event: EventResponse = {
       ...THREAD_KEY,
-      id: `event-${number}`,
+      id: `event-${eventNumber}`,
       type: message ? 'message' : 'status',
       subjectId: message?.id ?? THREAD_KEY.requestId,
       status: null,
-      occurredAt: `2027-01-10T11:00:00.${String(number).padStart(6, '0')}Z`,
+      occurredAt: `2027-01-10T11:00:00.${String(eventNumber).padStart(6, '0')}Z`,
       ...overrides,
     };
     this.events.push(event);
@@ -107,7 +107,7 @@ export class FakeSocketServer {
     if (!this.messageError)
       return { type: 'ack', message: buildMessage({ id, text, senderId: 'customer-1' }) };
     const details = { message: this.messageError.code, fieldErrors: {}, retryAfterSeconds: null };
-    return { type: 'error', id, channel: null, ...this.messageError, ...details };
+    return { type: 'error', id, channel: null, ...details, ...this.messageError };
   }
 
   private acceptSocket(url: string, protocols: string[]): FakeSocket {

@@ -3,7 +3,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import type { NotificationSettings } from '../api/schema';
-import { fetchNotifications, markNotificationsRead, settingsQuery } from '../services/notifications/api';
+import {
+  fetchNotifications,
+  markNotificationsRead,
+  settingsQuery,
+  unreadCountQuery,
+} from '../services/notifications/api';
 import { notificationKeys } from '../services/notifications/queryKeys';
 import { useCurrentUser } from '../stores/session';
 import { usePagedQuery } from './usePagedQuery';
@@ -13,11 +18,7 @@ export function useNotifications() {
 }
 
 export function useUnreadNotificationCount(): number {
-  const { data } = useQuery({
-    queryKey: notificationKeys.unreadCount,
-    queryFn: () => callApi((api) => api.GET('/notifications/unread-count')),
-    enabled: useCurrentUser() !== null,
-  });
+  const { data } = useQuery({ ...unreadCountQuery, enabled: useCurrentUser() !== null });
   return data?.unreadCount ?? 0;
 }
 

@@ -1,3 +1,4 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRequest } from '../../test/builders';
@@ -19,13 +20,19 @@ import type { NotificationResponse } from '../api/schema';
 import { Text } from '../components/ui/Text';
 import { navigationRef } from '../navigation/navigationRef';
 import { enqueueMessage } from '../services/queue';
+import { POLL_INTERVAL_MS } from '../services/realtime/polling';
+import { RESPONSE_TIMEOUT_MS } from '../services/realtime/SocketConnection';
 import { useSessionStore } from '../stores/session';
 import { useMessages, useThread } from './chat';
-import { useRequest } from './requests';
+import { useUnreadNotificationCount } from './notifications';
+import { useRequest, useRequestList } from './requests';
 import { useBackgroundServices } from './useBackgroundServices';
 
 const DETAIL_ROUTE = 'GET /requests/request-1';
 const MESSAGES_ROUTE = 'GET /requests/request-1/messages';
+const EVENTS_ROUTE = 'GET /requests/request-1/events';
+const LIST_ROUTE = 'GET /requests';
+const UNREAD_COUNT_ROUTE = 'GET /notifications/unread-count';
 const OFFER_TITLE = 'New offer on your request';
 
 let server: FakeSocketServer;
@@ -33,6 +40,8 @@ let emitPush: (message: PushMessage) => void;
 
 function RequestProbe() {
   useBackgroundServices();
+  useUnreadNotificationCount();
+  useRequestList('active');
   const { requestId, providerId } = THREAD_KEY;
   const request = useRequest(requestId).data;
   const texts = useMessages(requestId, providerId).data?.map(({ text }) => text);
@@ -44,6 +53,11 @@ function RequestProbe() {
 async function runAndSettle(action: () => unknown) {
   await act(async () => void action());
   for (let step = 0; step < 4; step += 1) await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await runAndSettle(() => undefined);
 }
 
 function sendNotification(overrides: Partial<NotificationResponse> = {}) {
@@ -67,6 +81,7 @@ function startApp() {
 }
 
 beforeAll(() => jest.useFakeTimers());
+afterEach(() => jest.spyOn(Math, 'random').mockRestore());
 beforeEach(() => {
   server = new FakeSocketServer();
   getAdapters().pushGateway = {
@@ -79,7 +94,9 @@ beforeEach(() => {
   fakeApi.stubRoute(DETAIL_ROUTE, buildRequest());
   fakeApi.stubRoute(MESSAGES_ROUTE, buildPage([]));
   fakeApi.stubRoute('GET /requests/request-1/threads', buildPage([buildThread()]));
-  fakeApi.stubRoute('GET /requests/request-1/events', ({ query }) => server.listEvents(query.since));
+  fakeApi.stubRoute(EVENTS_ROUTE, ({ query }) => server.listEvents(query.since));
+  fakeApi.stubRoute(LIST_ROUTE, buildPage([]));
+  fakeApi.stubRoute(UNREAD_COUNT_ROUTE, { unreadCount: 1 });
   fakeApi.stubRoute('GET /me/notification-settings', { ...NOTIFICATION_SETTINGS, reminders: false });
   fakeApi.stubRoute('POST /notifications/read', { unreadCount: 0 });
 });
@@ -93,6 +110,71 @@ test("a change between a screen's first fetch and its join is shown", async () =
   await startApp();
 
   expect(screen.getByText(/status=accepted/)).toBeOnTheScreen();
+});
+
+test('start-up fetches a list once', async () => {
+  await startApp();
+
+  expect(countCalls(LIST_ROUTE)).toBe(1);
+});
+
+test('a notification between the first fetches and the opening of the socket refreshes the lists', async () => {
+  fakeApi.stubRoute(UNREAD_COUNT_ROUTE, () => ({ unreadCount: countCalls(UNREAD_COUNT_ROUTE) > 1 ? 1 : 0 }));
+
+  await startApp();
+
+  expect(countCalls(LIST_ROUTE)).toBe(2);
+});
+
+describe('with a blocked socket', () => {
+  beforeEach(() => {
+    server.isReachable = false;
+    return startApp();
+  });
+  afterEach(() => focusManager.setFocused(undefined));
+
+  test('a new message is shown after a poll', async () => {
+    fakeApi.stubRoute(MESSAGES_ROUTE, buildPage([buildMessage()]));
+    server.recordEvent({}, buildMessage());
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.getByText(/messages=On my way/)).toBeOnTheScreen();
+  });
+
+  test('a changed unread count refreshes the lists', async () => {
+    fakeApi.stubRoute(UNREAD_COUNT_ROUTE, { unreadCount: 2 });
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(countCalls(LIST_ROUTE)).toBe(2);
+  });
+
+  test('a poll that finds no change refetches nothing', async () => {
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect([EVENTS_ROUTE, DETAIL_ROUTE, MESSAGES_ROUTE, LIST_ROUTE].map(countCalls)).toEqual([1, 1, 1, 1]);
+  });
+
+  test('a poll does not start while the previous one is in flight', async () => {
+    holdResponse(EVENTS_ROUTE, buildPage([]));
+
+    await advanceTime(2 * POLL_INTERVAL_MS);
+
+    expect(countCalls(EVENTS_ROUTE)).toBe(1);
+  });
+
+  test.each([
+    ['in the background', () => focusManager.setFocused(false)],
+    ['offline', () => onlineManager.setOnline(false)],
+    ['once the socket is open', () => (server.isReachable = true)],
+  ])('there is no poll %s', async (_name, changeState) => {
+    await runAndSettle(changeState);
+
+    await advanceTime(3 * POLL_INTERVAL_MS);
+
+    expect(countCalls(EVENTS_ROUTE)).toBe(0);
+  });
 });
 
 describe('with an open socket', () => {
@@ -148,6 +230,17 @@ describe('with an open socket', () => {
     expect(screen.getByText(/messages=On my way/)).toBeOnTheScreen();
   });
 
+  test('a message that a reviewer hides loses its text', async () => {
+    await runAndSettle(() => server.recordEvent({}, buildMessage()));
+    fakeApi.stubRoute(MESSAGES_ROUTE, buildPage([buildMessage({ text: null, isHidden: true })]));
+
+    await runAndSettle(() =>
+      server.recordEvent({ type: 'message', subjectId: 'message-1', status: 'hidden' }),
+    );
+
+    expect(screen.getByText(/messages= unread/)).toBeOnTheScreen();
+  });
+
   test('a message missed during a drop is shown after the reconnection', async () => {
     fakeApi.stubRoute(MESSAGES_ROUTE, buildPage([buildMessage()]));
 
@@ -164,6 +257,24 @@ describe('with an open socket', () => {
 
     expect(screen.getByText(/messages=Hello/)).toBeOnTheScreen();
     expect(countCalls('POST /requests/request-1/messages')).toBe(0);
+  });
+
+  test('a message that the socket does not acknowledge is repeated by POST', async () => {
+    fakeApi.stubRoute('POST /requests/request-1/messages', buildMessage({ text: 'Hello' }));
+    server.isResponding = false;
+    // With equal delays, the socket reconnects before the queue retries.
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+
+    await runAndSettle(() => enqueueMessage({ ...THREAD_KEY, text: 'Hello' }));
+    await advanceTime(RESPONSE_TIMEOUT_MS);
+
+    expect(screen.getByText(/messages=Hello/)).toBeOnTheScreen();
+  });
+
+  test('a reconnection refreshes the lists', async () => {
+    await runAndSettle(() => server.closeSockets());
+
+    expect(countCalls(LIST_ROUTE)).toBe(2);
   });
 
   test('close code 4401 ends the session', async () => {

@@ -1,23 +1,32 @@
 import { useEffect } from 'react';
 
 import { getAdapters } from '../adapters/registry';
-import { handleNotification, refreshNotifiedData } from '../services/notifications/liveNotifications';
+import { startAccountCache } from '../services/accountCache';
+import {
+  handleNotification,
+  refreshIfNotified,
+  refreshNotifiedData,
+} from '../services/notifications/liveNotifications';
 import { watchVisibleRequest } from '../services/notifications/navigation';
 import { startPush } from '../services/notifications/push';
 import { flushQueue, startQueue } from '../services/queue/activeQueue';
 import { startSocket } from '../services/realtime';
-import { startAccountCache } from '../services/session';
+import { startPolling } from '../services/realtime/polling';
 import { getActiveUser, useSessionStore } from '../stores/session';
-
-function handleSocketOpen(): void {
-  flushQueue();
-  refreshNotifiedData();
-}
 
 function startUserServices(token: string): () => void {
   const { pushGateway } = getAdapters();
+  let isFirstOpen = true;
+  const handleSocketOpen = () => {
+    flushQueue();
+    // At the first open the screens have just fetched their data, or polling has kept it current.
+    if (isFirstOpen) void refreshIfNotified();
+    else refreshNotifiedData();
+    isFirstOpen = false;
+  };
   const stopFunctions = [
     startSocket(token, { onOpen: handleSocketOpen, onNotification: handleNotification }),
+    startPolling(refreshIfNotified),
     startQueue(),
     watchVisibleRequest(),
     pushGateway && startPush(pushGateway),

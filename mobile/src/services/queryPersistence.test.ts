@@ -7,8 +7,9 @@ import { ApiError } from '../api/errors';
 import { CACHE_LIFETIME_MS, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { expireToken } from '../stores/session';
+import { startAccountCache } from './accountCache';
 import { CACHE_STORAGE_KEY, discardQueryCache, MAX_CACHE_BYTES, restoreQueryCache } from './queryPersistence';
-import { signOut, startAccountCache } from './session';
+import { signOut } from './session';
 
 const DETAIL_KEY = queryKeys.requestDetail('request-1');
 /** Longer than the persister's throttle. */
@@ -52,6 +53,14 @@ test('a viewed request is restored, and is due for a refresh', async () => {
   await restartApp();
 
   expect(queryClient.getQueryState(DETAIL_KEY)).toMatchObject({ data: buildRequest(), isInvalidated: true });
+});
+
+test('the cities are restored without being due for a refresh', async () => {
+  queryClient.setQueryData(queryKeys.cities, []);
+
+  await restartApp();
+
+  expect(queryClient.getQueryState(queryKeys.cities)).toMatchObject({ data: [], isInvalidated: false });
 });
 
 test('only the first page of a list is restored', async () => {

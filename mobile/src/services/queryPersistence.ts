@@ -53,7 +53,8 @@ function trimQuery(query: StoredQuery): StoredQuery {
     fetchMeta: null,
     error: null,
     fetchFailureReason: null,
-    isInvalidated: true,
+    // The cities rarely change and are the largest response, so their own stale time applies.
+    isInvalidated: query.queryKey[0] !== queryKeys.cities[0],
   };
   return { ...query, state };
 }

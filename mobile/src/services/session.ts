@@ -1,16 +1,11 @@
-import { Image } from 'expo-image';
-
 import { getAdapters } from '../adapters/registry';
 import { callApi } from '../api/client';
-import { queryClient } from '../api/queryClient';
-import { queryKeys } from '../api/queryKeys';
 import type { UserResponse } from '../api/schema';
 import { clearApplicationDraft, useApplicationDraftStore } from '../stores/applicationDraft';
 import { deleteChatDrafts } from '../stores/chatDrafts';
 import { setDraft } from '../stores/drafts';
 import { usePreferencesStore } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
-import { persistQueryCache } from './queryPersistence';
 import { deleteQueuedItems } from './queue/activeQueue';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -31,30 +26,6 @@ export async function restoreSession(): Promise<void> {
   // iOS keeps the keychain after an uninstall, so a token without its user is not a session.
   const isComplete = token !== null && useSessionStore.getState().user !== null;
   useSessionStore.setState(isComplete ? { token } : { token: null, user: null });
-}
-
-function clearCachedAccountData(): void {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.cities[0] });
-  void Image.clearMemoryCache();
-  void Image.clearDiskCache();
-}
-
-/**
- * Stores the query cache for the current account, and empties it the moment that account's session ends,
- * by sign-out or by a 401. Returns a function that stops it.
- */
-export function startAccountCache(): () => void {
-  let stopPersistence = persistQueryCache();
-  const unsubscribe = useSessionStore.subscribe(({ user }, { user: previousUser }) => {
-    if (user?.id === previousUser?.id) return;
-    stopPersistence();
-    if (previousUser) clearCachedAccountData();
-    stopPersistence = persistQueryCache();
-  });
-  return () => {
-    unsubscribe();
-    stopPersistence();
-  };
 }
 
 /** Resolves to null if the user closes the account picker. */
@@ -82,11 +53,9 @@ export async function clearSession(): Promise<void> {
   const adapters = getAdapters();
   const { user } = useSessionStore.getState();
   useSessionStore.setState({ token: null, user: null, isExpired: false });
-
   await Promise.allSettled([
     user && deleteUserData(user.id),
     adapters.tokenStorage.deleteToken(),
-
     adapters.signIn.signOut(),
   ]);
 }

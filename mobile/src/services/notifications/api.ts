@@ -10,6 +10,11 @@ export const settingsQuery = queryOptions({
   queryFn: () => callApi((api) => api.GET('/me/notification-settings')),
 });
 
+export const unreadCountQuery = queryOptions({
+  queryKey: notificationKeys.unreadCount,
+  queryFn: () => callApi((api) => api.GET('/notifications/unread-count')),
+});
+
 export function fetchNotifications(cursor?: string): Promise<PageNotificationResponse> {
   return callApi((api) => api.GET('/notifications', { params: { query: { cursor } } }));
 }

@@ -4,23 +4,28 @@ import type { NotificationResponse } from '../../api/schema';
 import { useSessionStore } from '../../stores/session';
 import { socketClient } from '../realtime';
 import { refreshRequestAndChats, refreshRequestLists } from '../realtime/cacheUpdates';
-import { scheduleRefresh } from '../realtime/queryRefresh';
+import { scheduleRefresh, waitUntilIdle } from '../realtime/queryRefresh';
 import { showToast } from '../toasts';
-import { settingsQuery } from './api';
+import { settingsQuery, unreadCountQuery } from './api';
 import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
 import { notificationKeys } from './queryKeys';
 import { getNotificationDetail, getNotificationTitle } from './text';
 
-function refreshAccount(): void {
-  scheduleRefresh(queryKeys.me);
-  scheduleRefresh(queryKeys.ownProvider);
-}
-
 /** Refreshes what any notification can change, for when some may have been missed. */
 export function refreshNotifiedData(): void {
   scheduleRefresh(queryKeys.notifications);
-  refreshAccount();
+  scheduleRefresh(queryKeys.me);
+  scheduleRefresh(queryKeys.ownProvider);
   refreshRequestLists();
+}
+
+/** Like `refreshNotifiedData`, but costs one small call unless the unread count has changed. */
+export async function refreshIfNotified(): Promise<void> {
+  const { queryKey } = unreadCountQuery;
+  await waitUntilIdle(queryKey);
+  const previousCount = queryClient.getQueryData(queryKey)?.unreadCount;
+  await queryClient.prefetchQuery({ ...unreadCountQuery, staleTime: 0 });
+  if (queryClient.getQueryData(queryKey)?.unreadCount !== previousCount) refreshNotifiedData();
 }
 
 function refreshSubject({ type, category, requestId }: NotificationResponse): void {

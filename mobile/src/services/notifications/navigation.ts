@@ -2,11 +2,10 @@ import { StackActions } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 
 import { queryClient } from '../../api/queryClient';
-import type { NotificationResponse, UnreadCount } from '../../api/schema';
+import type { NotificationResponse } from '../../api/schema';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { RootRoutes } from '../../navigation/routes';
-import { markNotificationRead, markNotificationsRead } from './api';
-import { notificationKeys } from './queryKeys';
+import { markNotificationRead, markNotificationsRead, unreadCountQuery } from './api';
 
 /** The params of the current route, if it is `routeName` and the app is in the foreground. */
 function getVisibleParams<Name extends 'Request' | 'Chat'>(routeName: Name): RootRoutes[Name] | undefined {
@@ -43,7 +42,7 @@ export function openNotification(notification: NotificationResponse): void {
 
 function readVisibleRequest(): void {
   const requestId = getVisibleParams('Request')?.requestId;
-  const hasUnread = queryClient.getQueryData<UnreadCount>(notificationKeys.unreadCount)?.unreadCount !== 0;
+  const hasUnread = queryClient.getQueryData(unreadCountQuery.queryKey)?.unreadCount !== 0;
   if (requestId && hasUnread) markNotificationsRead(requestId).catch(() => undefined);
 }
 

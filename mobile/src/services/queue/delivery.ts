@@ -20,7 +20,8 @@ async function sendRequest(item: QueueItemOf<'request'>): Promise<RequestView> {
 function sendMessage(item: QueueItemOf<'message'>): Promise<MessageResponse> {
   const { requestId, providerId, text } = item.body;
   const body = { id: item.id, providerId, text, photo: getPhotoPaths(item)[0] };
-  if (socketClient.isOpen) return socketClient.sendMessage({ ...body, requestId });
+  // A retry uses POST, because a proxy can accept the socket and then drop its frames.
+  if (socketClient.isOpen && item.retryCount === 0) return socketClient.sendMessage({ ...body, requestId });
   const params = { path: { request_id: requestId } };
   return callApi((api) => api.POST('/requests/{request_id}/messages', { params, body }));
 }

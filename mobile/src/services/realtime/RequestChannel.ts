@@ -1,6 +1,6 @@
 import type { EventResponse, MessageResponse, PageEventResponse } from '../../api/schema';
 
-/** `message` is null for an event that was fetched during catch-up. */
+/** `message` is null for a hidden message, and for an event that was fetched over HTTP. */
 export interface RequestEvent {
   event: EventResponse;
   message: MessageResponse | null;
@@ -30,7 +30,7 @@ export class RequestChannel {
     private readonly handlers: ChannelHandlers,
   ) {}
 
-  /** Call it with each join frame. It abandons a running catch-up, whose events the next one fetches. */
+  /** Call it with each join frame. A running catch-up then no longer releases the held events. */
   beginJoin(): void {
     this.pendingJoinCount += 1;
     this.buffer = [];
@@ -53,15 +53,19 @@ export class RequestChannel {
       this.cursor = lastEventAt;
       this.handlers.onFirstJoin(this.requestId);
     }
-    let hasMissedEvents = lastEventAt !== null && this.isAfterCursor(lastEventAt);
-    while (hasMissedEvents) {
-      const page = await this.handlers.fetchEvents(this.requestId, this.cursor);
-      if (this.buffer !== buffer) return;
-      for (const event of page.items) this.deliverEvent({ event, message: null });
-      hasMissedEvents = page.nextCursor !== null;
-    }
+    if (lastEventAt !== null && this.isAfterCursor(lastEventAt)) await this.fetchMissedEvents();
+    if (this.buffer !== buffer) return;
     this.buffer = null;
     for (const requestEvent of buffer) this.deliverEvent(requestEvent);
+  }
+
+  /** Delivers the events after the cursor. Without a cursor, that is the request's whole history. */
+  async fetchMissedEvents(): Promise<void> {
+    let page: PageEventResponse;
+    do {
+      page = await this.handlers.fetchEvents(this.requestId, this.cursor);
+      for (const event of page.items) this.deliverEvent({ event, message: null });
+    } while (page.nextCursor !== null);
   }
 
   receiveEvent(requestEvent: RequestEvent): void {
@@ -69,7 +73,7 @@ export class RequestChannel {
     else this.deliverEvent(requestEvent);
   }
 
-  /** Forgets the cursor, which belongs to one user's view of the request. */
+  /** Makes the next join replace the cursor, which belongs to one user's view of the request. */
   reset(): void {
     this.hasJoined = false;
   }

@@ -192,6 +192,18 @@ describe('events', () => {
     expect(eventIds).toEqual(['event-1']);
   });
 
+  test('a reconnection does not repeat the events that polling delivered', async () => {
+    const { server, client, eventIds } = await startClient();
+
+    server.closeSockets();
+    server.recordEvent();
+    await client.pollEvents();
+    server.recordEvent();
+    await advanceTime(FIRST_RETRY_MS);
+
+    expect(eventIds).toEqual(['event-1', 'event-2']);
+  });
+
   test('a reconnection that missed nothing fetches nothing', async () => {
     const { server, handlers } = await startClient();
     server.recordEvent();
@@ -218,6 +230,13 @@ describe('sendMessage', () => {
     server.messageError = { status: 409, code: 'thread_read_only' };
 
     await expect(client.sendMessage(MESSAGE)).rejects.toMatchObject(server.messageError);
+  });
+
+  test("rejects with the error frame's retryAfterSeconds", async () => {
+    const { server, client } = await startClient();
+    server.messageError = { status: 429, code: 'rate_limited', retryAfterSeconds: 20 };
+
+    await expect(client.sendMessage(MESSAGE)).rejects.toMatchObject({ retryAfterSeconds: 20 });
   });
 
   test('rejects with a transient error when no ack arrives', async () => {

@@ -81,12 +81,21 @@ export class SocketClient {
     return Boolean(this.channels.get(CHANNEL_PREFIX + requestId)?.subscriberCount);
   }
 
+  /** Fetches the new events of each subscribed request over HTTP. The next call repeats a failed fetch. */
+  async pollEvents(): Promise<void> {
+    await Promise.allSettled(this.getSubscribedChannels().map((channel) => channel.fetchMissedEvents()));
+  }
+
   /** Call it while `isOpen`. Rejects with the ApiError that the same message would get over HTTP. */
   sendMessage(message: Omit<SendMessageFrame, 'type'> & { id: string }): Promise<MessageResponse> {
     return new Promise<MessageResponse>((resolve, reject) => {
       this.pendingMessages.set(message.id, { resolve, reject });
       this.connection?.sendFrame({ ...message, type: 'message' });
     }).finally(() => this.pendingMessages.delete(message.id));
+  }
+
+  private getSubscribedChannels(): RequestChannel[] {
+    return [...this.channels.values()].filter((channel) => channel.subscriberCount > 0);
   }
 
   private joinChannel(channel: RequestChannel): void {
@@ -96,7 +105,7 @@ export class SocketClient {
   }
 
   private joinChannels(): void {
-    for (const channel of this.channels.values()) if (channel.subscriberCount > 0) this.joinChannel(channel);
+    for (const channel of this.getSubscribedChannels()) this.joinChannel(channel);
   }
 
   private handleFrame(frame: ServerFrame, handlers: SessionHandlers): void {
@@ -117,7 +126,13 @@ export class SocketClient {
   }
 
   private handleErrorFrame(frame: ErrorFrame): void {
-    const error = new ApiError(frame.status, frame.code, frame.message, frame.fieldErrors);
+    const error = new ApiError(
+      frame.status,
+      frame.code,
+      frame.message,
+      frame.fieldErrors,
+      frame.retryAfterSeconds,
+    );
     if (frame.id) this.pendingMessages.get(frame.id)?.reject(error);
     if (!frame.channel) return;
     this.channels.get(frame.channel)?.cancelJoins();

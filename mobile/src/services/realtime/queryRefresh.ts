@@ -11,7 +11,7 @@ function isInFlight(queryKey: QueryKey): boolean {
   return queryClient.isFetching({ queryKey }) + queryClient.isMutating({ mutationKey: queryKey }) > 0;
 }
 
-function waitUntilIdle(queryKey: QueryKey): Promise<void> {
+export function waitUntilIdle(queryKey: QueryKey): Promise<void> {
   return new Promise((resolve) => {
     const resolveIfIdle = () => {
       if (isInFlight(queryKey)) return;
