@@ -39,10 +39,7 @@ export function Bubble({ variant, isOwn, text, photo, onLongPress }: BubbleProps
     accessibilityActions: [{ name: 'longpress', label: t('chat.messageOptions') }],
     onAccessibilityAction: onLongPress,
   };
-  const textProps = {
-    style: [frame, styles.text, isOwn ? styles.own : styles.other, { backgroundColor: colors[palette.fill] }],
-    children: <Text color={palette.text}>{text}</Text>,
-  };
+  const TextContainer = menuProps ? PressableScale : View;
   return (
     <>
       {photo && (
@@ -55,7 +52,19 @@ export function Bubble({ variant, isOwn, text, photo, onLongPress }: BubbleProps
           <Photo source={photo} style={styles.photo} />
         </PressableScale>
       )}
-      {text ? menuProps ? <PressableScale {...menuProps} {...textProps} /> : <View {...textProps} /> : null}
+      {text ? (
+        <TextContainer
+          style={[
+            frame,
+            styles.text,
+            isOwn ? styles.own : styles.other,
+            { backgroundColor: colors[palette.fill] },
+          ]}
+          {...menuProps}
+        >
+          <Text color={palette.text}>{text}</Text>
+        </TextContainer>
+      ) : null}
       {photo && isViewerOpen && <PhotoViewer sources={[photo]} onClose={() => setIsViewerOpen(false)} />}
     </>
   );

@@ -5,8 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { MessageResponse, ParticipantRequest, ThreadResponse } from '../../api/schema';
-import { joinWithDots } from '../../format/text';
-import { formatDay, formatTime } from '../../format/time';
+import { formatDay } from '../../format/time';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useQueuedItems } from '../../services/queue';
 import { appendToChatDraft } from '../../stores/chatDrafts';
@@ -16,8 +15,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Column } from '../ui/Stack';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { ChatEvent } from './ChatEvent';
 import { buildChatRows, type ChatRow } from './chatRows';
 import { ChatSkeleton } from './ChatSkeleton';
 import { MessageItem } from './MessageItem';
@@ -52,7 +51,9 @@ export function MessageList({ thread, query, job }: MessageListProps) {
     queuedItems,
     job: query.data && job,
   });
-  const fallback = <QueryFallback query={query} skeleton={<ChatSkeleton />} />;
+  const fallback = (
+    <QueryFallback query={query} skeleton={<ChatSkeleton />} errorTitle={t('common.loadErrors.chat')} />
+  );
   if (rows.length === 0) {
     const message = t(readOnlyReason ? 'chat.emptyReadOnlyText' : 'chat.emptyText');
     const emptyState = <EmptyState icon={MessageCircle} title={t('chat.emptyTitle')} message={message} />;
@@ -65,14 +66,11 @@ export function MessageList({ thread, query, job }: MessageListProps) {
       return <MessageItem row={row} thread={thread} onEditText={editText} onOpenMenu={openMenu} />;
     }
     return (
-      <Column align="center" style={styles.separator}>
+      <Column gap="none" align="center" style={styles.separator}>
         {row.kind === 'day' ? (
           <Text variant="caption">{formatDay(row.time)}</Text>
         ) : (
-          <Tag
-            label={joinWithDots(row.label, formatTime(row.time))}
-            tone={row.isPending ? 'accent' : 'neutral'}
-          />
+          <ChatEvent row={row} requestId={requestId} />
         )}
       </Column>
     );

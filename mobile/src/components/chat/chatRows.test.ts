@@ -1,5 +1,6 @@
 import { buildJob } from '../../../test/builders';
 import { buildMessage, THREAD_KEY } from '../../../test/chatBuilders';
+import { buildPriceChange } from '../../../test/priceBuilders';
 import type { PriceChangeResponse } from '../../api/schema';
 import { removeDirectionMarks } from '../../format/text';
 import { buildChatRows } from './chatRows';
@@ -51,9 +52,9 @@ test.each<[PriceChangeResponse['status'], string | null, string[]]>([
   ['approved', DECIDED_AT, ['Price proposed: ₪350.00', 'Price agreed: ₪350.00']],
   ['rejected', DECIDED_AT, ['Price proposed: ₪350.00', 'Price rejected: ₪350.00']],
 ])('a price with status=%s and decidedAt=%s gives its events', (status, decidedAt, expectedLabels) => {
-  const change = { id: 'price-1', amount: 350, totalPrice: 400, reason: null, createdAt: PROPOSED_AT };
+  const change = buildPriceChange({ status, createdAt: PROPOSED_AT, decidedAt });
 
-  const job = buildJob({ status: 'price_set', priceChanges: [{ ...change, status, decidedAt }] });
+  const job = buildJob({ status: 'price_set', priceChanges: [change] });
 
   expect(describeRows({ job })).toEqual(['day', ...expectedLabels]);
 });

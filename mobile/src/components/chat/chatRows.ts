@@ -6,7 +6,7 @@ import type { MessageResponse, ParticipantRequest, PriceChangeResponse } from '.
 import { formatMoney } from '../../format/money';
 import type { QueueItemOf } from '../../services/queue';
 
-interface EventRow {
+export interface EventRow {
   kind: 'event';
   id: string;
   time: string;

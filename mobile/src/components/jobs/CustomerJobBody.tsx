@@ -12,14 +12,23 @@ import { Timeline } from '../requests/Timeline';
 import { ReviewCard } from '../reviews/ReviewCard';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
+import { CancelRequestButton } from './CancelRequestButton';
 import { CustomerJobNotice } from './CustomerJobNotice';
 
+interface CustomerJobBodyProps {
+  request: ParticipantRequest;
+  onCancel(): void;
+}
+
 /** The body of a request that is no longer open, for its customer. */
-export function CustomerJobBody({ request }: { request: ParticipantRequest }) {
+export function CustomerJobBody({ request, onCancel }: CustomerJobBodyProps) {
   const { t } = useTranslation();
   const { provider, review } = request;
-  const isActiveJob = isJobStage(request.status);
-  const hasAgreedPrice = request.finalPrice !== null && request.pendingPrice === null;
+  const hasAgreedPrice = request.finalPrice !== null;
+  // A pending price has its own card, and a closed job has its receipt.
+  const priceSummary = isJobStage(request.status) && request.pendingPrice === null && (
+    <PriceSummary request={request} />
+  );
   return (
     <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
       {request.isProviderSuspended && request.allowedActions.includes('cancel') && (
@@ -28,17 +37,17 @@ export function CustomerJobBody({ request }: { request: ParticipantRequest }) {
           icon={ShieldAlert}
           title={t('requests.job.suspendedTitle')}
           message={t('requests.job.suspendedText')}
-        />
+        >
+          <CancelRequestButton onPress={onCancel} />
+        </Notice>
       )}
-      <CustomerJobNotice request={request} />
+      <CustomerJobNotice request={request} onCancel={onCancel} />
       <ReceiptCard request={request} />
       {review && <ReviewCard title={t('requests.rating.yours')} review={review} />}
-      {isActiveJob && hasAgreedPrice && <PriceSummary request={request} />}
+      {hasAgreedPrice && priceSummary}
       {provider && <ContactCard requestId={request.id} providerId={provider.id} contact={provider} />}
       {provider && <Timeline request={request} />}
-      {isActiveJob && request.finalPrice === null && request.pendingPrice === null && (
-        <PriceSummary request={request} />
-      )}
+      {!hasAgreedPrice && priceSummary}
       <RequestContent request={request} addressText={request.addressText} />
     </ScrollBody>
   );

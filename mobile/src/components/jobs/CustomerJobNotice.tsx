@@ -11,6 +11,7 @@ import { DetailRow } from '../ui/DetailRow';
 import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
+import { CancelRequestButton } from './CancelRequestButton';
 import { PriceDecisionCard } from './PriceDecisionCard';
 
 const CANCELLATION_TITLES = {
@@ -38,7 +39,7 @@ function CancellationNotice({ request }: { request: ParticipantRequest }) {
 }
 
 /** The one thing that the customer most needs to know or decide now. */
-export function CustomerJobNotice({ request }: { request: ParticipantRequest }) {
+export function CustomerJobNotice({ request, onCancel }: { request: ParticipantRequest; onCancel(): void }) {
   const { t } = useTranslation();
   const { status, finalPrice, reopenReason } = request;
   const latestPrice = request.priceChanges.at(-1);
@@ -67,7 +68,9 @@ export function CustomerJobNotice({ request }: { request: ParticipantRequest }) 
   if (latestPrice?.status === 'rejected' && finalPrice === null) {
     const title = t('requests.price.rejectedTitle', { amount: formatMoney(latestPrice.amount) });
     return (
-      <Notice tone="warning" icon={Hourglass} title={title} message={t('requests.price.rejectedText')} />
+      <Notice tone="warning" icon={Hourglass} title={title} message={t('requests.price.rejectedText')}>
+        <CancelRequestButton onPress={onCancel} />
+      </Notice>
     );
   }
   if (status === 'in_progress' && reopenReason) {

@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { QueryFallback } from '../ui/QueryFallback';
 import { SearchField } from '../ui/SearchField';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CityPills } from './CityPills';
@@ -37,6 +37,16 @@ function findAreas(cities: City[], query: string): { city: City; area: Area }[] 
     .slice(0, MAX_MATCH_COUNT);
 }
 
+function AreaSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 7 }, (_, index) => (
+        <Skeleton key={index} height={44} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 /** A city, then an area within it. Place it in a scrolling body. */
 export function LocationPicker({ value, onChange }: LocationPickerProps) {
   const { t } = useTranslation();
@@ -48,8 +58,13 @@ export function LocationPicker({ value, onChange }: LocationPickerProps) {
   const cities = citiesQuery.data;
   const city = cities?.find(({ id }) => id === chosenCityId) ?? cities?.[0];
   if (!cities || !city) {
-    const skeleton = Array.from({ length: 7 }, (_, index) => <Skeleton key={index} height={44} />);
-    return <QueryFallback query={citiesQuery} skeleton={skeleton} />;
+    return (
+      <QueryFallback
+        query={citiesQuery}
+        skeleton={<AreaSkeleton />}
+        errorTitle={t('common.loadErrors.areas')}
+      />
+    );
   }
 
   const isSearching = query.trim() !== '';

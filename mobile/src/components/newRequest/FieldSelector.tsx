@@ -1,12 +1,9 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceField } from '../../api/schema';
 import type { RequestControl } from '../../hooks/useRequestForm';
-import { FieldPills } from '../requests/FieldPills';
-import { Hint } from '../ui/Hint';
-import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { buildFieldOptions } from '../requests/fieldOptions';
+import { PillField } from '../ui/PillField';
 
 interface FieldSelectorProps {
   control: RequestControl;
@@ -16,15 +13,12 @@ interface FieldSelectorProps {
 
 export function FieldSelector({ control, fields }: FieldSelectorProps) {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'field' });
   return (
-    <Column gap="sm">
-      <Text variant="overline">{t('compose.field')}</Text>
-      <FieldPills fields={fields} value={value} onChange={onChange} />
-      {error?.message ? <Hint tone="danger" text={error.message} /> : null}
-    </Column>
+    <PillField
+      control={control}
+      name="field"
+      label={t('compose.field')}
+      options={buildFieldOptions(t, fields)}
+    />
   );
 }

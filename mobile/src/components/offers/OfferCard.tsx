@@ -56,7 +56,7 @@ export function OfferCard({ offer, leadingCriteria, canAccept }: OfferCardProps)
   const openProfile = () => navigation.navigate('ProviderProfile', { providerId: provider.id });
   return (
     <Card testID="offer" style={styles.card}>
-      <Row gap="none">
+      <Row gap="none" style={styles.header}>
         <PressableScale onPress={openProfile} style={styles.provider}>
           <Avatar name={provider.displayName} />
           <Column gap="none" grows>
@@ -115,6 +115,8 @@ export function OfferCard({ offer, leadingCriteria, canAccept }: OfferCardProps)
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 10 },
+  // The menu's touch target overlaps the card's padding.
+  header: { marginEnd: -spacing.md },
   provider: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { marginEnd: spacing.xs },
   total: { lineHeight: 26 },

@@ -12,9 +12,9 @@ import {
   selectLatestOffers,
   sortOffers,
 } from '../../services/offerComparison';
+import { CancelRequestButton } from '../jobs/CancelRequestButton';
 import { RequestContent } from '../requests/RequestContent';
 import { Timeline } from '../requests/Timeline';
-import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { PillGroup } from '../ui/PillGroup';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -47,6 +47,7 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
       return (
         <QueryFallback
           query={offersQuery}
+          errorTitle={t('common.loadErrors.offers')}
           skeleton={<SkeletonCards count={Math.min(request.offerCount, 3)} />}
         />
       );
@@ -84,7 +85,7 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
         <Column>
           <RequestContent request={request} addressText={request.addressText} />
           <Timeline request={request} />
-          <Button isCompact variant="danger" label={t('requests.cancel.action')} onPress={onCancel} />
+          <CancelRequestButton onPress={onCancel} />
         </Column>
       }
       onRefresh={() => invalidateRequest(request.id)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Send from 'lucide-react-native/icons/send';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { formatName } from '../../format/names';
 import { isolateText } from '../../format/text';
 import { useConvertRequest } from '../../hooks/customerActions';
 import { ChatButton } from '../chat/ChatButton';
+import { needsAnotherProvider } from '../requests/directRequests';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
@@ -19,16 +20,16 @@ function DirectNotice({ request, providerId }: { request: ParticipantRequest; pr
   const { t } = useTranslation();
   const convertRequest = useConvertRequest(request.id);
   const name = isolateText(formatName(request.targetProviderName));
-  const isDeclined = request.declinedAt !== null || request.isProviderSuspended;
+  const isDeclined = needsAnotherProvider(request);
   const declinedTitle = request.isProviderSuspended
     ? t('requests.job.suspendedTitle')
     : t('requests.offers.directDeclinedTitle', { name });
   return (
     <Notice
       tone="accent"
-      icon={isDeclined ? UserRoundX : Send}
+      icon={isDeclined ? UserRoundX : UserRound}
       title={isDeclined ? declinedTitle : t('requests.offers.directTitle', { name })}
-      message={isDeclined ? null : t('requests.offers.directText')}
+      message={t(isDeclined ? 'requests.offers.directDeclinedText' : 'requests.offers.directText')}
     >
       <Quote text={request.declineReason} />
       <Row justify="flex-end">

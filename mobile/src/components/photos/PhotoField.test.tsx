@@ -31,41 +31,41 @@ function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
-async function pickFrom(sourceName: string) {
+async function selectPhotoSource(sourceName: string) {
   renderScreen(StatefulPhotoField);
   fireEvent.press(await findButton('Add a photo'));
   const sourceButton = await findButton(sourceName);
   await act(async () => fireEvent.press(sourceButton));
 }
 
-function pickFromLibrary(...uris: string[]) {
+function selectLibraryPhotos(...uris: string[]) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: uris.map((uri) => ({ uri })) } as never);
-  return pickFrom('Choose from library');
+  return selectPhotoSource('Choose from library');
 }
 
 function takePhoto({ granted }: { granted: boolean }) {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
-  return pickFrom('Take a photo');
+  return selectPhotoSource('Take a photo');
 }
 
 beforeEach(() => fakeApi.stubRoute('POST /media', { path: '/media/uploaded' }));
 
 test('uploads each picked photo', async () => {
-  await pickFromLibrary('a', 'b');
+  await selectLibraryPhotos('a', 'b');
 
   await findButton('Photo 2 of 2');
   expect(fakeApi.getCalls('POST /media').map(({ body }) => body)).toMatchObject([{ id: 'a' }, { id: 'b' }]);
 });
 
 test('keeps no more photos than the limit', async () => {
-  await pickFromLibrary('a', 'b', 'c');
+  await selectLibraryPhotos('a', 'b', 'c');
 
   expect(await findButton('Photo 2 of 2')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
 });
 
 test('keeps the other photos when one cannot be decoded', async () => {
-  await pickFromLibrary('corrupt', 'b');
+  await selectLibraryPhotos('corrupt', 'b');
 
   expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('shows the progress of an upload', async () => {
     return new Promise((_resolve, reject) => (failUpload = reject));
   });
 
-  await pickFromLibrary('a');
+  await selectLibraryPhotos('a');
 
   expect(await findButton(/uploading 40%/)).toBeOnTheScreen();
   await act(async () => failUpload());
@@ -85,7 +85,7 @@ test('shows the progress of an upload', async () => {
 
 test('retries a failed upload on a press', async () => {
   fakeApi.stubError('POST /media', 503, 'storage_unavailable');
-  await pickFromLibrary('a');
+  await selectLibraryPhotos('a');
   const failedPhoto = await findButton(/upload failed/);
 
   fakeApi.stubRoute('POST /media', { path: '/media/a' });
@@ -96,7 +96,7 @@ test('retries a failed upload on a press', async () => {
 
 test('uploads a photo picked offline once the connection returns', async () => {
   onlineManager.setOnline(false);
-  await pickFromLibrary('a');
+  await selectLibraryPhotos('a');
   await findButton(/waiting for connection/);
 
   act(() => onlineManager.setOnline(true));
@@ -105,7 +105,7 @@ test('uploads a photo picked offline once the connection returns', async () => {
 });
 
 test('deletes the file of a removed photo', async () => {
-  await pickFromLibrary('a');
+  await selectLibraryPhotos('a');
 
   fireEvent.press(await findButton('Remove: Photo 1 of 1'));
 
@@ -130,7 +130,7 @@ test('adds nothing when the camera is cancelled', async () => {
 });
 
 test('pages through the photos in the viewer', async () => {
-  await pickFromLibrary('a', 'b');
+  await selectLibraryPhotos('a', 'b');
   fireEvent.press(await findButton('Photo 1 of 2'));
 
   fireEvent.press(await findButton('Next photo'));

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { isolateLtr } from '../../format/text';
+import { radius } from '../../theme/layout';
+import { useColors } from '../../theme/useColors';
 import { PressableScale } from '../ui/PressableScale';
+import { Text } from '../ui/Text';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { TileGrid } from './TileGrid';
@@ -9,25 +14,45 @@ import { TileGrid } from './TileGrid';
 interface PhotoGridProps {
   paths: string[];
   columnCount?: number;
+  /** The last tile counts the photos past this limit, which the viewer still pages through. */
+  maxTileCount?: number;
   /** Keeps the photos out of the disk cache, as an ID photo requires. */
   isSensitive?: boolean;
 }
 
+function OverflowCount({ count }: { count: number }) {
+  const colors = useColors();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overflow, { backgroundColor: colors.scrim }]}>
+      <Text variant="title" color="onPhoto">
+        {isolateLtr(`+${count}`)}
+      </Text>
+    </View>
+  );
+}
+
 /** Thumbnails that open the full-screen viewer. */
-export function PhotoGrid({ paths, columnCount = 3, isSensitive }: PhotoGridProps) {
+export function PhotoGrid({
+  paths,
+  columnCount = 3,
+  maxTileCount = paths.length,
+  isSensitive,
+}: PhotoGridProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (paths.length === 0) return null;
+  const overflowCount = paths.length - maxTileCount;
   return (
     <>
       <TileGrid columnCount={columnCount}>
-        {paths.map((path, index) => (
+        {paths.slice(0, maxTileCount).map((path, index) => (
           <PressableScale
             key={path}
             aria-label={t('photos.position', { number: index + 1, total: paths.length })}
             onPress={() => setOpenIndex(index)}
           >
             <Photo source={path} isSensitive={isSensitive} />
+            {overflowCount > 0 && index === maxTileCount - 1 && <OverflowCount count={overflowCount} />}
           </PressableScale>
         ))}
       </TileGrid>
@@ -42,3 +67,7 @@ export function PhotoGrid({ paths, columnCount = 3, isSensitive }: PhotoGridProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  overflow: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+});

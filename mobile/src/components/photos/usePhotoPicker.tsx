@@ -59,7 +59,7 @@ export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPick
   };
 
   // The system's photo picker needs no permission.
-  const pickFromLibrary = async () => {
+  const pickLibraryPhotos = async () => {
     closeSheet();
     const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit };
     await importResult(await launchImageLibraryAsync({ mediaTypes: 'images', ...options }));
@@ -88,7 +88,7 @@ export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPick
         <ListRow
           icon={Images}
           title={t('photos.library')}
-          onPress={() => void pickFromLibrary().catch(() => showToast('error', t('photos.libraryFailed')))}
+          onPress={() => void pickLibraryPhotos().catch(() => showToast('error', t('photos.libraryFailed')))}
         />
       </Column>
     </Sheet>

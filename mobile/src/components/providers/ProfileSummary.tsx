@@ -17,6 +17,9 @@ import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
+/** Two rows, so that a full portfolio does not push the reviews several screens down. */
+const PORTFOLIO_TILE_COUNT = 6;
+
 function Statistics({ provider }: { provider: ProviderProfile }) {
   const { t } = useTranslation();
   const { ratingAverage, jobsDone, withinEstimatePercent, onTimePercent } = provider;
@@ -77,7 +80,7 @@ export function ProfileSummary({ provider }: { provider: ProviderProfile }) {
             title={t('browse.profile.portfolio')}
             trailing={t('common.photoCount', { count: provider.portfolio.length })}
           />
-          <PhotoGrid paths={provider.portfolio} />
+          <PhotoGrid paths={provider.portfolio} maxTileCount={PORTFOLIO_TILE_COUNT} />
         </Column>
       )}
       <SectionHeader

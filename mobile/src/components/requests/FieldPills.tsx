@@ -1,17 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceField } from '../../api/schema';
-import { SERVICE_FIELDS } from '../../api/serviceFields';
 import { PillGroup } from '../ui/PillGroup';
+import { buildFieldOptions } from './fieldOptions';
 
 interface FieldPillsProps {
+  /** Every field by default. */
   fields?: ServiceField[];
   value: ServiceField | null;
   onChange(field: ServiceField): void;
 }
 
-export function FieldPills({ fields = SERVICE_FIELDS, value, onChange }: FieldPillsProps) {
+export function FieldPills({ fields, value, onChange }: FieldPillsProps) {
   const { t } = useTranslation();
-  const options = fields.map((field) => ({ value: field, label: t(`common.fields.${field}`) }));
-  return <PillGroup label={t('compose.field')} options={options} value={value} onChange={onChange} />;
+  return (
+    <PillGroup
+      label={t('compose.field')}
+      options={buildFieldOptions(t, fields)}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }

@@ -27,7 +27,7 @@ export function RequestContent({ request, addressText }: RequestContentProps) {
         {request.view === 'participant' && <StatusTag status={request.status} />}
       </FieldTitle>
       <Text selectable>{request.description || t('requests.content.hidden')}</Text>
-      {request.photos.length > 0 && <PhotoGrid paths={request.photos} />}
+      <PhotoGrid paths={request.photos} />
       <Divider />
       <DetailRow label={t('requests.content.area')} value={getAreaName(request.areaId)} />
       {addressText ? <DetailRow label={t('requests.content.address')} value={addressText} /> : null}

@@ -1,12 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import type { StatusGroup } from '../../api/schema';
-import { PillGroup } from '../ui/PillGroup';
+import type { RequestSummary, StatusGroup } from '../../api/schema';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { PillGroup, type PillOption } from '../ui/PillGroup';
 
-const STATUS_GROUPS: StatusGroup[] = ['active', 'history'];
+interface StatusGroupPillsProps {
+  value: StatusGroup;
+  onChange(value: StatusGroup): void;
+  /** Its count is shown once every page has loaded. */
+  activeQuery?: PagedQuery<RequestSummary>;
+}
 
-export function StatusGroupPills(props: { value: StatusGroup; onChange(value: StatusGroup): void }) {
+export function StatusGroupPills({ activeQuery, ...props }: StatusGroupPillsProps) {
   const { t } = useTranslation();
-  const options = STATUS_GROUPS.map((value) => ({ value, label: t(`requests.list.${value}`) }));
+  const activeCount = activeQuery?.hasNextPage ? undefined : activeQuery?.data?.length;
+  const activeLabel = t('requests.list.active');
+  const options: PillOption<StatusGroup>[] = [
+    { value: 'active', label: activeCount ? `${activeLabel} (${activeCount})` : activeLabel },
+    { value: 'history', label: t('requests.list.history') },
+  ];
   return <PillGroup label={t('requests.list.overline')} options={options} {...props} />;
 }

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,12 @@ function buildSteps({ timeline, status }: ParticipantRequest): Step[] {
   ];
 }
 
-function StepMarker({ state, isLast }: { state: StepState; isLast: boolean }) {
+interface StepProps {
+  step: Step;
+  isLast: boolean;
+}
+
+function StepMarker({ step: { status, state }, isLast }: StepProps) {
   const colors = useColors();
   const dotStyle = {
     past: { backgroundColor: colors.text, borderColor: colors.text },
@@ -45,7 +51,7 @@ function StepMarker({ state, isLast }: { state: StepState; isLast: boolean }) {
   return (
     <Column gap="none" align="center">
       <View style={[styles.dot, dotStyle]}>
-        {state === 'past' && <Icon icon={Check} size={12} color="background" />}
+        {state === 'past' && <Icon icon={status === 'cancelled' ? X : Check} size={12} color="background" />}
       </View>
       {!isLast && (
         <View style={[styles.line, { backgroundColor: state === 'past' ? colors.text : colors.border }]} />
@@ -56,21 +62,28 @@ function StepMarker({ state, isLast }: { state: StepState; isLast: boolean }) {
 
 const LABEL_COLORS = { past: 'text', current: 'accent', future: 'textTertiary' } as const;
 
-export function Timeline({ request }: { request: ParticipantRequest }) {
+function StepRow({ step, isLast }: StepProps) {
   const { t } = useTranslation();
+  const { status, state, occurredAt } = step;
+  return (
+    <Row gap="md" align="stretch">
+      <StepMarker step={step} isLast={isLast} />
+      <Row grows justify="space-between" style={!isLast && styles.spaced}>
+        <Text color={LABEL_COLORS[state]} weight={state === 'current' ? 'bold' : 'regular'}>
+          {t(`requests.status.${status}`)}
+        </Text>
+        {occurredAt && <Text variant="caption">{formatShortDateTime(occurredAt)}</Text>}
+      </Row>
+    </Row>
+  );
+}
+
+export function Timeline({ request }: { request: ParticipantRequest }) {
   const steps = buildSteps(request);
   return (
     <Card style={styles.card} testID="timeline">
-      {steps.map(({ status, state, occurredAt }, index) => (
-        <Row key={index} gap="md" align="stretch">
-          <StepMarker state={state} isLast={index === steps.length - 1} />
-          <Row grows justify="space-between" style={index < steps.length - 1 && styles.spaced}>
-            <Text color={LABEL_COLORS[state]} weight={state === 'current' ? 'bold' : 'regular'}>
-              {t(`requests.status.${status}`)}
-            </Text>
-            {occurredAt && <Text variant="caption">{formatShortDateTime(occurredAt)}</Text>}
-          </Row>
-        </Row>
+      {steps.map((step, index) => (
+        <StepRow key={index} step={step} isLast={index === steps.length - 1} />
       ))}
     </Card>
   );

@@ -5,7 +5,7 @@ import type { PublicReview } from '../../api/schema';
 import { formatName } from '../../format/names';
 import { joinWithDots } from '../../format/text';
 import { formatDate } from '../../format/time';
-import { spacing } from '../../theme/layout';
+import { spacing, TOUCH_TARGET } from '../../theme/layout';
 import { useModerationMenu } from '../moderation/useModerationMenu';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { Row } from '../ui/Stack';
@@ -30,5 +30,5 @@ export function PublicReviewCard({ review }: { review: PublicReview }) {
 
 const styles = StyleSheet.create({
   // The menu's touch target overlaps the card's padding.
-  footer: { minHeight: 44, marginVertical: -spacing.md, marginEnd: -spacing.md },
+  footer: { minHeight: TOUCH_TARGET, marginVertical: -spacing.md, marginEnd: -spacing.md },
 });

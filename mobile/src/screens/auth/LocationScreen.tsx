@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationPicker } from '../../components/locations/LocationPicker';
+import { SelectedLocation } from '../../components/locations/SelectedLocation';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -28,7 +29,12 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
   return (
     <Screen
       header={<ScreenHeader title={t('auth.location.title')} />}
-      footer={<Button label={t('common.save')} isLoading={updateUser.isPending} onPress={saveLocation} />}
+      footer={
+        <>
+          <SelectedLocation location={location} />
+          <Button label={t('common.save')} isLoading={updateUser.isPending} onPress={saveLocation} />
+        </>
+      }
     >
       <ScrollBody>
         <LocationPicker value={location} onChange={setLocation} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactFields } from '../../components/auth/ContactFields';
-import { RoleChoice } from '../../components/auth/RoleChoice';
+import { RoleChoice, type SelectableRole } from '../../components/auth/RoleChoice';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -18,7 +18,7 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { language, location } = usePreferencesStore();
   const { form, submit, isSubmitting } = useContactForm(continueSignIn);
-  const [role, setRole] = useState<'customer' | 'provider'>('customer');
+  const [role, setRole] = useState<SelectableRole>('customer');
   const completeOnboarding = () => submit({ ...location, role, locale: language, acceptsTerms: true });
   return (
     <Screen

@@ -1,14 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import Lock from 'lucide-react-native/icons/lock';
-import Scale from 'lucide-react-native/icons/scale';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/errors';
+import { BenefitList } from '../../components/auth/BenefitList';
 import { Button } from '../../components/ui/Button';
 import { Hint } from '../../components/ui/Hint';
-import { ListRow } from '../../components/ui/ListRow';
 import { Logo } from '../../components/ui/Logo';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -49,23 +46,7 @@ export function SignInScreen() {
             </Text>
             <Text color="textSecondary">{t('auth.signIn.intro')}</Text>
           </Column>
-          <Column gap="xs">
-            <ListRow
-              icon={Scale}
-              title={t('auth.signIn.offersTitle')}
-              description={t('auth.signIn.offersText')}
-            />
-            <ListRow
-              icon={ShieldCheck}
-              title={t('auth.signIn.priceTitle')}
-              description={t('auth.signIn.priceText')}
-            />
-            <ListRow
-              icon={Lock}
-              title={t('auth.signIn.privacyTitle')}
-              description={t('auth.signIn.privacyText')}
-            />
-          </Column>
+          <BenefitList />
           <Hint text={t('auth.signIn.providerHint')} />
         </Column>
       </ScrollBody>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationPicker } from '../../components/locations/LocationPicker';
+import { SelectedLocation } from '../../components/locations/SelectedLocation';
 import { Button } from '../../components/ui/Button';
 import { Logo } from '../../components/ui/Logo';
 import { Screen } from '../../components/ui/Screen';
@@ -33,11 +34,14 @@ export function WelcomeScreen() {
         </Row>
       }
       footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={!location}
-          onPress={() => usePreferencesStore.setState({ location })}
-        />
+        <>
+          <SelectedLocation location={location} />
+          <Button
+            label={t('common.continue')}
+            isDisabled={!location}
+            onPress={() => usePreferencesStore.setState({ location })}
+          />
+        </>
       }
     >
       <ScrollBody>

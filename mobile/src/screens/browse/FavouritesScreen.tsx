@@ -35,7 +35,13 @@ function FavouriteList() {
       renderItem={({ item }) => (
         <ProviderListCard provider={{ ...item, available: item.available && item.isListed }} showsFields />
       )}
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        query.data ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} errorTitle={t('common.loadErrors.favourites')} />
+        )
+      }
       onRefresh={query.refetch}
     />
   );

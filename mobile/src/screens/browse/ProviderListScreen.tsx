@@ -75,6 +75,7 @@ export function ProviderListScreen({ navigation, route }: ScreenProps<'ProviderL
         query={query}
         renderItem={(provider) => <ProviderListCard provider={provider} />}
         empty={emptyState}
+        errorTitle={t('common.loadErrors.providers')}
       />
     </Screen>
   );

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/errors';
-import type { ProviderProfile } from '../../api/schema';
 import { useModerationMenu } from '../../components/moderation/useModerationMenu';
+import { DirectRequestButton } from '../../components/providers/DirectRequestButton';
 import { FavouriteButton } from '../../components/providers/FavouriteButton';
+import { ProfileSkeleton } from '../../components/providers/ProfileSkeleton';
 import { ProfileSummary } from '../../components/providers/ProfileSummary';
 import { PublicReviewCard } from '../../components/reviews/PublicReviewCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Hint } from '../../components/ui/Hint';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
@@ -19,48 +19,25 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { formatName } from '../../format/names';
-import { useIsBlocked } from '../../hooks/moderation';
 import { useProviderProfile, useProviderReviews } from '../../hooks/providers';
 import type { ScreenProps } from '../../navigation/routes';
-import { requireAccount } from '../../navigation/signInFlow';
 import { useCurrentUser } from '../../stores/session';
 
-function DirectRequestButton({ provider }: { provider: ProviderProfile }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isBlocked = useIsBlocked(provider.id);
-  const isDisabled = isBlocked || !provider.available;
-  const prefill = {
-    targetProviderId: provider.id,
-    field: provider.fields.length === 1 ? provider.fields[0] : undefined,
-  };
-  return (
-    <>
-      {isDisabled && (
-        <Hint
-          tone="warning"
-          text={t(isBlocked ? 'browse.profile.blockedHint' : 'browse.profile.unavailableHint')}
-        />
-      )}
-      <Button
-        label={t(provider.kind === 'shop' ? 'browse.profile.requestFromShop' : 'browse.profile.request')}
-        isDisabled={isDisabled}
-        onPress={() => requireAccount(() => navigation.navigate('NewRequest', { prefill }))}
-      />
-    </>
-  );
-}
+/** The scroll offset at which the summary's name has left the screen. */
+const NAME_SCROLL_OFFSET = 40;
 
-export function ProviderProfileScreen({ route }: ScreenProps<'ProviderProfile'>) {
+export function ProviderProfileScreen({ navigation, route }: ScreenProps<'ProviderProfile'>) {
   const { providerId } = route.params;
   const { t } = useTranslation();
   const user = useCurrentUser();
   const profileQuery = useProviderProfile(providerId);
   const reviewsQuery = useProviderReviews(providerId);
+  const [isScrolledPastName, setIsScrolledPastName] = useState(false);
   const provider = profileQuery.data;
+  const name = formatName(provider?.displayName ?? null);
   const { menuItems, sheet } = useModerationMenu({
     report: { subjectType: 'profile', subjectId: providerId },
-    block: { userId: providerId, name: formatName(provider?.displayName ?? null) },
+    block: { userId: providerId, name },
   });
 
   if (isNotFoundError(profileQuery.error)) {
@@ -71,17 +48,27 @@ export function ProviderProfileScreen({ route }: ScreenProps<'ProviderProfile'>)
           tone="neutral"
           title={t('browse.profile.goneTitle')}
           message={t('browse.profile.goneText')}
-        />
+        >
+          <Button variant="secondary" label={t('common.back')} onPress={() => navigation.goBack()} />
+        </EmptyState>
       </Screen>
     );
   }
-  if (!provider) return <QueryFallbackScreen query={profileQuery} />;
+  if (!provider)
+    return (
+      <QueryFallbackScreen
+        query={profileQuery}
+        skeleton={<ProfileSkeleton />}
+        errorTitle={t('common.loadErrors.profile')}
+      />
+    );
 
   const isForCustomer = !user || user.role === 'customer';
+  const previewTitle = user?.id === providerId ? t('browse.profile.preview') : undefined;
   return (
     <Screen
       header={
-        <ScreenHeader title={user?.id === providerId ? t('browse.profile.preview') : undefined}>
+        <ScreenHeader title={isScrolledPastName ? name : previewTitle}>
           <FavouriteButton provider={provider} />
           {isForCustomer && <OverflowMenu items={menuItems} />}
         </ScreenHeader>
@@ -93,7 +80,11 @@ export function ProviderProfileScreen({ route }: ScreenProps<'ProviderProfile'>)
         header={<ProfileSummary provider={provider} />}
         renderItem={(review) => <PublicReviewCard review={review} />}
         skeleton={<SkeletonCards count={2} />}
+        errorTitle={t('common.loadErrors.reviews')}
         empty={<Text variant="secondary">{t('browse.profile.noReviews')}</Text>}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledPastName(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+        }
         onRefresh={() => Promise.all([profileQuery.refetch(), reviewsQuery.refetch()])}
       />
       {sheet}

@@ -43,6 +43,7 @@ export function ProviderSearchScreen() {
       ) : (
         <PagedList
           query={query}
+          errorTitle={t('common.loadErrors.providers')}
           renderItem={(provider) => <ProviderListCard provider={provider} showsFields />}
           empty={
             <EmptyState

@@ -3,21 +3,13 @@ import { Linking } from 'react-native';
 
 import { buildJob, buildReceivedOffer, buildRequest, CREATED_AT } from '../../../test/builders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { buildPriceChange } from '../../../test/priceBuilders';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/screenActions';
+import type { ParticipantRequest, ReceivedOffer } from '../../api/schema';
 import { CustomerRequestScreen } from './CustomerRequestScreen';
 
-const PENDING_PRICE = {
-  id: 'change-1',
-  amount: 350,
-  totalPrice: 400,
-  reason: 'Corroded pipe',
-  status: 'pending',
-  createdAt: CREATED_AT,
-  decidedAt: null,
-};
-
-function renderRequest(request, offers = []) {
+function renderRequest(request: ParticipantRequest, offers: ReceivedOffer[] = []): void {
   fakeApi.stubRoute('GET /requests/request-1', request);
   fakeApi.stubRoute('GET /requests/request-1/offers', buildPage(offers));
   renderScreen(() => <CustomerRequestScreen requestId="request-1" />);
@@ -33,6 +25,15 @@ test("offers the city's providers when nobody was notified", async () => {
   renderRequest(buildRequest({ notifiedCount: 0 }));
 
   expect(await screen.findByRole('button', { name: "Browse the city's providers" })).toBeOnTheScreen();
+});
+
+test.each([
+  [null, 'Waiting for a reply'],
+  [CREATED_AT, 'Find another provider'],
+])('a direct request with declinedAt=%s is titled "%s"', async (declinedAt, expectedTitle) => {
+  renderRequest(buildRequest({ mode: 'direct', targetProviderId: 'provider-1', declinedAt }));
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
 test('cancels an open request that has offers without asking for a reason', async () => {
@@ -83,7 +84,7 @@ test('approves the price change that is on screen', async () => {
     buildJob({
       status: 'price_set',
       pendingPrice: 350,
-      priceChanges: [PENDING_PRICE],
+      priceChanges: [buildPriceChange()],
       allowedActions: ['decide_price'],
     }),
   );
@@ -95,6 +96,17 @@ test('approves the price change that is on screen', async () => {
   await pressButton('Approve');
 
   expect(await screen.findByText('Total, paid to the provider directly')).toBeOnTheScreen();
+});
+
+test.each<[string, Partial<ParticipantRequest>]>([
+  ['a rejected price', { priceChanges: [buildPriceChange({ status: 'rejected' })] }],
+  ['a suspended provider', { isProviderSuspended: true }],
+])('the notice of %s opens the cancellation sheet', async (_name, overrides) => {
+  renderRequest(buildJob({ status: 'price_set', ...overrides }));
+
+  await pressButton('Cancel request');
+
+  expect(await screen.findByText('Cancel this request?')).toBeOnTheScreen();
 });
 
 test('shows the fee that a cancelled job owes', async () => {
@@ -126,8 +138,8 @@ test('a repost that is retried keeps its id', async () => {
   await pressButton('Post again');
 
   await waitFor(() => expect(fakeApi.getCalls('POST /requests')).toHaveLength(2));
-  const [first, second] = fakeApi.getCalls('POST /requests');
-  expect(second.body.id).toBe(first.body.id);
+  const [firstCall, secondCall] = fakeApi.getCalls('POST /requests');
+  expect(secondCall.body.id).toBe(firstCall.body.id);
 });
 
 test.each(['Report profile', 'Block'])("offers %s for the job's provider", async (name) => {

@@ -7,6 +7,7 @@ import { CustomerJobBody } from '../../components/jobs/CustomerJobBody';
 import { useCustomerActions } from '../../components/jobs/useCustomerActions';
 import { useModerationMenu } from '../../components/moderation/useModerationMenu';
 import { OfferComparison } from '../../components/offers/OfferComparison';
+import { needsAnotherProvider } from '../../components/requests/directRequests';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -16,12 +17,17 @@ import { formatApproximateDuration } from '../../format/time';
 import { useReceivedOffers } from '../../hooks/receivedOffers';
 import { useRequest } from '../../hooks/requests';
 
-function getTitle(
-  { status, offerCount, pendingPrice, finalPrice }: ParticipantRequest,
-  t: TFunction,
-): string {
-  if (status === 'open')
-    return offerCount > 0 ? t('requests.offers.title', { count: offerCount }) : t('requests.offers.waiting');
+function getOpenTitle(request: ParticipantRequest, t: TFunction): string {
+  if (request.offerCount > 0) return t('requests.offers.title', { count: request.offerCount });
+  if (request.mode === 'open') return t('requests.offers.waiting');
+  return t(
+    needsAnotherProvider(request) ? 'requests.offers.declinedTitle' : 'requests.offers.waitingForReply',
+  );
+}
+
+function getTitle(request: ParticipantRequest, t: TFunction): string {
+  const { status, pendingPrice, finalPrice } = request;
+  if (status === 'open') return getOpenTitle(request, t);
   if (pendingPrice !== null) return t('requests.job.pricePendingTitle');
   if (status === 'price_set' && finalPrice === null) return t('requests.job.priceRejectedTitle');
   return t(`requests.job.title.${status}`);
@@ -58,7 +64,7 @@ function LoadedRequest({ request }: { request: ParticipantRequest }) {
       {request.status === 'open' ? (
         <OfferComparison request={request} onCancel={openCancelSheet} />
       ) : (
-        <CustomerJobBody request={request} />
+        <CustomerJobBody request={request} onCancel={openCancelSheet} />
       )}
       {sheet}
       {moderation.sheet}
@@ -72,6 +78,12 @@ export function CustomerRequestScreen({ requestId }: { requestId: string }) {
   // Loading the offers beside the request saves a round trip on a slow link.
   useReceivedOffers(requestId, { enabled: query.data === undefined });
   if (query.data?.view !== 'participant')
-    return <QueryFallbackScreen title={t('requests.content.title')} query={query} />;
+    return (
+      <QueryFallbackScreen
+        title={t('requests.content.title')}
+        query={query}
+        errorTitle={t('common.loadErrors.request')}
+      />
+    );
   return <LoadedRequest request={query.data} />;
 }

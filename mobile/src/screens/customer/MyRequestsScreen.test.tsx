@@ -33,6 +33,18 @@ test('loads the list on Retry after a failure', async () => {
   expect(await screen.findByText('3 offers')).toBeOnTheScreen();
 });
 
+test.each([
+  [null, 'Active (1)'],
+  ['next-page', 'Active'],
+])('with nextCursor=%s the active filter reads "%s"', async (nextCursor, expectedLabel) => {
+  fakeApi.stubRoute('GET /requests', buildPage([buildRequestSummary()], nextCursor));
+  renderScreen(MyRequestsScreen);
+
+  await screen.findByText('Water is leaking under the sink');
+
+  expect(screen.getByRole('radio', { name: expectedLabel })).toBeOnTheScreen();
+});
+
 test('offers sign-in to a guest', async () => {
   renderScreen(MyRequestsScreen, { user: null });
 

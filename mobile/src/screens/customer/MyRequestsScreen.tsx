@@ -79,13 +79,14 @@ export function MyRequestsScreen() {
               />
             )}
           </ScreenHeader>
-          <StatusGroupPills value={statusGroup} onChange={setStatusGroup} />
+          <StatusGroupPills value={statusGroup} onChange={setStatusGroup} activeQuery={queries.active} />
         </>
       }
     >
       <PagedList
         key={statusGroup}
         query={queries[statusGroup]}
+        errorTitle={t('common.loadErrors.requests')}
         renderItem={(request) => <RequestCard request={request} />}
         header={showsQueue && <QueuedRequests />}
         empty={showsQueue ? null : emptyStates[statusGroup]}

@@ -5,9 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { buildJob, buildRequest, buildUser } from '../../../test/builders';
 import { buildMessage, buildThread, THREAD_KEY } from '../../../test/chatBuilders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
+import { buildPriceChange } from '../../../test/priceBuilders';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/screenActions';
 import type { MessageResponse, ThreadResponse } from '../../api/schema';
-import { ChatButton } from '../../components/chat/ChatButton';
+import { navigationRef } from '../../navigation/navigationRef';
 import { ChatScreen } from './ChatScreen';
 
 const MESSAGES_PATH = '/requests/request-1/messages';
@@ -24,7 +26,7 @@ function stubChat(
 }
 
 async function openChat(user = buildUser()) {
-  renderScreen(ChatScreen, { params: THREAD_KEY, user });
+  renderScreen(ChatScreen, { params: THREAD_KEY, user, otherRoutes: ['Request'] });
   await screen.findByText('Samer Odeh');
 }
 
@@ -74,15 +76,17 @@ test('older messages load at the end of the list', async () => {
   expect(await screen.findByText('Older')).toBeOnTheScreen();
 });
 
-test('a masked message is shown as stored, and the sender is told why', async () => {
+test.each([
+  ['is shown as stored', 'Call •••'],
+  ['tells its sender why', 'We hid contact details in your text'],
+])('a masked message %s', async (_name, expectedText) => {
   stubChat({ masksContacts: true });
   fakeApi.stubRoute(`POST ${MESSAGES_PATH}`, buildMessage({ senderId: 'customer-1', text: 'Call •••' }));
   await openChat();
 
   sendText('Call 0599123456');
 
-  expect(await screen.findByText('We hid contact details in your text')).toBeOnTheScreen();
-  expect(await screen.findByText('Call •••')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a message sent offline waits for the connection', async () => {
@@ -208,10 +212,14 @@ test('a long press on a received message offers to report it', async () => {
   expect(await screen.findByRole('button', { name: /Report/ })).toBeOnTheScreen();
 });
 
-test('the chat button shows the unread count', async () => {
-  stubChat({ unreadCount: 3 });
+test('a pending price links to its request', async () => {
+  stubChat({}, [], buildJob({ status: 'price_set', priceChanges: [buildPriceChange()] }));
+  await openChat();
 
-  renderScreen(() => <ChatButton {...THREAD_KEY} />);
+  await pressButton('View request');
 
-  expect(await screen.findByRole('button', { name: /^Chat \(\D?3\D?\)$/ })).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Request',
+    params: { requestId: 'request-1' },
+  });
 });

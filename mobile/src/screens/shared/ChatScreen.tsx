@@ -8,6 +8,7 @@ import { ChatHeader } from '../../components/chat/ChatHeader';
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { Composer } from '../../components/chat/Composer';
 import { MessageList } from '../../components/chat/MessageList';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
@@ -45,7 +46,7 @@ function Chat({ thread, messages, request }: ChatProps) {
   );
 }
 
-export function ChatScreen({ route }: ScreenProps<'Chat'>) {
+export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { t } = useTranslation();
   const { requestId, providerId } = route.params;
   const request = useRequest(requestId);
@@ -60,11 +61,20 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
           tone="neutral"
           title={t('chat.unavailableTitle')}
           message={t('chat.unavailableText')}
-        />
+        >
+          <Button variant="secondary" label={t('common.back')} onPress={() => navigation.goBack()} />
+        </EmptyState>
       </Screen>
     );
   }
   if (!thread.data)
-    return <QueryFallbackScreen title={t('chat.title')} query={thread} skeleton={<ChatSkeleton />} />;
+    return (
+      <QueryFallbackScreen
+        title={t('chat.title')}
+        query={thread}
+        skeleton={<ChatSkeleton />}
+        errorTitle={t('common.loadErrors.chat')}
+      />
+    );
   return <Chat thread={thread.data} messages={messages} request={request.data} />;
 }

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useMarkAllRead, useNotifications, useUnreadNotificationCount } from '../../hooks/notifications';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -42,6 +43,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <PagedList
         query={query}
         hasGap={false}
+        skeleton={<SkeletonRows />}
+        errorTitle={t('common.loadErrors.notifications')}
         renderItem={(notification) => <NotificationRow notification={notification} />}
         empty={
           <EmptyState
