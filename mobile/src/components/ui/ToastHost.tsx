@@ -3,72 +3,56 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { Pressable, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radius, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
-import { Icon } from './Icon';
-import { Column } from './Stack';
-import { Text } from './Text';
+import { useToastLayoutStore } from '../../stores/toastLayout';
+import { ToastCard } from './ToastCard';
 
-function ToastCard({
-  icon,
-  text1,
-  text2,
-  onPress,
-  isVisible,
-}: ToastConfigParams<unknown> & { icon: LucideIcon }) {
-  const colors = useColors();
-  if (!text1) return null;
-  return (
-    <Pressable
-      role="alert"
-
-      aria-hidden={!isVisible}
-      disabled={!isVisible}
-      onPress={onPress}
-      style={[styles.toast, { backgroundColor: colors.text }]}
-    >
-      <Icon icon={icon} color="background" />
-      <Column gap="none" grows>
-        <Text variant="secondary" weight="semibold" color="background">
-          {text1}
-        </Text>
-        {text2 ? (
-          <Text variant="caption" color="background">
-            {text2}
-          </Text>
-        ) : null}
-      </Column>
-    </Pressable>
-  );
+function renderToast(icon: LucideIcon, params: ToastConfigParams<unknown>) {
+  return params.isVisible && <ToastCard {...params} icon={icon} />;
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: (params) => <ToastCard {...params} icon={CircleCheck} />,
-  info: (params) => <ToastCard {...params} icon={Info} />,
-  notification: (params) => <ToastCard {...params} icon={Bell} />,
-  error: (params) => <ToastCard {...params} icon={CircleAlert} />,
+  success: (params) => renderToast(CircleCheck, params),
+  info: (params) => renderToast(Info, params),
+  notification: (params) => renderToast(Bell, params),
+  error: (params) => renderToast(CircleAlert, params),
 };
 
-/** Toasts appear below the header, so that they do not cover its buttons. */
-const HEADER_HEIGHT = 68;
+/** `ToastCard` animates instead, because the library's animation ignores reduced motion. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+/** The distance from the window's bottom edge to a toast, which is above the keyboard and every anchor. */
+function useBottomOffset(): number {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useSafeAreaFrame().height;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const { anchors, toastHeight } = useToastLayoutStore();
+  const anchorTops = anchors.map(({ height, bottomInset }) => Math.max(bottomInset, keyboardHeight) + height);
+  const preferredOffset = Math.max(insets.bottom, ...anchorTops);
+  // A tall sheet leaves no space above it.
+  return Math.min(preferredOffset, windowHeight - insets.top - toastHeight);
+}
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+  const bottom = useBottomOffset();
+  return (
+    // The library reads its own offset only when a toast appears, often just before the screen changes.
+    <View testID="toast-area" style={[StyleSheet.absoluteFill, styles.area, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={NO_ANIMATION}
+      />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.page,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
-  },
+  area: { pointerEvents: 'box-none' },
 });
