@@ -6,6 +6,9 @@ import { useCancelRequest } from '../../hooks/requests';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ReasonSheet } from '../ui/ReasonSheet';
 
+/** The index of "The provider didn't come" in `requests.cancel.reasons`. */
+const NO_SHOW_REASON_INDEX = 0;
+
 export function CustomerCancelSheet({ request, onClose }: { request: ParticipantRequest; onClose(): void }) {
   const { t } = useTranslation();
   const cancelRequest = useCancelRequest(request.id);
@@ -20,14 +23,17 @@ export function CustomerCancelSheet({ request, onClose }: { request: Participant
   };
   if (!request.acceptedOffer) return <ConfirmSheet {...sheetProps} message={t('requests.cancel.openText')} />;
 
-  const isFeeDue =
-    request.timeline.some(({ status }) => status === 'inspecting') && !request.isProviderSuspended;
+  const hasProviderArrived = request.timeline.some(({ status }) => status === 'inspecting');
+  const isFeeDue = hasProviderArrived && !request.isProviderSuspended;
+  const reasons = t('requests.cancel.reasons', { returnObjects: true });
   const amount = formatMoney(request.acceptedOffer.inspectionFee);
   return (
     <ReasonSheet
       {...sheetProps}
       message={isFeeDue ? t('requests.cancel.feeText', { amount }) : t('requests.cancel.jobText')}
-      suggestions={t('requests.cancel.reasons', { returnObjects: true })}
+      suggestions={
+        hasProviderArrived ? reasons.filter((_, index) => index !== NO_SHOW_REASON_INDEX) : reasons
+      }
     />
   );
 }

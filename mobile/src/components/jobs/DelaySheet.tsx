@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { DelayReason } from '../../api/schema';
 import { formatDuration } from '../../format/time';
 import { useAnnounceDelay } from '../../hooks/providerActions';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { PillField } from '../ui/PillField';
 
 const DELAY_MINUTES = [15, 30, 60, 120, 240, 1440];
@@ -28,13 +28,13 @@ export function DelaySheet({ requestId, onClose }: { requestId: string; onClose(
     ),
     defaultValues: { minutes: DEFAULT_DELAY_MINUTES },
   });
-  const submit = form.handleSubmit((delay) => announceDelay.mutate(delay, { onSuccess: onClose }));
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('provider.delay.title')}
       confirmLabel={t('provider.delay.confirm')}
       isSubmitting={announceDelay.isPending}
-      onConfirm={() => void submit()}
+      form={form}
+      onSubmit={(delay) => announceDelay.mutate(delay, { onSuccess: onClose })}
       onClose={onClose}
     >
       <PillField
@@ -49,6 +49,6 @@ export function DelaySheet({ requestId, onClose }: { requestId: string; onClose(
         label={t('provider.delay.minutes')}
         options={DELAY_MINUTES.map((value) => ({ value, label: formatDuration(value) }))}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -11,10 +11,10 @@ import { LIMITS } from '../../forms/limits';
 import { useAdvanceStage, useProposePrice } from '../../hooks/providerActions';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DetailRow } from '../ui/DetailRow';
+import { FormSheet } from '../ui/FormSheet';
 import { Hint } from '../ui/Hint';
-import { TextField } from '../ui/TextField';
+import { NoteField } from '../ui/NoteField';
 
 interface PriceSheetProps {
   offer: OfferResponse;
@@ -28,6 +28,8 @@ const approvalSchema = z.object({ amount: amountSchema, reason: buildTextSchema(
 // A reason that was typed for an earlier amount is hidden, so it must be neither validated nor sent.
 const amountOnlySchema = z.object({ amount: amountSchema, reason: z.string().transform(() => '') });
 
+type PriceValues = z.output<typeof approvalSchema>;
+
 export function PriceSheet({ offer, isFirstPrice, onClose }: PriceSheetProps) {
   const { t } = useTranslation();
   const advanceStage = useAdvanceStage(offer.requestId);
@@ -37,7 +39,7 @@ export function PriceSheet({ offer, isFirstPrice, onClose }: PriceSheetProps) {
     const amount = amountSchema.safeParse(amountText).data;
     return !isFirstPrice || (amount !== undefined && (amount < offer.estMin || amount > offer.estMax));
   };
-  const form = useForm<z.input<typeof approvalSchema>, unknown, z.output<typeof approvalSchema>>({
+  const form = useForm<z.input<typeof approvalSchema>, unknown, PriceValues>({
     resolver: (values, context, options) =>
       zodResolver(isApprovalRequired(values.amount) ? approvalSchema : amountOnlySchema)(
         values,
@@ -46,22 +48,21 @@ export function PriceSheet({ offer, isFirstPrice, onClose }: PriceSheetProps) {
       ),
     defaultValues: { amount: '', reason: '' },
   });
-  const submit = form.handleSubmit(({ amount, reason }) =>
+  const submitPrice = ({ amount, reason }: PriceValues) =>
     isFirstPrice
       ? advanceStage.mutate({ status: 'price_set', price: amount, reason }, { onSuccess: onClose })
-      : proposePrice.mutate({ amount, reason }, { onSuccess: onClose }),
-  );
+      : proposePrice.mutate({ amount, reason }, { onSuccess: onClose });
 
   const amountText = useWatch({ control: form.control, name: 'amount' });
   const amount = amountSchema.safeParse(amountText).data;
   const needsApproval = isApprovalRequired(amountText);
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t(isFirstPrice ? 'provider.price.firstTitle' : 'provider.price.propose')}
       confirmLabel={t(needsApproval ? 'provider.price.requestApproval' : 'provider.price.confirm')}
       isSubmitting={advanceStage.isPending || proposePrice.isPending}
-      hasUnsavedInput={form.formState.isDirty}
-      onConfirm={() => void submit()}
+      form={form}
+      onSubmit={submitPrice}
       onClose={onClose}
     >
       <Card>
@@ -85,15 +86,9 @@ export function PriceSheet({ offer, isFirstPrice, onClose }: PriceSheetProps) {
             tone="warning"
             text={t(isFirstPrice ? 'provider.price.outsideEstimate' : 'provider.price.changeNeedsApproval')}
           />
-          <TextField
-            control={form.control}
-            name="reason"
-            label={t('provider.price.reason')}
-            characterLimit={LIMITS.noteLength}
-            multiline
-          />
+          <NoteField control={form.control} name="reason" label={t('provider.price.reason')} />
         </>
       )}
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -7,8 +7,8 @@ import type { ReviewResponse } from '../../api/schema';
 import { buildTextSchema } from '../../forms/fieldSchemas';
 import { LIMITS } from '../../forms/limits';
 import { useReplyToReview } from '../../hooks/providerActions';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { TextField } from '../ui/TextField';
+import { FormSheet } from '../ui/FormSheet';
+import { NoteField } from '../ui/NoteField';
 
 const replySchema = z.object({ reply: buildTextSchema(1, LIMITS.noteLength) });
 
@@ -16,24 +16,17 @@ export function ReviewReplySheet({ review, onClose }: { review: ReviewResponse; 
   const { t } = useTranslation();
   const replyToReview = useReplyToReview(review);
   const form = useForm({ resolver: zodResolver(replySchema), defaultValues: { reply: '' } });
-  const submit = form.handleSubmit(({ reply }) => replyToReview.mutate(reply, { onSuccess: onClose }));
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('provider.review.reply')}
       message={t('provider.review.replyText')}
       confirmLabel={t('provider.review.replyConfirm')}
       isSubmitting={replyToReview.isPending}
-      hasUnsavedInput={form.formState.isDirty}
-      onConfirm={() => void submit()}
+      form={form}
+      onSubmit={({ reply }) => replyToReview.mutate(reply, { onSuccess: onClose })}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="reply"
-        label={t('provider.review.replyLabel')}
-        characterLimit={LIMITS.noteLength}
-        multiline
-      />
-    </ConfirmSheet>
+      <NoteField control={form.control} name="reply" label={t('provider.review.replyLabel')} />
+    </FormSheet>
   );
 }

@@ -8,10 +8,10 @@ import type { ReportInput, ReportReason } from '../../api/schema';
 import { buildTextSchema } from '../../forms/fieldSchemas';
 import { LIMITS } from '../../forms/limits';
 import { useCreateReport } from '../../hooks/moderation';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { Hint } from '../ui/Hint';
+import { NoteField } from '../ui/NoteField';
 import { PillField } from '../ui/PillField';
-import { TextField } from '../ui/TextField';
 
 export type ReportedSubject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
 
@@ -25,16 +25,13 @@ export function ReportFormSheet({ target, onClose }: { target: ReportedSubject; 
     note: buildTextSchema(0, LIMITS.noteLength),
   });
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { note: '' } });
-  const submit = form.handleSubmit((values) =>
-    createReport.mutate({ ...target, ...values }, { onSuccess: onClose }),
-  );
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t(`moderation.report.titles.${target.subjectType}`)}
       confirmLabel={t('moderation.report.submit')}
       isSubmitting={createReport.isPending}
-      hasUnsavedInput={form.formState.isDirty}
-      onConfirm={() => void submit()}
+      form={form}
+      onSubmit={(values) => createReport.mutate({ ...target, ...values }, { onSuccess: onClose })}
       onClose={onClose}
     >
       <PillField
@@ -43,14 +40,8 @@ export function ReportFormSheet({ target, onClose }: { target: ReportedSubject; 
         label={t('moderation.report.question')}
         options={REASONS.map((value) => ({ value, label: t(`moderation.reasons.${value}`) }))}
       />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('moderation.report.note')}
-        characterLimit={LIMITS.noteLength}
-        multiline
-      />
+      <NoteField control={form.control} name="note" label={t('moderation.report.note')} />
       <Hint icon={Lock} text={t('moderation.report.privacyHint')} />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -45,6 +45,7 @@ export function PinSheet({ initialPin, cityCenter, onSave, onClose }: PinSheetPr
     meta: { showsOwnError: true },
   });
   const center = position.data ?? initialPin ?? cityCenter;
+  const isPinChanged = pin?.lat !== initialPin?.lat || pin?.lng !== initialPin?.lng;
 
   const renderMap = () => {
     if (PinMap && center && !hasMapFailed) {
@@ -88,7 +89,7 @@ export function PinSheet({ initialPin, cityCenter, onSave, onClose }: PinSheetPr
     </>
   );
   return (
-    <Sheet title={t('compose.pin.title')} onClose={onClose} footer={footer}>
+    <Sheet title={t('compose.pin.title')} hasUnsavedInput={isPinChanged} onClose={onClose} footer={footer}>
       {position.data === null && (
         <PermissionNotice
           icon={LocateOff}

@@ -9,10 +9,10 @@ import { isolateText } from '../../format/text';
 import { buildTextSchema } from '../../forms/fieldSchemas';
 import { LIMITS } from '../../forms/limits';
 import { useSaveReview } from '../../hooks/reviews';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { Hint } from '../ui/Hint';
+import { NoteField } from '../ui/NoteField';
 import { Column } from '../ui/Stack';
-import { TextField } from '../ui/TextField';
 import { StarInput } from './StarInput';
 
 export function RatingSheet({ request, onClose }: { request: ParticipantRequest; onClose(): void }) {
@@ -27,18 +27,17 @@ export function RatingSheet({ request, onClose }: { request: ParticipantRequest;
     ),
     defaultValues: { stars: request.review?.stars ?? 0, comment: request.review?.comment ?? '' },
   });
-  const submit = form.handleSubmit((values) => saveReview.mutate(values, { onSuccess: onClose }));
   const displayName = request.provider?.displayName;
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('requests.rating.title', {
         name: isolateText(displayName ? getFirstName(displayName) : formatName(null)),
       })}
       confirmLabel={t('requests.rating.submit')}
       cancelLabel={t('requests.rating.later')}
       isSubmitting={saveReview.isPending}
-      hasUnsavedInput={form.formState.isDirty}
-      onConfirm={() => void submit()}
+      form={form}
+      onSubmit={(values) => saveReview.mutate(values, { onSuccess: onClose })}
       onClose={onClose}
     >
       <Controller
@@ -51,13 +50,7 @@ export function RatingSheet({ request, onClose }: { request: ParticipantRequest;
           </Column>
         )}
       />
-      <TextField
-        control={form.control}
-        name="comment"
-        label={t('requests.rating.comment')}
-        characterLimit={LIMITS.noteLength}
-        multiline
-      />
-    </ConfirmSheet>
+      <NoteField control={form.control} name="comment" label={t('requests.rating.comment')} />
+    </FormSheet>
   );
 }

@@ -5,13 +5,13 @@ import { z } from 'zod';
 
 import { buildTextSchema } from '../../forms/fieldSchemas';
 import { LIMITS } from '../../forms/limits';
-import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
+import { FormSheet, type FormSheetBaseProps } from './FormSheet';
+import { NoteField } from './NoteField';
 import { PillGroup } from './PillGroup';
-import { TextField } from './TextField';
 
-interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
+interface ReasonSheetProps extends FormSheetBaseProps {
   onConfirm(reason: string): void;
-  /** Common reasons, which fill the field with one tap. */
+  /** Common reasons. A tap on one replaces another common reason, and is appended to typed text. */
   suggestions?: readonly string[];
   isOptional?: boolean;
 }
@@ -29,25 +29,30 @@ export function ReasonSheet({
     defaultValues: { reason: '' },
   });
   const reason = useWatch({ control: form.control, name: 'reason' });
-  const submit = form.handleSubmit((values) => onConfirm(values.reason));
+  const applySuggestion = (suggestion: string) => {
+    if (reason.includes(suggestion)) return;
+    const typedText = suggestions.includes(reason) ? '' : reason;
+    form.setValue('reason', `${typedText}\n${suggestion}`.trim(), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  };
   return (
-    <ConfirmSheet {...sheetProps} hasUnsavedInput={reason !== ''} onConfirm={() => void submit()}>
+    <FormSheet {...sheetProps} form={form} onSubmit={(values) => onConfirm(values.reason)}>
       {children}
       {suggestions.length > 0 && (
         <PillGroup
           label={t('common.form.commonReasons')}
           options={suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }))}
           value={reason}
-          onChange={(suggestion) => form.setValue('reason', suggestion, { shouldValidate: true })}
+          onChange={applySuggestion}
         />
       )}
-      <TextField
+      <NoteField
         control={form.control}
         name="reason"
         label={t(isOptional ? 'common.form.optionalReason' : 'common.form.reason')}
-        characterLimit={LIMITS.noteLength}
-        multiline
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

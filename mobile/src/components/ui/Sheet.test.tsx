@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { renderScreen } from '../../../test/renderScreen';
 import { fillField, pressButton } from '../../../test/screenActions';
 import { ReasonSheet } from './ReasonSheet';
 import { Text } from './Text';
+
+const DISCARD_TITLE = 'Leave without saving?';
 
 const onClose = jest.fn();
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -20,9 +23,13 @@ function ScreenWithSheet() {
 }
 
 /** Like Android, calls the newest listener first and stops at the first one that handles the press. */
-function pressHardwareBack() {
+function pressHardwareBack(): void {
   const listeners = addBackListener.mock.calls.map(([, listener]) => listener).reverse();
   act(() => void listeners.some((listener) => listener({} as never)));
+}
+
+function pressBackdrop(): void {
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
 }
 
 beforeEach(async () => {
@@ -40,48 +47,63 @@ test('hides the screen behind it from screen readers', () => {
   expect(screen.queryByText('Behind the sheet')).toBeNull();
 });
 
-test('closes on the back button while nothing is typed', () => {
-  pressHardwareBack();
+describe.each<[string, () => unknown]>([
+  ['the close button', () => pressButton('Close')],
+  ['the cancel button', () => pressButton('Not now')],
+  ['the backdrop', pressBackdrop],
+  ["Android's back button", pressHardwareBack],
+  ["VoiceOver's escape gesture", () => fireEvent(screen.getByLabelText('Cancel?'), 'accessibilityEscape')],
+])('%s', (_name, requestClose) => {
+  test('closes an unchanged sheet at once', async () => {
+    await requestClose();
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('asks before it discards typed text', async () => {
+    await fillField('Reason', 'Road closed');
+
+    await requestClose();
+
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
 
-test('keeps typed text after the back button and Keep editing', async () => {
+test('the backdrop only closes the keyboard while the user types', async () => {
   await fillField('Reason', 'Road closed');
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  dismissKeyboard.mockClear();
 
-  pressHardwareBack();
-  await pressButton('Keep editing');
+  pressBackdrop();
 
-  expect(onClose).not.toHaveBeenCalled();
-  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Road closed');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(DISCARD_TITLE)).toBeNull();
 });
 
-test('discards typed text after the back button and Leave', async () => {
-  await fillField('Reason', 'Road closed');
+describe('the discard confirmation', () => {
+  beforeEach(async () => {
+    await fillField('Reason', 'Road closed');
+    await pressButton('Close');
+  });
 
-  pressHardwareBack();
-  await pressButton('Leave');
+  test('hides the sheet behind it from screen readers', () => {
+    expect(screen.queryByLabelText('Reason')).toBeNull();
+  });
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+  test('closes the sheet on Leave', async () => {
+    await pressButton('Leave');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test.each<[string, () => unknown]>([
+    ['Keep editing', () => pressButton('Keep editing')],
+    ["Android's back button", pressHardwareBack],
+  ])('returns to the typed text on %s', async (_name, keepEditing) => {
+    await keepEditing();
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Road closed');
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
-
-test.each([
-  [600, []],
-  [300, [[{ y: 132, animated: false }]]],
-])(
-  'with a focused input that ends at y=400, a viewport of height=%i scrolls by %j',
-  (height, expectedCalls) => {
-    const scrollView = screen.UNSAFE_getByType(ScrollView);
-    jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementation((_content, onSuccess) => onSuccess(0, 300, 350, 100));
-    const setViewportHeight = (value: number) =>
-      fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: value } } });
-    setViewportHeight(600);
-    fireEvent(screen.getByLabelText('Reason'), 'focus');
-
-    setViewportHeight(height);
-
-    expect(scrollView.instance.scrollTo.mock.calls).toEqual(expectedCalls);
-  },
-);
