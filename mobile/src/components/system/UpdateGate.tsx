@@ -26,7 +26,7 @@ export function UpdateGate({ children }: { children: ReactNode }) {
   const { version, ios, android } = Constants.expoConfig ?? {};
   if (!health || !version || !isOlderVersion(version, health.minimumAppVersion)) return children;
 
-  const storeUrl = Platform.select({ ios: ios?.appStoreUrl, android: android?.playStoreUrl });
+  const storeUrl = Platform.OS === 'ios' ? ios?.appStoreUrl : android?.playStoreUrl;
   return (
     <Screen header={null}>
       <EmptyState icon={Download} title={t('common.update.title')} message={t('common.update.message')}>

@@ -14,7 +14,13 @@ export interface FailedQuery {
   refetch(): Promise<unknown>;
 }
 
-export function ErrorState({ query, title }: { query: FailedQuery; title?: string }) {
+interface ErrorStateProps {
+  query: FailedQuery;
+  title?: string;
+  onRetry?(): Promise<unknown>;
+}
+
+export function ErrorState({ query, title, onRetry = query.refetch }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -27,7 +33,7 @@ export function ErrorState({ query, title }: { query: FailedQuery; title?: strin
         variant="secondary"
         label={t('common.retry')}
         isLoading={query.isFetching}
-        onPress={() => void query.refetch()}
+        onPress={() => void onRetry()}
       />
     </EmptyState>
   );

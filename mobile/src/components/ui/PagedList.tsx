@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatListProps } from 'react-native';
 
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { Button } from './Button';
@@ -8,7 +9,7 @@ import { QueryFallback } from './QueryFallback';
 import { SkeletonCards } from './Skeleton';
 import { Column } from './Stack';
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onScroll'> {
   query: PagedQuery<Item>;
   renderItem(item: Item): ReactElement;
   empty: ReactElement | null;
@@ -21,7 +22,7 @@ interface PagedListProps<Item> {
   errorTitle?: string;
   /** Rows that draw their own separator have no gap. */
   hasGap?: boolean;
-  /** Replaces `query.refetch`, when the header shows other queries. */
+  /** Replaces `query.refetch` for a pull and for Retry, when the header shows other queries. */
   onRefresh?(): Promise<unknown>;
 }
 
@@ -36,7 +37,8 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   errorTitle,
   hasGap,
-  onRefresh,
+  onRefresh = query.refetch,
+  onScroll,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const loadNextPage = () => void query.fetchNextPage();
@@ -57,14 +59,19 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header ? <Column>{header}</Column> : null}
       ListEmptyComponent={
         <Column grows>
-          {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} errorTitle={errorTitle} />}
+          {query.data ? (
+            empty
+          ) : (
+            <QueryFallback query={query} onRetry={onRefresh} skeleton={skeleton} errorTitle={errorTitle} />
+          )}
         </Column>
       }
       ListFooterComponent={hasFooter ? footerContent : null}
       onEndReached={
         query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadNextPage : null
       }
-      onRefresh={onRefresh ?? query.refetch}
+      onRefresh={onRefresh}
+      onScroll={onScroll}
       hasGap={hasGap}
     />
   );

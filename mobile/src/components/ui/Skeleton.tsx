@@ -10,6 +10,7 @@ import { Divider } from './Divider';
 import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 800;
+const PULSE_MIN_OPACITY = 0.7;
 const FORM_INPUT_HEIGHTS = [52, 52, 120, 52];
 
 interface SkeletonProps {
@@ -21,7 +22,7 @@ export function Skeleton({ width = '100%', height = 14 }: SkeletonProps) {
   const colors = useColors();
   const opacity = useSharedValue(1);
   useEffect(
-    () => opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)),
+    () => opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true)),
     [opacity],
   );
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
