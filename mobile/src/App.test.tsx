@@ -44,6 +44,12 @@ test('a session that expired before a restart returns to Sign-in', async () => {
   expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
 });
 
+test("a tab's accessibility label is only its translated title", async () => {
+  launchApp();
+
+  expect(await screen.findByLabelText('My requests')).toBeOnTheScreen();
+});
+
 test('an app below the minimum version asks for an update', async () => {
   fakeApi.stubRoute('GET /health', { status: 'ok', minimumAppVersion: '1.10.0' });
 

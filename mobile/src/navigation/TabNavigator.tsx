@@ -93,6 +93,8 @@ export function TabNavigator() {
           component={component}
           options={{
             title: t(`common.tabs.${name}`),
+            // On iOS, the default label ends in English: "tab, 1 of 4".
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
             tabBarIcon: ({ focused }) => (
               <Icon icon={icon} size={22} color={focused ? 'text' : 'textTertiary'} />
             ),

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-/** Leaves space for the error line below an input. */
+/** Leaves space for the error line below an input, as far as the viewport has it. */
 const INPUT_BOTTOM_MARGIN = 32;
 
 /** `Input` calls it with its frame when it gains focus or grows, and with null when it loses focus. */
@@ -31,7 +31,8 @@ export function FormScrollView({ children, contentStyle, refreshControl, style }
     focusedFrame.current = frame;
     if (!frame || !content.current) return;
     frame.measureLayout(content.current, (_x, y, _width, height) => {
-      const minTop = y + height + INPUT_BOTTOM_MARGIN - viewport.current.height;
+      const margin = Math.min(INPUT_BOTTOM_MARGIN, Math.max(0, viewport.current.height - height));
+      const minTop = y + height + margin - viewport.current.height;
       if (viewport.current.top < minTop) scrollView.current?.scrollTo({ y: minTop, animated: false });
     });
   }, []);

@@ -1,3 +1,4 @@
+import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -7,12 +8,20 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'i
   onChange(isOn: boolean): void;
 }
 
-/** React Native's Switch ignores `aria-label`. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
-  return (
-    <ListRow
-      {...rowProps}
-      trailing={<Switch accessibilityLabel={rowProps.title} value={isOn} onValueChange={onChange} />}
-    />
+  const control = (
+    <>
+      {/* The platform's switch is smaller than a touch target, so the whole row toggles it. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="switch-row-target"
+        onPress={() => onChange(!isOn)}
+        style={StyleSheet.absoluteFill}
+      />
+      {/* React Native's Switch ignores `aria-label`. */}
+      <Switch accessibilityLabel={rowProps.title} value={isOn} onValueChange={onChange} />
+    </>
   );
+  return <ListRow {...rowProps} trailing={control} />;
 }

@@ -38,6 +38,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
       <Input
         ref={ref}
         aria-label={label}
+        accessibilityHint={error?.message}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
