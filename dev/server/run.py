@@ -71,7 +71,7 @@ def run_server(
 ) -> None:
     settings = build_settings()
     asyncio.run(prepare_database(settings, should_reset))
-    # Without a line per request, which would bury Expo's output in the same terminal.
+    # No log line per request, because Expo writes to the same terminal.
     configure_logging("warning", ConsoleRenderer())
     typer.echo(f"The API is starting on http://localhost:{port}")
     create_http_server(create_app(settings, create_adapters(settings)), "0.0.0.0", port).run()

@@ -1,4 +1,4 @@
-"""Sample data that makes a development database look in use."""
+"""Sample accounts, jobs and reports for a development database."""
 
 from datetime import datetime, timedelta
 from random import Random

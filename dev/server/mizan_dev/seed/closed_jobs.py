@@ -28,11 +28,11 @@ TIMELINE_STATUSES = (RequestStatus.OPEN, *JOB_STATUSES, RequestStatus.CLOSED)
 
 
 def build_timeline(created_at: datetime, is_on_time: bool) -> dict[RequestStatus, datetime]:
-    arrival = 55 if is_on_time else 100
-    minutes = (0, 15, 25, arrival, arrival + 15, arrival + 20, arrival + 80, arrival + 110)
+    arrival_offset = 55 if is_on_time else 100
+    offset_minutes = (0, 15, 25, *(arrival_offset + minutes for minutes in (0, 15, 20, 80, 110)))
     return {
         status: created_at + timedelta(minutes=offset)
-        for status, offset in zip(TIMELINE_STATUSES, minutes, strict=True)
+        for status, offset in zip(TIMELINE_STATUSES, offset_minutes, strict=True)
     }
 
 

@@ -61,7 +61,7 @@ def has_matching_vowels(arabic_groups: list[str], latin_groups: list[str]) -> bo
     return True
 
 
-class Entry(NamedTuple):
+class ArabiziEntry(NamedTuple):
     word: str
     vowel_groups: list[str]
     is_variant: bool
@@ -69,14 +69,14 @@ class Entry(NamedTuple):
 
 class ArabiziIndex:
     def __init__(self, arabic_words: Iterable[str]) -> None:
-        self.entries_by_key: dict[tuple[str, bool], list[Entry]] = defaultdict(list)
+        self.entries_by_key: dict[tuple[str, bool], list[ArabiziEntry]] = defaultdict(list)
         for word in arabic_words:
             for spelling in (word, *list_variant_spellings(word)):
                 sounds = convert_arabic_to_sounds(spelling)
-                entry = Entry(word, ARABIC_CONSONANT.split(sounds), is_variant=spelling != word)
+                entry = ArabiziEntry(word, ARABIC_CONSONANT.split(sounds), is_variant=spelling != word)
                 self.entries_by_key[create_index_key(sounds)].append(entry)
 
-    def find_entries(self, sounds: str) -> list[Entry]:
+    def find_entries(self, sounds: str) -> list[ArabiziEntry]:
         """Return the entries that match `sounds`, a result of `convert_latin_to_sounds`."""
         entries = self.entries_by_key.get(create_index_key(sounds))
         if not entries:

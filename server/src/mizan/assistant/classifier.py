@@ -61,8 +61,8 @@ def is_purchase(intents: Set[str], evidence: list[Evidence], has_symptom: bool) 
     if not evidence:
         return "purchase" in intents
     asks_item_price = "price" in intents and "fault" not in intents and not has_symptom
-    wants_item = asks_item_price or not intents.isdisjoint(("purchase", "availability"))
-    return evidence[0].field is not None and wants_item
+    requests_item = asks_item_price or not intents.isdisjoint(("purchase", "availability"))
+    return evidence[0].field is not None and requests_item
 
 
 def calculate_min_strength(matches: list[FieldMatch], token_count: int, has_intent: bool) -> float:

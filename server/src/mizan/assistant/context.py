@@ -65,7 +65,7 @@ def list_negated_indexes(following: range, fillers: set[int], conjunctions: set[
 
 def analyze_context(tokens: list[Token]) -> Context:
     matches = [match for match in CONTEXT_LEXICON.find_matches(tokens) if "neutral" not in match.labels]
-    fillers = {i for match in matches if "fillers" in match.labels for i in range(match.start, match.end)}
+    fillers = {index for start, end, labels in matches if "fillers" in labels for index in range(start, end)}
     boundaries = {0, len(tokens)}
     boundaries |= {index for index, token in enumerate(tokens) if token.word in PUNCTUATION}
     boundaries |= {match.start for match in matches if "clause_starts" in match.labels}
@@ -101,5 +101,6 @@ def analyze_context(tokens: list[Token]) -> Context:
         if "conjunctions" in labels:
             context.separators.add(start)
         if "finished" in labels and not context.is_negated(start):
-            context.finished.update(i for i in clause if start - FINISHED_RADIUS <= i < end + FINISHED_RADIUS)
+            nearby = range(start - FINISHED_RADIUS, end + FINISHED_RADIUS)
+            context.finished.update(index for index in clause if index in nearby)
     return context

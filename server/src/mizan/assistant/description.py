@@ -1,5 +1,6 @@
 import re
 
+from mizan.core.text import collapse_whitespace
 from mizan.schemas.assistant import MAX_TEXT_LENGTH
 
 LEADING_GREETINGS = re.compile(
@@ -14,7 +15,7 @@ SPACE_BEFORE_PUNCTUATION = re.compile(r" (?=[!?؟,،.](?: |$))")
 
 def clean_description(text: str) -> str:
     """Remove greetings and typing noise, and end the sentence. No word is added or changed."""
-    description = " ".join(TATWEEL_OR_CONTROL.sub("", text).split())
+    description = collapse_whitespace(TATWEEL_OR_CONTROL.sub("", text))
     description = SPACE_BEFORE_PUNCTUATION.sub("", REPEATED_PUNCTUATION.sub(r"\1", description))
     description = LEADING_GREETINGS.sub("", description) or description
     needs_full_stop = description[-1:].isalnum() and len(description) < MAX_TEXT_LENGTH

@@ -27,6 +27,7 @@ from mizan.assistant.words import (
 )
 
 MAX_WORD_LENGTH = 20
+MAX_SHORT_WORD_LENGTH = 4
 MAX_TYPO_STEM_COUNT = 3
 MIN_TYPO_STEM_LENGTH = 5
 ARABIZI_SPELLING = re.compile(r"[a-z][23578][a-z]|\b[357][a-z]{3}|\b[eia]l\b")
@@ -47,7 +48,9 @@ HAZARD_WORDS = collect_words(*HAZARD_PAIRS) - STANDALONE_WORDS | {
     term[0] for term in HAZARDS.cues if len(term) == 1
 }
 # Latin spellings of short everyday words collide with keywords: "daw" is ضو (light) or دوا (medicine).
-SHORT_UNRELATED_WORDS = {word for word in collect_words(UNRELATED_VOCABULARY) - KEYWORDS if len(word) < 5}
+SHORT_UNRELATED_WORDS = {
+    word for word in collect_words(UNRELATED_VOCABULARY) - KEYWORDS if len(word) <= MAX_SHORT_WORD_LENGTH
+}
 # Arabizi is dialect, which has no final hamza: "ma" is ما, never ماء.
 ARABIZI_INDEX = ArabiziIndex(
     word for word in KNOWN_WORDS - SHORT_UNRELATED_WORDS if not word.isascii() and not word.endswith("ء")

@@ -1,7 +1,8 @@
 """The sockets that are open in this process."""
 
 import asyncio
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from enum import IntEnum
 from uuid import UUID
@@ -64,15 +65,17 @@ class ConnectionRegistry:
         self.by_request = ConnectionIndex()
         self.is_listening = False
 
-    def add_connection(self, connection: Connection) -> None:
+    @contextmanager
+    def register_connection(self, connection: Connection) -> Iterator[None]:
         self.connections.add(connection)
         self.by_user.add(connection.user_id, connection)
-
-    def remove_connection(self, connection: Connection) -> None:
-        self.connections.remove(connection)
-        self.by_user.remove(connection.user_id, connection)
-        for request_id in connection.request_ids:
-            self.by_request.remove(request_id, connection)
+        try:
+            yield
+        finally:
+            self.connections.remove(connection)
+            self.by_user.remove(connection.user_id, connection)
+            for request_id in connection.request_ids:
+                self.by_request.remove(request_id, connection)
 
     def join_request(self, connection: Connection, request_id: UUID) -> None:
         connection.request_ids.add(request_id)

@@ -5,11 +5,17 @@ from collections.abc import Sequence
 from mizan.core.database import Executor
 from mizan.models.enums import EventType
 from mizan.realtime.connections import CloseCode, Connection, ConnectionRegistry
+from mizan.schemas.events import EventResponse
 from mizan.schemas.frames import EventFrame, NotificationFrame
 from mizan.services.broadcasts import Broadcast, EventRecorded, NotificationsCreated, SessionsRevoked
 from mizan.services.message_history import load_messages
 from mizan.services.notification_lists import load_notifications
 from mizan.services.visibility import is_event_recipient
+
+
+def is_new_message(event: EventResponse) -> bool:
+    """A message event with a status reports that a reviewer hid the message."""
+    return event.type is EventType.MESSAGE and event.status is None
 
 
 def get_event_recipients(registry: ConnectionRegistry, broadcast: EventRecorded) -> list[Connection]:
@@ -35,11 +41,10 @@ async def dispatch_events(
         for broadcast in broadcasts
         if (connections := get_event_recipients(registry, broadcast))
     ]
-    messages = await load_messages(
-        executor, [event.subject_id for event, _ in deliveries if event.type is EventType.MESSAGE]
-    )
+    message_ids = [event.subject_id for event, _ in deliveries if is_new_message(event)]
+    messages = await load_messages(executor, message_ids)
     for event, connections in deliveries:
-        message = messages.get(event.subject_id) if event.type is EventType.MESSAGE else None
+        message = messages.get(event.subject_id) if is_new_message(event) else None
         frame = EventFrame(type=event.type, event=event, message=message)
         for connection in connections:
             connection.send_frame(frame)

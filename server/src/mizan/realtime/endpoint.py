@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import suppress
+from contextlib import ExitStack, suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
@@ -51,20 +51,18 @@ async def exchange_frames(websocket: WebSocket, context: AppContext, connection:
 @router.websocket("/ws")
 async def serve_socket(websocket: WebSocket, context: Context) -> None:
     subprotocol = BEARER if BEARER in websocket.scope["subprotocols"] else None
-    try:
-        caller = await context.authenticate(get_token(websocket))
-    except Exception as error:
-        is_unauthorized = convert_error(error).status_code == 401
-        # Closing before accept() would reach the client as HTTP 403, without the close code.
-        await websocket.accept(subprotocol)
-        await websocket.close(CloseCode.UNAUTHORIZED if is_unauthorized else CloseCode.TRY_AGAIN_LATER)
-        return
-
-    # Registering precedes the handshake, so that a sign-out during the handshake closes this socket.
-    connection = Connection(caller.id, caller.session_id)
-    context.registry.add_connection(connection)
-    try:
+    token = get_token(websocket)
+    with ExitStack() as stack:
+        try:
+            connection = Connection(*context.decode_token(token))
+            # Registering comes first, so that a sign-out which the session lookup misses closes this socket.
+            stack.enter_context(context.registry.register_connection(connection))
+            await context.authenticate(token)
+        except Exception as error:
+            is_unauthorized = convert_error(error).status_code == 401
+            # Closing before accept() would reach the client as HTTP 403, without the close code.
+            await websocket.accept(subprotocol)
+            await websocket.close(CloseCode.UNAUTHORIZED if is_unauthorized else CloseCode.TRY_AGAIN_LATER)
+            return
         await websocket.accept(subprotocol)
         await exchange_frames(websocket, context, connection)
-    finally:
-        context.registry.remove_connection(connection)

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from mizan.core.errors import ValidationError
 from mizan.core.pagination import PageRequest, build_page, order_newest_first
 from mizan.core.sql import VIEWER_ID, has_value, label_columns
 from mizan.models import Block, ServiceRequest, User
-from mizan.models.enums import OfferStatus, Role
+from mizan.models.enums import Role
 from mizan.models.notification import NotificationType
 from mizan.schemas.base import Page
 from mizan.schemas.moderation import BlockedUser
@@ -21,7 +22,7 @@ from mizan.services.bulk_requests import (
 )
 from mizan.services.locks import lock_users, require_existing_account
 from mizan.services.notifications import notify_providers
-from mizan.services.offer_status import change_offer_status, get_pending_offers
+from mizan.services.offer_status import decline_pending_offers
 from mizan.services.user_visibility import require_visible_user
 from mizan.services.visibility import get_first_name
 
@@ -45,21 +46,25 @@ async def list_blocked_users(executor: Executor, user_id: UUID, page: PageReques
     return Page[BlockedUser].model_validate(build_page(result, page))
 
 
-async def decline_offers_of(
-    session: AsyncSession, provider_id: UUID, customer_id: UUID, now: datetime
-) -> None:
+async def lock_requests_with_pending_offer(
+    session: AsyncSession, customer_id: UUID, provider_id: UUID
+) -> Sequence[ServiceRequest]:
     request_ids = select_requests_with_pending_offer(provider_id)
-    for request in await lock_requests(session, request_ids, ServiceRequest.customer_id == customer_id):
-        for offer in await get_pending_offers(session, request.id, provider_id):
-            change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
-            await notify_providers(session, request, NotificationType.OFFER_DECLINED, [provider_id], now)
+    return await lock_requests(session, request_ids, ServiceRequest.customer_id == customer_id)
 
 
-async def withdraw_offers_to(
+async def decline_offers_between(
     session: AsyncSession, customer_id: UUID, provider_id: UUID, now: datetime
 ) -> None:
-    request_ids = select_requests_with_pending_offer(provider_id)
-    for request in await lock_requests(session, request_ids, ServiceRequest.customer_id == customer_id):
+    for request in await lock_requests_with_pending_offer(session, customer_id, provider_id):
+        provider_ids = await decline_pending_offers(session, request, now, provider_id)
+        await notify_providers(session, request, NotificationType.OFFER_DECLINED, provider_ids, now)
+
+
+async def withdraw_offers_between(
+    session: AsyncSession, customer_id: UUID, provider_id: UUID, now: datetime
+) -> None:
+    for request in await lock_requests_with_pending_offer(session, customer_id, provider_id):
         await withdraw_pending_offer(session, request, provider_id, now)
 
 
@@ -76,9 +81,9 @@ async def block_user(session: AsyncSession, blocker_id: UUID, blocked_id: UUID, 
         .on_conflict_do_nothing()
     )
     if blocker.role is Role.PROVIDER:
-        await withdraw_offers_to(session, blocked_id, blocker_id, now)
+        await withdraw_offers_between(session, customer_id=blocked_id, provider_id=blocker_id, now=now)
     else:
-        await decline_offers_of(session, blocked_id, blocker_id, now)
+        await decline_offers_between(session, customer_id=blocker_id, provider_id=blocked_id, now=now)
 
 
 async def unblock_user(session: AsyncSession, blocker_id: UUID, blocked_id: UUID) -> None:

@@ -17,7 +17,7 @@ def map_columns(*columns: Any) -> Columns:
     return {column.key: column for column in columns}
 
 
-def get_share_of_jobs(job_count: SQLColumnExpression[int]) -> ColumnElement[int]:
+def build_job_percentage(job_count: SQLColumnExpression[int]) -> ColumnElement[int]:
     percent = cast(func.round(job_count * 100 / Provider.jobs_done), Integer)
     return case((Provider.jobs_done >= MIN_JOBS_FOR_RELIABILITY, percent))
 
@@ -29,8 +29,8 @@ PROVIDER_SUMMARY_COLUMNS: Columns = {
         User.display_name, Provider.kind, Provider.available, Provider.rating_count, Provider.jobs_done
     ),
     "rating_average": func.nullif(Provider.rating_average, 0),
-    "within_estimate_percent": get_share_of_jobs(Provider.within_estimate_count),
-    "on_time_percent": get_share_of_jobs(Provider.on_time_count),
+    "within_estimate_percent": build_job_percentage(Provider.within_estimate_count),
+    "on_time_percent": build_job_percentage(Provider.on_time_count),
 }
 
 # OfferResponse.

@@ -18,7 +18,7 @@ from mizan.services.provider_applications import replace_portfolio
 from mizan.services.reviews import adjust_rating, record_review_event
 
 
-async def hide_profile(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+async def hide_reported_profile(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     provider = await session.get(Provider, user_id)
     if provider is None:
         raise ConflictError(
@@ -28,7 +28,7 @@ async def hide_profile(session: AsyncSession, user_id: UUID, now: datetime) -> N
     provider.bio = ""
 
 
-async def hide_review(session: AsyncSession, review_id: UUID, now: datetime) -> None:
+async def hide_reported_review(session: AsyncSession, review_id: UUID, now: datetime) -> None:
     review = await session.get_one(Review, review_id)
     request = await lock_request(session, review.request_id)
     await session.refresh(review)
@@ -38,7 +38,7 @@ async def hide_review(session: AsyncSession, review_id: UUID, now: datetime) -> 
         record_review_event(session, request, review, now)
 
 
-async def hide_request(session: AsyncSession, request_id: UUID, now: datetime) -> None:
+async def hide_reported_request(session: AsyncSession, request_id: UUID, now: datetime) -> None:
     request = await lock_request(session, request_id)
     request.is_hidden = True
     request.updated_at = now
@@ -49,7 +49,7 @@ async def hide_request(session: AsyncSession, request_id: UUID, now: datetime) -
         await notify_customer(session, request, NotificationType.REQUEST_CANCELLED, None, now)
 
 
-async def hide_message(session: AsyncSession, message_id: UUID, now: datetime) -> None:
+async def hide_reported_message(session: AsyncSession, message_id: UUID, now: datetime) -> None:
     message = await session.get_one(Message, message_id)
     request = await lock_request(session, message.request_id)
     message.is_hidden = True
@@ -65,8 +65,8 @@ async def hide_message(session: AsyncSession, message_id: UUID, now: datetime) -
 
 
 HIDE_BY_SUBJECT = {
-    ReportSubject.PROFILE: hide_profile,
-    ReportSubject.REVIEW: hide_review,
-    ReportSubject.REQUEST: hide_request,
-    ReportSubject.MESSAGE: hide_message,
+    ReportSubject.PROFILE: hide_reported_profile,
+    ReportSubject.REVIEW: hide_reported_review,
+    ReportSubject.REQUEST: hide_reported_request,
+    ReportSubject.MESSAGE: hide_reported_message,
 }

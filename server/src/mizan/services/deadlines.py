@@ -19,7 +19,7 @@ from mizan.services.stages import SECOND_REMINDER_DELAY
 BATCH_SIZE = 50
 
 
-def claim_requests(*conditions: ColumnElement[bool]) -> Select[ServiceRequest]:
+def build_claim_statement(*conditions: ColumnElement[bool]) -> Select[ServiceRequest]:
     return (
         select(ServiceRequest)
         .where(*conditions)
@@ -28,15 +28,15 @@ def claim_requests(*conditions: ColumnElement[bool]) -> Select[ServiceRequest]:
     )
 
 
-CLAIM_EXPIRED = claim_requests(
+CLAIM_EXPIRED_REQUESTS = build_claim_statement(
     has_value(ServiceRequest.status, RequestStatus.OPEN), ServiceRequest.expires_at <= NOW
 )
-CLAIM_UNANSWERED = claim_requests(ServiceRequest.direct_notice_at <= NOW)
-CLAIM_UNCONFIRMED = claim_requests(ServiceRequest.reminder_at <= NOW)
+CLAIM_UNANSWERED_REQUESTS = build_claim_statement(ServiceRequest.direct_notice_at <= NOW)
+CLAIM_UNCONFIRMED_JOBS = build_claim_statement(ServiceRequest.reminder_at <= NOW)
 
 
 async def expire_requests(session: AsyncSession, now: datetime) -> int:
-    requests = (await session.scalars(CLAIM_EXPIRED, {"now": now})).all()
+    requests = (await session.scalars(CLAIM_EXPIRED_REQUESTS, {"now": now})).all()
     for request in requests:
         await end_open_request(session, request, RequestStatus.EXPIRED, now)
         await notify_customer(session, request, NotificationType.REQUEST_EXPIRED, None, now)
@@ -44,7 +44,7 @@ async def expire_requests(session: AsyncSession, now: datetime) -> int:
 
 
 async def send_direct_notices(session: AsyncSession, now: datetime) -> int:
-    requests = (await session.scalars(CLAIM_UNANSWERED, {"now": now})).all()
+    requests = (await session.scalars(CLAIM_UNANSWERED_REQUESTS, {"now": now})).all()
     for request in requests:
         request.direct_notice_at = None
         await notify_customer(
@@ -54,7 +54,7 @@ async def send_direct_notices(session: AsyncSession, now: datetime) -> int:
 
 
 async def send_due_reminders(session: AsyncSession, now: datetime) -> int:
-    requests = (await session.scalars(CLAIM_UNCONFIRMED, {"now": now})).all()
+    requests = (await session.scalars(CLAIM_UNCONFIRMED_JOBS, {"now": now})).all()
     for request in requests:
         assert request.done_at is not None
         second_reminder_at = request.done_at + SECOND_REMINDER_DELAY

@@ -22,7 +22,7 @@ LOCK_DUE_MEDIA = (
 LOCK_DUE_MEDIA_OF_OWNER = LOCK_DUE_MEDIA.where(Media.owner_id == bindparam("owner_id"))
 
 
-async def delete_batch(
+async def delete_media_batch(
     database: Database, storage: MediaStorage, statement: Select[Any, Any], parameters: dict[str, Any]
 ) -> int:
     """Delete the files before the commit, so that a failure leaves the rows due for the next run."""
@@ -51,4 +51,4 @@ async def delete_due_media(
     statement = LOCK_DUE_MEDIA if owner_id is None else LOCK_DUE_MEDIA_OF_OWNER
     row_count = BATCH_SIZE
     while row_count == BATCH_SIZE:
-        row_count = await delete_batch(database, storage, statement, {"now": now, "owner_id": owner_id})
+        row_count = await delete_media_batch(database, storage, statement, {"now": now, "owner_id": owner_id})

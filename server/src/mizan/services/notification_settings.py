@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.database import Executor
-from mizan.models import User, UserSession
+from mizan.models import User
 from mizan.models.notification import NotificationCategory
 from mizan.schemas.notifications import NotificationSettings, NotificationSettingsUpdate
 from mizan.services.locks import lock_users
@@ -27,12 +27,3 @@ async def update_settings(
     user.muted_categories = [category for category in NotificationCategory if not switches[category]]
     user.is_email_enabled = switches["email"]
     return NotificationSettings(**switches)
-
-
-async def set_push_token(session: AsyncSession, session_id: UUID, token: str | None) -> None:
-    """A token identifies a phone, so it moves to the session that registered it last."""
-    if token is not None:
-        await session.execute(
-            update(UserSession).where(UserSession.push_token == token).values(push_token=None)
-        )
-    await session.execute(update(UserSession).where(UserSession.id == session_id).values(push_token=token))

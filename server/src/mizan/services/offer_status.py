@@ -39,9 +39,11 @@ async def get_pending_offers(
     return (await session.scalars(statement)).all()
 
 
-async def decline_pending_offers(session: AsyncSession, request: ServiceRequest, now: datetime) -> list[UUID]:
-    """Return the ids of the providers whose offers were declined."""
-    offers = await get_pending_offers(session, request.id)
+async def decline_pending_offers(
+    session: AsyncSession, request: ServiceRequest, now: datetime, provider_id: UUID | None = None
+) -> list[UUID]:
+    """Decline the offer of `provider_id`, or of every provider, and return those providers' ids."""
+    offers = await get_pending_offers(session, request.id, provider_id)
     for offer in offers:
         change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
     return [offer.provider_id for offer in offers]

@@ -5,13 +5,12 @@ from sqlalchemy import DateTime, bindparam, func, select, true
 
 from mizan.core.clock import LOCAL_TIME_ZONE
 from mizan.core.database import Executor
-from mizan.core.errors import NotFoundError
-from mizan.core.pagination import get_row_dicts
 from mizan.core.sql import VIEWER_ID, has_value, label_columns
 from mizan.models import Offer, Provider, ServiceRequest
 from mizan.models.enums import OfferStatus
 from mizan.schemas.providers import ProviderOverview
 from mizan.services.columns import PROVIDER_SUMMARY_COLUMNS
+from mizan.services.rows import require_row
 
 MONTH_JOBS = (
     select(
@@ -48,7 +47,4 @@ SELECT_OVERVIEW = (
 async def get_overview(executor: Executor, provider_id: UUID, now: datetime) -> ProviderOverview:
     month_start = now.astimezone(LOCAL_TIME_ZONE).replace(day=1, hour=0, minute=0, second=0, microsecond=0)
     result = await executor.execute(SELECT_OVERVIEW, {"viewer_id": provider_id, "month_start": month_start})
-    rows = get_row_dicts(result)
-    if not rows:
-        raise NotFoundError("provider_id", provider_id)
-    return ProviderOverview.model_validate(rows[0])
+    return ProviderOverview.model_validate(require_row(result, "provider_id", provider_id))

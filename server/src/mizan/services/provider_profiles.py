@@ -2,16 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import bindparam, select
 
 from mizan.core.database import Executor
-from mizan.core.errors import NotFoundError
-from mizan.core.pagination import PageRequest, RowDict, build_page, get_row_dicts, order_newest_first
+from mizan.core.pagination import PageRequest, build_page, order_newest_first
 from mizan.core.sql import label_columns
 from mizan.models import Provider, Review, ServiceRequest, User
 from mizan.schemas.base import Page
 from mizan.schemas.providers import ProviderAccount, ProviderProfile, PublicReview
 from mizan.services.columns import PROVIDER_SUMMARY_COLUMNS, map_columns
+from mizan.services.rows import require_row
 from mizan.services.visibility import IS_PUBLIC_PROVIDER, get_first_name
 
 CARD_COLUMNS = PROVIDER_SUMMARY_COLUMNS | map_columns(Provider.bio, Provider.fields)
@@ -56,19 +56,14 @@ SELECT_PUBLIC_REVIEWS = order_newest_first(
 )
 
 
-async def get_provider_row(executor: Executor, statement: Executable, provider_id: UUID) -> RowDict:
-    rows = get_row_dicts(await executor.execute(statement, {"provider_id": provider_id}))
-    if not rows:
-        raise NotFoundError("provider_id", provider_id)
-    return rows[0]
-
-
 async def get_profile(executor: Executor, provider_id: UUID) -> ProviderProfile:
-    return ProviderProfile.model_validate(await get_provider_row(executor, SELECT_PROFILE, provider_id))
+    result = await executor.execute(SELECT_PROFILE, {"provider_id": provider_id})
+    return ProviderProfile.model_validate(require_row(result, "provider_id", provider_id))
 
 
 async def get_account(executor: Executor, provider_id: UUID) -> ProviderAccount:
-    return ProviderAccount.model_validate(await get_provider_row(executor, SELECT_ACCOUNT, provider_id))
+    result = await executor.execute(SELECT_ACCOUNT, {"provider_id": provider_id})
+    return ProviderAccount.model_validate(require_row(result, "provider_id", provider_id))
 
 
 async def list_public_reviews(executor: Executor, provider_id: UUID, page: PageRequest) -> Page[PublicReview]:

@@ -11,7 +11,7 @@ from mizan.models.moderation import AuditAction, ReportStatus, ReportSubject
 from mizan.services.audit_log import StaffContext, record_staff_action
 from mizan.services.bulk_requests import lock_requests
 from mizan.services.content_hiding import HIDE_BY_SUBJECT
-from mizan.services.suspensions import lock_target, select_affected_requests, suspend_user
+from mizan.services.suspensions import lock_target_user, select_affected_requests, suspend_user
 
 
 async def get_open_report(session: AsyncSession, report_id: UUID) -> Report:
@@ -28,7 +28,7 @@ async def get_open_report(session: AsyncSession, report_id: UUID) -> Report:
 
 async def lock_report(session: AsyncSession, report_id: UUID) -> tuple[Report, User]:
     """The lock on the reported user serialises the decisions on every report of one item."""
-    user = await lock_target(session, (await get_open_report(session, report_id)).reported_user_id)
+    user = await lock_target_user(session, (await get_open_report(session, report_id)).reported_user_id)
     return await get_open_report(session, report_id), user
 
 

@@ -7,8 +7,7 @@ from sqlalchemy import JSON, ScalarSelect, SQLColumnExpression, bindparam, case,
 from sqlalchemy.dialects.postgresql import array
 
 from mizan.core.database import Executor
-from mizan.core.errors import NotFoundError
-from mizan.core.pagination import PageRequest, build_page, get_row_dicts
+from mizan.core.pagination import PageRequest, build_page
 from mizan.core.queue_pagination import get_queue_parameters, order_oldest_first
 from mizan.core.sql import build_json_object, has_value, label_columns
 from mizan.models import Message, Provider, Report, Review, ServiceRequest, User
@@ -16,6 +15,7 @@ from mizan.models.moderation import ReportStatus, ReportSubject
 from mizan.schemas.base import Page
 from mizan.schemas.moderation import QueuedReport
 from mizan.services.columns import map_columns
+from mizan.services.rows import require_row
 
 
 def select_content(
@@ -61,7 +61,5 @@ async def list_open_reports(executor: Executor, page: PageRequest) -> Page[Queue
 
 
 async def get_report(executor: Executor, report_id: UUID) -> QueuedReport:
-    rows = get_row_dicts(await executor.execute(SELECT_REPORT, {"report_id": report_id}))
-    if not rows:
-        raise NotFoundError("report_id", report_id)
-    return QueuedReport.model_validate(rows[0])
+    result = await executor.execute(SELECT_REPORT, {"report_id": report_id})
+    return QueuedReport.model_validate(require_row(result, "report_id", report_id))

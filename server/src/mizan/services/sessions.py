@@ -1,12 +1,14 @@
 import hashlib
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, lru_cache
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import and_, bindparam, delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Uuid, and_, any_, bindparam, delete, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.contact_masking import mask_contacts
@@ -32,11 +34,16 @@ IS_ONBOARDED = and_(
     User.terms_accepted_at.is_not(None),
 )
 
-SELECT_CALLER = (
-    select(User.id, User.role, IS_ONBOARDED)
+SELECT_CALLERS = (
+    select(User.id, User.role, IS_ONBOARDED, UserSession.id)
     .join(UserSession, UserSession.user_id == User.id)
-    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > NOW)
+    .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))), UserSession.expires_at > NOW)
 )
+
+
+class TokenClaims(NamedTuple):
+    user_id: UUID
+    session_id: UUID
 
 
 @dataclass(frozen=True, slots=True)
@@ -88,28 +95,27 @@ def create_session_token(session: AsyncSession, user_id: UUID, secret: str, now:
 
 
 @lru_cache(maxsize=MAX_DECODED_TOKENS)
-def decode_session_id(token: str, secret: str) -> UUID:
+def decode_session_token(token: str, secret: str) -> TokenClaims:
     """Only the signature check is cached. The session and its user are read on every call."""
     try:
-        # SELECT_CALLER checks the expiry, against the injected clock.
+        # SELECT_CALLERS checks the expiry, against the injected clock.
         claims = jwt.decode(
             token,
             load_signing_key(secret),
             [TOKEN_ALGORITHM],
-            options={"require": ["exp", "jti"], "verify_exp": False},
+            options={"require": ["exp", "jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the bearer token is invalid") from None
-    return UUID(claims["jti"])
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["jti"]))
 
 
-async def authenticate_token(executor: Executor, token: str, secret: str, now: datetime) -> Caller:
-    session_id = decode_session_id(token, secret)
-    row = (await executor.execute(SELECT_CALLER, {"session_id": session_id, "now": now})).first()
-    if row is None:
-        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, f"session_id={session_id} is expired or revoked")
-    user_id, role, is_onboarded = row
-    return Caller(user_id, role, is_onboarded, session_id)
+async def load_callers(executor: Executor, session_ids: Sequence[UUID], now: datetime) -> list[Caller | None]:
+    """Return one item per session id, in order. It is None for an expired or revoked session."""
+    result = await executor.execute(SELECT_CALLERS, {"session_ids": session_ids, "now": now})
+    callers = [Caller(*row) for row in result.all()]
+    caller_by_session_id = {caller.session_id: caller for caller in callers}
+    return [caller_by_session_id.get(session_id) for session_id in session_ids]
 
 
 async def revoke_session(session: AsyncSession, caller: Caller) -> None:

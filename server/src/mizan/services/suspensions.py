@@ -21,7 +21,7 @@ from mizan.services.notifications import notify_customer, notify_users
 from mizan.services.state_machine import ACTIVE_STATUSES, JOB_STATUSES
 
 
-async def lock_target(session: AsyncSession, user_id: UUID, role: Role | None = None) -> User:
+async def lock_target_user(session: AsyncSession, user_id: UUID, role: Role | None = None) -> User:
     """Lock the user of a staff action, who must have `role` if that is given."""
     user = (await lock_users(session, user_id, is_exclusive=True)).get(user_id)
     if user is None or role not in (None, user.role):
@@ -54,7 +54,7 @@ async def suspend_provider_work(session: AsyncSession, provider_id: UUID, now: d
 
 
 async def suspend_user(session: AsyncSession, user: User, reason: str, staff: StaffContext) -> None:
-    """`user` comes from `lock_target`. Repeating a suspension changes nothing."""
+    """`user` comes from `lock_target_user`. Repeating a suspension changes nothing."""
     if user.deleted_at is not None or user.role is Role.REVIEWER:
         raise ConflictError(ErrorCode.ACTION_NOT_ALLOWED, f"user_id={user.id} is deleted or a reviewer")
     if user.suspended_at is not None:
@@ -76,7 +76,7 @@ def get_status_before_suspension(provider: Provider) -> ProviderStatus:
 
 
 async def reinstate_user(session: AsyncSession, user: User, staff: StaffContext) -> None:
-    """`user` comes from `lock_target`. Reinstating a user who is not suspended changes nothing."""
+    """`user` comes from `lock_target_user`. Reinstating a user who is not suspended changes nothing."""
     if user.suspended_at is None:
         return
     user.suspended_at = user.suspension_reason = None

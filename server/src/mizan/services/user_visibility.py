@@ -1,4 +1,4 @@
-"""Which users a viewer has met in the product, and so can report or block."""
+"""Which users are visible to a viewer, who can therefore report or block them."""
 
 from uuid import UUID
 

@@ -10,9 +10,9 @@ FLOOR_Y = 250
 SCALE = 4
 
 WHITE = "#FFFFFF"
-SHADE = "#DFE5EC"
+LIGHT_GREY = "#DFE5EC"
 STEEL = "#9AA8B8"
-INK = "#2B3445"
+NAVY = "#2B3445"
 WATER = "#4FB3E8"
 SKY = "#CDEBFA"
 WOOD = "#D29B62"
@@ -28,7 +28,7 @@ class Palette(NamedTuple):
     wall: str
     floor: str
     accent: str
-    deep: str
+    dark_accent: str
 
 
 PALETTES = [
@@ -44,29 +44,31 @@ def scale_coordinates(*values: float) -> list[float]:
 
 class Canvas:
     def __init__(self, palette: Palette) -> None:
-        self.wall, self.floor, self.accent, self.deep = palette
+        self.wall, self.floor, self.accent, self.dark_accent = palette
         self.image = Image.new("RGB", (WIDTH * SCALE, HEIGHT * SCALE), self.wall)
-        self.pen = ImageDraw.Draw(self.image)
+        self.image_draw = ImageDraw.Draw(self.image)
         self.draw_box(0, FLOOR_Y, WIDTH, HEIGHT - FLOOR_Y, self.floor)
 
     def draw_box(self, x: float, y: float, width: float, height: float, colour: str, radius: int = 0) -> None:
-        self.pen.rounded_rectangle(scale_coordinates(x, y, x + width, y + height), radius * SCALE, colour)
+        self.image_draw.rounded_rectangle(
+            scale_coordinates(x, y, x + width, y + height), radius * SCALE, colour
+        )
 
     def draw_circle(self, x: float, y: float, radius: float, colour: str) -> None:
-        self.pen.ellipse(scale_coordinates(x - radius, y - radius, x + radius, y + radius), colour)
+        self.image_draw.ellipse(scale_coordinates(x - radius, y - radius, x + radius, y + radius), colour)
 
     def draw_polygon(self, colour: str, *points: Point) -> None:
-        self.pen.polygon([value for point in points for value in scale_coordinates(*point)], colour)
+        self.image_draw.polygon([value for point in points for value in scale_coordinates(*point)], colour)
 
     def draw_line(self, colour: str, width: int, *points: Point) -> None:
-        self.pen.line(
+        self.image_draw.line(
             [value for point in points for value in scale_coordinates(*point)], colour, width * SCALE
         )
         for x, y in points:
             self.draw_circle(x, y, width / 2, colour)
 
     def draw_text(self, x: float, y: float, text: str, size: int, colour: str) -> None:
-        self.pen.text((x * SCALE, y * SCALE), text, colour, font_size=size * SCALE, anchor="mm")
+        self.image_draw.text((x * SCALE, y * SCALE), text, colour, font_size=size * SCALE, anchor="mm")
 
     def draw_tiles(self, top: int, bottom: int, size: int = 40) -> None:
         for x in range(0, WIDTH + 1, size):
@@ -85,7 +87,7 @@ class Canvas:
         for offset_x, height in ((-18, 58), (0, 76), (18, 62)):
             self.draw_line(LEAF, 2, (x, y - 24), (x + offset_x, y - height))
             self.draw_line(LEAF, 13, (x + offset_x * 0.7, y - height + 12), (x + offset_x, y - height))
-        self.draw_polygon(self.deep, (x - 17, y - 28), (x + 17, y - 28), (x + 12, y), (x - 12, y))
+        self.draw_polygon(self.dark_accent, (x - 17, y - 28), (x + 17, y - 28), (x + 12, y), (x - 12, y))
 
     def draw_window(self, x: float, y: float, width: float, height: float) -> None:
         self.draw_box(x, y, width, height, WHITE, 4)
@@ -98,9 +100,9 @@ class Canvas:
             self.draw_box(leg_x, 246, 8, 18, DARK_WOOD, 2)
         self.draw_box(x + 12, 168, 166, 70, self.accent, 16)
         self.draw_box(x + 30, 184, 38, 32, YELLOW, 8)
-        self.draw_box(x, 216, 190, 34, self.deep, 10)
+        self.draw_box(x, 216, 190, 34, self.dark_accent, 10)
         for arm_x in (x, x + 168):
-            self.draw_box(arm_x, 194, 22, 50, self.deep, 10)
+            self.draw_box(arm_x, 194, 22, 50, self.dark_accent, 10)
 
     def encode_jpeg(self) -> bytes:
         output = io.BytesIO()

@@ -2,9 +2,9 @@
 
 from mizan_dev.seed.illustrations.canvas import (
     DARK_WOOD,
-    INK,
     LEAF,
-    SHADE,
+    LIGHT_GREY,
+    NAVY,
     SKY,
     STEEL,
     STONE,
@@ -19,8 +19,8 @@ from mizan_dev.seed.illustrations.canvas import (
 def draw_sink_leak(canvas: Canvas) -> None:
     canvas.draw_tiles(0, 120)
     canvas.draw_line(STEEL, 9, (225, 110), (225, 60), (212, 48), (192, 48), (182, 60), (182, 68))
-    canvas.draw_box(70, 120, 260, 138, canvas.deep)
-    canvas.draw_box(140, 110, 120, 52, SHADE, 16)
+    canvas.draw_box(70, 120, 260, 138, canvas.dark_accent)
+    canvas.draw_box(140, 110, 120, 52, LIGHT_GREY, 16)
     canvas.draw_box(58, 108, 284, 14, WHITE, 4)
     canvas.draw_line(
         WHITE, 13, (200, 162), (200, 196), (210, 206), (224, 206), (234, 196), (234, 182), (300, 182)
@@ -54,39 +54,39 @@ def draw_solar_heater(canvas: Canvas) -> None:
     canvas.draw_circle(62, 58, 28, YELLOW)
     canvas.draw_box(0, 214, 400, 36, STONE)
     for x in (262, 322):
-        canvas.draw_line(INK, 4, (x, 150), (x, 266))
-    canvas.draw_line(INK, 3, (262, 180), (322, 250))
+        canvas.draw_line(NAVY, 4, (x, 150), (x, 266))
+    canvas.draw_line(NAVY, 3, (262, 180), (322, 250))
     canvas.draw_box(254, 60, 76, 110, WHITE, 18)
     canvas.draw_box(254, 100, 76, 16, canvas.accent)
-    canvas.draw_line(canvas.deep, 5, (254, 145), (236, 145), (236, 160), (220, 160))
+    canvas.draw_line(canvas.dark_accent, 5, (254, 145), (236, 145), (236, 160), (220, 160))
     for x in (40, 128):
         canvas.draw_polygon(WHITE, (x, 268), (x + 34, 148), (x + 114, 148), (x + 80, 268))
-        canvas.draw_polygon(INK, (x + 8, 262), (x + 38, 154), (x + 106, 154), (x + 76, 262))
+        canvas.draw_polygon(NAVY, (x + 8, 262), (x + 38, 154), (x + 106, 154), (x + 76, 262))
         canvas.draw_line(WATER, 3, (x + 40, 225), (x + 76, 178))
 
 
 def draw_breaker_panel(canvas: Canvas) -> None:
     for index, colour in enumerate((canvas.accent, YELLOW, WATER)):
         canvas.draw_line(colour, 6, (150 + index * 20, 0), (150 + index * 20, 60))
-    canvas.draw_line(canvas.deep, 5, (260, 100), (330, 100), (330, 170))
+    canvas.draw_line(canvas.dark_accent, 5, (260, 100), (330, 100), (330, 170))
     canvas.draw_box(70, 46, 200, 176, WHITE, 12)
     for y in (66, 142):
-        canvas.draw_box(86, y, 168, 60, INK, 6)
+        canvas.draw_box(86, y, 168, 60, NAVY, 6)
         for index in range(6):
-            canvas.draw_box(93 + index * 26, y + 7, 23, 46, SHADE, 3)
+            canvas.draw_box(93 + index * 26, y + 7, 23, 46, LIGHT_GREY, 3)
             canvas.draw_box(98 + index * 26, y + 14, 13, 18, canvas.accent if index else YELLOW, 2)
     canvas.draw_box(305, 165, 50, 50, WHITE, 8)
-    canvas.draw_circle(330, 190, 17, SHADE)
+    canvas.draw_circle(330, 190, 17, LIGHT_GREY)
     for x, y in ((323, 186), (337, 186), (330, 198)):
-        canvas.draw_circle(x, y, 3, INK)
+        canvas.draw_circle(x, y, 3, NAVY)
 
 
 def draw_pendant_lights(canvas: Canvas) -> None:
     for x, y in ((120, 70), (200, 100), (280, 70)):
         canvas.draw_circle(x, y + 28, 40, "#FFF6D8")
-        canvas.draw_line(INK, 2, (x, 0), (x, y))
+        canvas.draw_line(NAVY, 2, (x, 0), (x, y))
         canvas.draw_circle(x, y + 30, 10, YELLOW)
-        canvas.draw_polygon(canvas.deep, (x - 8, y), (x + 8, y), (x + 28, y + 28), (x - 28, y + 28))
+        canvas.draw_polygon(canvas.dark_accent, (x - 8, y), (x + 8, y), (x + 28, y + 28), (x - 28, y + 28))
     for x, back_x in ((62, 62), (294, 338)):
         canvas.draw_line(canvas.accent, 7, (back_x, 172), (back_x, 226))
         canvas.draw_line(canvas.accent, 7, (x, 268), (x, 226), (x + 44, 226), (x + 44, 268))
@@ -107,11 +107,11 @@ def draw_air_conditioner(canvas: Canvas) -> None:
 def draw_refrigerator(canvas: Canvas) -> None:
     canvas.draw_window(230, 44, 120, 90)
     canvas.draw_box(70, 36, 116, 228, WHITE, 12)
-    canvas.draw_box(70, 112, 116, 4, SHADE)
+    canvas.draw_box(70, 112, 116, 4, LIGHT_GREY)
     for top, bottom in ((72, 98), (130, 178)):
         canvas.draw_line(STEEL, 5, (170, top), (170, bottom))
     canvas.draw_box(92, 138, 28, 34, YELLOW, 2)
-    canvas.draw_circle(106, 138, 4, canvas.deep)
+    canvas.draw_circle(106, 138, 4, canvas.dark_accent)
     for x in (200, 288):
         canvas.draw_box(x, 176, 86, 86, canvas.accent, 3)
         canvas.draw_line(WHITE, 4, (x + 30, 194), (x + 56, 194))
@@ -128,18 +128,18 @@ def draw_gate(canvas: Canvas) -> None:
             canvas.draw_line(WOOD, 1, (x, y), (x + 90, y))
     for index in range(11):
         x, top = 100 + index * 20, 66 + (index - 5) ** 2 * 1.4
-        canvas.draw_line(canvas.deep, 5, (x, top), (x, 250))
+        canvas.draw_line(canvas.dark_accent, 5, (x, top), (x, 250))
         canvas.draw_circle(x, top, 6, YELLOW)
     for y in (122, 196):
-        canvas.draw_line(canvas.deep, 6, (92, y), (308, y))
-    canvas.draw_box(97, 212, 206, 42, canvas.deep)
+        canvas.draw_line(canvas.dark_accent, 6, (92, y), (308, y))
+    canvas.draw_box(97, 212, 206, 42, canvas.dark_accent)
 
 
 def draw_roller_shutter(canvas: Canvas) -> None:
     canvas.draw_window(100, 50, 190, 160)
     for y in range(56, 126, 14):
         canvas.draw_box(104, y, 182, 12, canvas.accent, 3)
-    canvas.draw_box(92, 30, 206, 26, canvas.deep, 5)
+    canvas.draw_box(92, 30, 206, 26, canvas.dark_accent, 5)
     canvas.draw_line(STEEL, 3, (306, 50), (306, 170))
     canvas.draw_box(90, 208, 210, 10, WOOD, 3)
     canvas.draw_plant(48)

@@ -1,18 +1,11 @@
-from typing import Literal
-
 from fastapi import APIRouter
 from sqlalchemy import select
 
 from mizan.api.dependencies import Context
 from mizan.core.errors import ErrorCode, UnavailableError
-from mizan.schemas.base import OutputSchema
+from mizan.schemas.health import HealthResponse
 
 router = APIRouter(tags=["operation"])
-
-
-class HealthResponse(OutputSchema):
-    status: Literal["ok"] = "ok"
-    minimum_app_version: str
 
 
 @router.get("/health")

@@ -12,7 +12,7 @@ from mizan.schemas.notifications import (
     PushTokenInput,
     UnreadCount,
 )
-from mizan.services import notification_lists, notification_settings
+from mizan.services import notification_lists, notification_settings, push_tokens
 
 router = APIRouter(tags=["notifications"])
 
@@ -59,4 +59,4 @@ async def update_notification_settings(
 
 @router.put("/me/push-token", status_code=204)
 async def set_push_token(body: PushTokenInput, user: SignedInUser, session: WriteSession) -> None:
-    await notification_settings.set_push_token(session, user.session_id, body.token)
+    await push_tokens.set_push_token(session, user.session_id, body.token)

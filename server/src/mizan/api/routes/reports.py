@@ -1,11 +1,8 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
-from mizan.api.dependencies import CurrentUser, Now, PageQuery, ReadDatabase, WriteSession
-from mizan.schemas.base import Page
-from mizan.schemas.moderation import BlockedUser, ReportInput, ReportResponse
-from mizan.services import blocks, report_creation
+from mizan.api.dependencies import CurrentUser, Now, WriteSession
+from mizan.schemas.moderation import ReportInput, ReportResponse
+from mizan.services import report_creation
 
 router = APIRouter(tags=["reports and blocks"])
 
@@ -15,18 +12,3 @@ async def create_report(
     body: ReportInput, user: CurrentUser, session: WriteSession, now: Now
 ) -> ReportResponse:
     return ReportResponse.model_validate(await report_creation.create_report(session, body, user.id, now))
-
-
-@router.get("/blocks")
-async def list_blocked_users(user: CurrentUser, database: ReadDatabase, page: PageQuery) -> Page[BlockedUser]:
-    return await blocks.list_blocked_users(database, user.id, page)
-
-
-@router.put("/blocks/{user_id}", status_code=204)
-async def block_user(user_id: UUID, user: CurrentUser, session: WriteSession, now: Now) -> None:
-    await blocks.block_user(session, user.id, user_id, now)
-
-
-@router.delete("/blocks/{user_id}", status_code=204)
-async def unblock_user(user_id: UUID, user: CurrentUser, session: WriteSession) -> None:
-    await blocks.unblock_user(session, user.id, user_id)

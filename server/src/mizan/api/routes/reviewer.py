@@ -11,7 +11,7 @@ from mizan.schemas.providers import ProviderAccount
 from mizan.services import application_decisions, audit_log, report_decisions, report_queue, reviewer_lists
 from mizan.services.audit_log import StaffContext
 from mizan.services.provider_profiles import get_account
-from mizan.services.suspensions import lock_target, reinstate_user, suspend_user
+from mizan.services.suspensions import lock_target_user, reinstate_user, suspend_user
 
 
 async def get_staff_context(reviewer: CurrentReviewer, now: Now) -> StaffContext:
@@ -54,13 +54,15 @@ async def reject_provider(
 async def suspend_provider(
     provider_id: UUID, body: ReasonInput, staff: Staff, session: WriteSession
 ) -> ProviderAccount:
-    await suspend_user(session, await lock_target(session, provider_id, Role.PROVIDER), body.reason, staff)
+    await suspend_user(
+        session, await lock_target_user(session, provider_id, Role.PROVIDER), body.reason, staff
+    )
     return await get_account(session, provider_id)
 
 
 @router.post("/providers/{provider_id}/reinstate")
 async def reinstate_provider(provider_id: UUID, staff: Staff, session: WriteSession) -> ProviderAccount:
-    await reinstate_user(session, await lock_target(session, provider_id, Role.PROVIDER), staff)
+    await reinstate_user(session, await lock_target_user(session, provider_id, Role.PROVIDER), staff)
     return await get_account(session, provider_id)
 
 
@@ -71,7 +73,7 @@ async def list_suspended_customers(database: ReadDatabase, page: PageQuery) -> P
 
 @router.post("/customers/{customer_id}/reinstate", status_code=204)
 async def reinstate_customer(customer_id: UUID, staff: Staff, session: WriteSession) -> None:
-    await reinstate_user(session, await lock_target(session, customer_id, Role.CUSTOMER), staff)
+    await reinstate_user(session, await lock_target_user(session, customer_id, Role.CUSTOMER), staff)
 
 
 @router.get("/reports")
