@@ -97,6 +97,11 @@ async def provider(factory):
 
 
 @pytest.fixture
+async def reviewer(factory):
+    return await factory.create_reviewer()
+
+
+@pytest.fixture
 def replace_adapters(app):
     """Replaces the named adapters until the end of the test."""
 

@@ -14,10 +14,10 @@ from mizan.models import Event, Notification, Provider, User
 from mizan.models.enums import RequestStatus, ServiceField
 from mizan_dev.fakes import FakeTokenVerifier
 from mizan_dev.seed import seed_database
-from tests.support.assertions import count_rows
 from tests.support.databases import create_temporary_database
 from tests.support.factories import AREA, Factory
 from tests.support.recounts import find_miscounted_providers
+from tests.support.rows import count_rows
 
 
 @pytest.fixture(scope="module")

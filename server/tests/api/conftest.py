@@ -2,12 +2,7 @@ import pytest
 
 from mizan.integrations.media_storage import MediaStorage
 from mizan.services.media_cleanup import delete_due_media
-from tests.support.moderation import create_applicant
-
-
-@pytest.fixture
-async def reviewer(factory):
-    return await factory.create_reviewer()
+from tests.support.api_calls import create_applicant
 
 
 @pytest.fixture

@@ -1,19 +1,18 @@
 import pytest
 
-from tests.support.assertions import (
-    get_error,
-    get_ids,
-    get_notification_types,
-    get_offer_statuses,
-    get_status_codes,
-)
-from tests.support.moderation import (
+from tests.support.api_calls import (
     create_review,
     delete_account,
+    get_offer_statuses,
     send_message,
     suspend_provider,
 )
 from tests.support.races import race_on_request, race_on_user
+from tests.support.responses import get_error, get_ids, get_status_codes
+from tests.support.rows import get_notification_types
+
+ACTIVE_STATUSES = pytest.mark.parametrize("status", ["accepted", "in_progress", "done"])
+PARTIES = pytest.mark.parametrize("party", ["customer", "provider"])
 
 
 async def test_deletion_revokes_every_session(factory, customer):
@@ -24,14 +23,20 @@ async def test_deletion_revokes_every_session(factory, customer):
     assert [(await user.get("/me")).status_code for user in (customer, other_device)] == [401, 401]
 
 
-@pytest.mark.parametrize("status", ["accepted", "in_progress", "done"])
-@pytest.mark.parametrize("party", ["customer", "provider"])
-async def test_active_job_blocks_deletion_and_is_listed(factory, status, party):
+@ACTIVE_STATUSES
+@PARTIES
+async def test_active_job_blocks_deletion(factory, status, party):
     job = await factory.create_job(status)
-    user = getattr(job, party)
 
-    assert get_error(await user.delete("/me")) == (409, "active_jobs_exist")
-    assert get_ids((await user.get_json("/me/deletion"))["blockingJobs"]) == [job.id]
+    assert get_error(await getattr(job, party).delete("/me")) == (409, "active_jobs_exist")
+
+
+@ACTIVE_STATUSES
+@PARTIES
+async def test_deletion_status_lists_the_active_job(factory, status, party):
+    job = await factory.create_job(status)
+
+    assert get_ids((await getattr(job, party).get_json("/me/deletion"))["blockingJobs"]) == [job.id]
 
 
 async def test_job_done_for_7_days_blocks_only_its_customer(factory, clock):

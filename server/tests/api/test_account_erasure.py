@@ -1,16 +1,17 @@
 from sqlalchemy import text
 
 from mizan.models import Base
-from tests.support.factories import ADDRESS, Job, get_json
-from tests.support.moderation import (
+from tests.support.api_calls import (
     add_portfolio_photo,
     create_applicant,
     create_report,
     delete_account,
+    get_pending_change_id,
     send_message,
     suspend_customer,
     suspend_provider,
 )
+from tests.support.factories import ADDRESS, Job, get_json
 from tests.support.photos import get_stored_paths, upload_photo
 
 # The tables in which a deleted user's id remains, as the other party's record.
@@ -39,9 +40,7 @@ async def write_in_every_text_column(factory, customer, provider, note):
     job = Job(request["id"], offer["id"], customer, provider)
     await factory.advance_job(job, "price_set")
     await provider.post_json(f"{job.path}/price-changes", amount=300, reason=note)
-    await customer.post_json(
-        f"/price-changes/{(await customer.get_json(job.path))['pendingPriceChangeId']}/approve"
-    )
+    await customer.post_json(f"/price-changes/{await get_pending_change_id(job)}/approve")
     for sender, recipient in ((customer, provider), (provider, customer)):
         message = await send_message(job, sender, text=note, photo=await upload_photo(sender, "message"))
         await create_report(recipient, "message", message["id"], note=note)

@@ -2,15 +2,15 @@ import asyncio
 
 import pytest
 
-from tests.support.assertions import get_error, get_ids, get_invalid_fields, get_status_codes
-from tests.support.factories import AREA, OTHER_AREA, OTHER_CITY_AREA, get_json
-from tests.support.moderation import (
+from tests.support.api_calls import (
     add_portfolio_photo,
     build_application_body,
     put_application,
     suspend_provider,
 )
+from tests.support.factories import AREA, OTHER_AREA, OTHER_CITY_AREA, get_json
 from tests.support.photos import get_read_statuses, get_stored_paths, list_media_files, upload_photo
+from tests.support.responses import get_error, get_ids, get_invalid_fields, get_status_codes
 
 
 @pytest.fixture
@@ -26,10 +26,12 @@ async def test_own_profile_is_not_found_before_applying(new_provider):
     assert (await new_provider.get("/me/provider")).status_code == 404
 
 
-async def test_application_is_pending_and_sets_the_display_name(applicant):
-    user = await applicant.get_json("/me")
+async def test_new_application_is_pending(applicant):
+    assert (await applicant.get_json("/me"))["providerStatus"] == "pending"
 
-    assert (user["providerStatus"], user["displayName"]) == ("pending", "Rami Hamdan")
+
+async def test_application_sets_the_display_name(applicant):
+    assert (await applicant.get_json("/me"))["displayName"] == "Rami Hamdan"
 
 
 async def test_concurrent_identical_applications_all_succeed(new_provider):
@@ -76,9 +78,9 @@ async def test_identity_photo_of_another_user_is_refused(new_provider, provider)
 async def test_portfolio_takes_only_own_portfolio_uploads(provider, new_provider, is_own, purpose):
     path = await upload_photo(provider if is_own else new_provider, purpose)
 
-    assert get_invalid_fields(await provider.patch("/me/provider", json={"portfolio": [path]})) == [
-        "portfolio"
-    ]
+    response = await provider.patch("/me/provider", json={"portfolio": [path]})
+
+    assert get_invalid_fields(response) == ["portfolio"]
 
 
 async def test_rejected_applicant_sees_the_reason(applicant, reviewer):
@@ -133,9 +135,9 @@ async def test_approved_provider_cannot_apply_again(provider):
 
 
 async def test_approved_provider_cannot_edit_the_name(provider):
-    assert get_invalid_fields(await provider.patch("/me/provider", json={"displayName": "X"})) == [
-        "displayName"
-    ]
+    response = await provider.patch("/me/provider", json={"displayName": "X"})
+
+    assert get_invalid_fields(response) == ["displayName"]
 
 
 async def test_edit_takes_effect_without_review(provider, guest):
@@ -153,9 +155,9 @@ async def test_edit_keeps_absent_fields(provider):
 
 
 async def test_changing_city_requires_areas(provider):
-    assert get_invalid_fields(await provider.patch("/me/provider", json={"cityId": "jerusalem"})) == [
-        "areaIds"
-    ]
+    response = await provider.patch("/me/provider", json={"cityId": "jerusalem"})
+
+    assert get_invalid_fields(response) == ["areaIds"]
 
 
 async def test_removed_portfolio_photo_is_deleted(app, provider, run_media_cleanup):

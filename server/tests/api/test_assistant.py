@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_invalid_fields
+
 
 async def test_guest_gets_field_description_and_questions(guest):
     suggestion = await guest.post_json("/assistant", text="water leaking under the sink", locale="en")
@@ -43,10 +45,10 @@ async def test_text_of_1000_characters_is_accepted(guest):
 async def test_invalid_text_is_rejected_with_a_field_error(guest, text):
     response = await guest.post("/assistant", json={"text": text})
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["text"])
+    assert get_invalid_fields(response) == ["text"]
 
 
 async def test_unknown_locale_is_rejected_with_a_field_error(guest):
     response = await guest.post("/assistant", json={"text": "tap", "locale": "fr"})
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["locale"])
+    assert get_invalid_fields(response) == ["locale"]

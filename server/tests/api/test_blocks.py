@@ -1,8 +1,9 @@
 from uuid import uuid4
 
-from tests.support.assertions import get_error, get_ids, get_invalid_fields, get_offer_statuses
+from tests.support.api_calls import get_offer_statuses, send_message
 from tests.support.factories import build_offer_body, build_request_body
-from tests.support.moderation import send_message
+from tests.support.responses import get_error, get_ids, get_invalid_fields
+from tests.support.rows import get_notification_types
 
 
 async def test_customers_block_declines_only_offers_between_the_two(factory, provider):
@@ -27,14 +28,29 @@ async def test_providers_block_withdraws_their_offer(factory):
     assert await get_offer_statuses(job.customer, job.id) == {job.offer_id: "withdrawn"}
 
 
-async def test_block_ends_routing_until_it_is_removed(factory, customer, provider):
-    request = await factory.create_request(customer)
+async def test_block_removes_the_request_from_the_inbox(factory, customer, provider):
+    await factory.create_request(customer)
 
     await customer.put(f"/blocks/{provider.id}")
+
     assert await provider.get_items("/inbox") == []
 
+
+async def test_unblocking_returns_the_request_to_the_inbox(factory, customer, provider):
+    request = await factory.create_request(customer)
+    await customer.put(f"/blocks/{provider.id}")
+
     await customer.delete(f"/blocks/{provider.id}")
+
     assert get_ids(await provider.get_items("/inbox")) == [request["id"]]
+
+
+async def test_customers_block_notifies_the_provider_of_the_declined_offer(factory, database):
+    job = await factory.create_job("open")
+
+    await job.customer.put(f"/blocks/{job.provider.id}")
+
+    assert await get_notification_types(database, job.provider) == ["request_matched", "offer_declined"]
 
 
 async def test_block_ends_chat_before_acceptance(factory):

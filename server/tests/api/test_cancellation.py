@@ -1,7 +1,9 @@
 import pytest
 
 from mizan.models import Provider
-from tests.support.assertions import get_error, get_invalid_fields, get_offer_statuses, update_row
+from tests.support.api_calls import get_offer_statuses
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import update_row
 
 WORKING_STATUSES = ["accepted", "on_the_way", "inspecting", "price_set", "in_progress"]
 ACTORS = ["customer", "provider"]

@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from mizan.models import Provider
-from tests.support.assertions import get_error, get_invalid_fields, get_notification_types, update_row
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import get_notification_types, update_row
 
 
 async def post_message(user, job, **body):
@@ -89,7 +90,13 @@ async def test_contacts_are_masked_until_acceptance(factory, status, expected):
     response = await post_message(job.provider, job, text="Call ٠٥٩٩ ١٢٣ ٤٥٦")
 
     assert response.json()["text"] == expected
-    assert (await get_thread(job.provider, job))["masksContacts"] is (status == "open")
+
+
+@pytest.mark.parametrize(("status", "masks_contacts"), [("open", True), ("accepted", False)])
+async def test_thread_states_whether_it_masks_contacts(factory, status, masks_contacts):
+    job = await factory.create_job(status)
+
+    assert (await get_thread(job.provider, job))["masksContacts"] is masks_contacts
 
 
 async def test_provider_without_an_offer_has_no_thread(factory, customer, provider):
@@ -125,6 +132,12 @@ async def test_competing_provider_cannot_reach_another_thread(factory, provider)
     ]
 
     assert [response.status_code for response in responses] == [404] * 3
+
+
+async def test_provider_lists_only_their_own_thread(factory, provider):
+    job = await factory.create_job("open")
+    await factory.create_offer(provider, job.id)
+
     assert (await get_thread(provider, job))["providerId"] == provider.id
 
 

@@ -1,6 +1,8 @@
 import pytest
 
-from tests.support.assertions import get_error, get_invalid_fields, get_provider_row
+from tests.support.api_calls import get_pending_change_id
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import get_provider_row
 
 
 async def close_late_job(factory, provider, minutes_after_acceptance):
@@ -72,9 +74,9 @@ async def test_reopened_job_counts_once(factory, database):
 async def test_reopening_requires_a_reason(factory):
     job = await factory.create_job("done")
 
-    assert get_invalid_fields(await job.customer.post(f"{job.path}/reopen", json={"reason": " "})) == [
-        "reason"
-    ]
+    response = await job.customer.post(f"{job.path}/reopen", json={"reason": " "})
+
+    assert get_invalid_fields(response) == ["reason"]
 
 
 @pytest.mark.parametrize(
@@ -108,7 +110,7 @@ async def test_announced_delay_does_not_make_a_late_arrival_on_time(factory, dat
 
 async def test_approved_price_above_the_estimate_is_not_within_it(factory, database):
     job = await factory.create_job("price_set", price=350)
-    change_id = (await job.customer.get_json(job.path))["pendingPriceChangeId"]
+    change_id = await get_pending_change_id(job)
     await job.customer.post_json(f"/price-changes/{change_id}/approve")
 
     await factory.advance_job(job, "closed")

@@ -6,10 +6,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.assertions import get_ids
+from tests.support.api_calls import build_application_body
 from tests.support.factories import AREA, build_offer_body, build_request_body, get_json
-from tests.support.moderation import build_application_body
 from tests.support.photos import upload_photo
+from tests.support.responses import get_ids
 
 PROVIDER_FILTERS = {"field": "plumbing", "area": AREA, "city": "nablus", "q": "samer", "sort": "jobs"}
 

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.support.assertions import get_error, get_invalid_fields
+from tests.support.responses import get_error, get_invalid_fields
 
 
 async def get_arrival_time(job):

@@ -3,8 +3,9 @@ from datetime import datetime, timedelta
 import pytest
 
 from mizan.models import Provider
-from tests.support.assertions import get_error, get_ids, get_notification_types, update_row
 from tests.support.factories import OTHER_AREA, build_offer_body, build_request_body
+from tests.support.responses import get_error, get_ids
+from tests.support.rows import get_notification_types, update_row
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.assertions import get_ids, get_invalid_fields
+from tests.support.responses import get_ids, get_invalid_fields
 
 
 async def list_events(job, **params):

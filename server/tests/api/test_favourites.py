@@ -1,5 +1,5 @@
-from tests.support.assertions import get_ids
-from tests.support.moderation import suspend_provider
+from tests.support.api_calls import suspend_provider
+from tests.support.responses import get_ids
 
 
 async def test_favourites_come_newest_first_across_pages(factory, customer):

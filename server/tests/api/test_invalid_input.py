@@ -5,8 +5,9 @@ import json
 import pytest
 
 from mizan.models import Offer, ServiceRequest
-from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import DESCRIPTION, build_offer_body, build_request_body
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import count_rows
 
 UNSTORABLE_TEXTS = pytest.mark.parametrize("text", ["\x00", "\ud83d"], ids=["nul", "lone_surrogate"])
 NON_FINITE_NUMBERS = pytest.mark.parametrize("number", [float("nan"), float("inf"), 10**400])

@@ -1,5 +1,5 @@
+from tests.support.api_calls import create_review, put_application
 from tests.support.factories import get_json
-from tests.support.moderation import create_review, put_application
 
 TEXT = "Call ٠٥٩٩ ١٢٣ ٤٥٦, 1500-2000 on 10/1/2027"
 MASKED_TEXT = "Call •••, 1500-2000 on 10/1/2027"

@@ -10,16 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.models import Media
 from mizan.services import media_uploads
-from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import build_request_body
 from tests.support.photos import (
     SMALL_JPEG,
     encode_image,
-    get_stored_paths,
     list_media_files,
     post_photo,
     upload_photo,
 )
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import count_rows
 
 HEIC_BYTES = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic" + bytes(200)
 
@@ -28,24 +28,32 @@ def create_noise_image(size):
     return Image.frombytes("RGB", size, random.Random(1).randbytes(size[0] * size[1] * 3))
 
 
+def encode_rotated_photo_with_metadata():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (32.0, 13.0, 0.0)
+    icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return encode_image(
+        Image.new("RGB", (40, 20)), exif=exif, comment="home", xmp=b"<x/>", icc_profile=icc_profile
+    )
+
+
 async def get_stored_image(user, content, size="full"):
     path = await upload_photo(user, content=content)
     return Image.open(BytesIO((await user.get(path, params={"size": size})).content))
 
 
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
-async def test_photo_is_rotated_upright_and_loses_its_metadata(customer, size):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (32.0, 13.0, 0.0)
-    icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-    content = encode_image(
-        Image.new("RGB", (40, 20)), exif=exif, comment="home", xmp=b"<x/>", icc_profile=icc_profile
-    )
-
-    image = await get_stored_image(customer, content, size)
+async def test_photo_is_rotated_upright(customer, size):
+    image = await get_stored_image(customer, encode_rotated_photo_with_metadata(), size)
 
     assert image.size == (20, 40)
+
+
+@pytest.mark.parametrize("size", ["full", "thumbnail"])
+async def test_photo_loses_its_metadata(customer, size):
+    image = await get_stored_image(customer, encode_rotated_photo_with_metadata(), size)
+
     assert [marker for marker, _ in image.applist] == ["APP0"]
 
 
@@ -132,9 +140,9 @@ async def test_id_of_another_users_upload_is_a_conflict(customer, provider):
 async def test_another_users_upload_cannot_be_attached(factory, customer):
     path = await upload_photo(await factory.create_customer())
 
-    assert get_invalid_fields(await customer.post("/requests", json=build_request_body(photos=[path]))) == [
-        "photos"
-    ]
+    response = await customer.post("/requests", json=build_request_body(photos=[path]))
+
+    assert get_invalid_fields(response) == ["photos"]
 
 
 async def test_unwritable_directory_gives_storage_unavailable(app, database, customer):
@@ -182,27 +190,3 @@ async def test_decoding_holds_no_database_connection(database, customer, monkeyp
     await upload_photo(customer)
 
     assert connection_counts == [0]
-
-
-async def test_cleanup_deletes_only_uploads_unattached_for_7_days(
-    app, factory, customer, clock, run_media_cleanup
-):
-    await upload_photo(customer)
-    attached_path = await upload_photo(customer)
-    await factory.create_request(customer, photos=[attached_path])
-    clock.advance(days=7)
-    recent_path = await upload_photo(customer)
-
-    await run_media_cleanup()
-
-    assert get_stored_paths(app) == {attached_path, recent_path}
-
-
-async def test_concurrent_cleanups_delete_rows_and_files(app, database, customer, clock, run_media_cleanup):
-    for _ in range(5):
-        await upload_photo(customer)
-    clock.advance(days=7)
-
-    await asyncio.gather(run_media_cleanup(), run_media_cleanup())
-
-    assert (list_media_files(app), await count_rows(database, Media)) == ([], 0)

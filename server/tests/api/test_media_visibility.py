@@ -1,7 +1,7 @@
 import pytest
 
+from tests.support.api_calls import add_portfolio_photo, create_report, send_message, suspend_provider
 from tests.support.factories import OTHER_AREA
-from tests.support.moderation import add_portfolio_photo, create_report, send_message, suspend_provider
 from tests.support.photos import get_read_statuses, list_media_files, upload_photo
 
 
@@ -130,10 +130,15 @@ async def test_hidden_messages_photo_is_not_served(factory, reviewer):
     assert await get_read_statuses(message["photo"], job.customer, job.provider) == [404, 404]
 
 
-async def test_portfolio_photo_is_public_and_cacheable(provider, guest):
+async def test_guest_reads_a_portfolio_photo(provider, guest):
     response = await guest.get(await add_portfolio_photo(provider))
 
     assert (response.status_code, response.headers["content-type"]) == (200, "image/jpeg")
+
+
+async def test_portfolio_photo_may_enter_shared_caches(provider, guest):
+    response = await guest.get(await add_portfolio_photo(provider))
+
     assert response.headers["cache-control"].startswith("public, max-age=")
 
 

@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from mizan.models import Notification
-from tests.support.assertions import count_rows, get_notification_types
+from tests.support.api_calls import get_pending_change_id
+from tests.support.rows import count_rows, get_notification_types
 
 
 async def get_last_type(database, user):
@@ -83,7 +84,7 @@ async def test_action_notifies_only_the_other_party(factory, status, actor, path
 )
 async def test_price_decision_notifies_the_provider(factory, database, decision, notification_type):
     job = await factory.create_job("price_set", price=350)
-    change_id = (await job.customer.get_json(job.path))["pendingPriceChangeId"]
+    change_id = await get_pending_change_id(job)
 
     await job.customer.post_json(f"/price-changes/{change_id}/{decision}")
 

@@ -1,4 +1,4 @@
-from tests.support.assertions import get_error
+from tests.support.responses import get_error
 
 
 async def test_provider_sees_only_the_customers_first_name(factory, customer, provider):
@@ -39,10 +39,9 @@ async def test_another_users_notification_is_not_found(factory):
     job = await factory.create_job("open")
     (notification,) = await job.customer.get_items("/notifications")
 
-    assert get_error(await job.provider.post(f"/notifications/{notification['id']}/read")) == (
-        404,
-        "not_found",
-    )
+    response = await job.provider.post(f"/notifications/{notification['id']}/read")
+
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_marking_a_request_read_leaves_other_requests(factory, customer, provider):

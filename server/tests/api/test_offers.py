@@ -3,8 +3,10 @@ from datetime import datetime, timedelta
 import pytest
 
 from mizan.models import Offer
-from tests.support.assertions import count_rows, get_error, get_ids, get_invalid_fields, get_offer_statuses
+from tests.support.api_calls import get_offer_statuses
 from tests.support.factories import build_offer_body
+from tests.support.responses import get_error, get_ids, get_invalid_fields
+from tests.support.rows import count_rows
 
 
 @pytest.fixture
@@ -110,10 +112,9 @@ async def test_provider_can_offer_again_after_withdrawing(factory, job):
 async def test_accepted_offer_cannot_be_withdrawn(factory, job):
     await factory.advance_job(job, "accepted")
 
-    assert get_error(await job.provider.post(f"/offers/{job.offer_id}/withdraw")) == (
-        409,
-        "offer_not_pending",
-    )
+    response = await job.provider.post(f"/offers/{job.offer_id}/withdraw")
+
+    assert get_error(response) == (409, "offer_not_pending")
 
 
 async def test_declining_one_offer_keeps_the_others_pending(factory, job, provider):
@@ -138,10 +139,9 @@ async def test_accepted_request_takes_no_further_offer(factory, job, provider):
     await factory.create_offer(provider, job.id)
     await factory.advance_job(job, "accepted")
 
-    assert get_error(await provider.post("/offers", json=build_offer_body(job.id))) == (
-        409,
-        "request_not_open",
-    )
+    response = await provider.post("/offers", json=build_offer_body(job.id))
+
+    assert get_error(response) == (409, "request_not_open")
 
 
 async def test_provider_cannot_accept_their_own_offer(job):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.assertions import get_error
+from tests.support.api_calls import get_pending_change_id
+from tests.support.responses import get_error, get_invalid_fields
 
 
 async def set_price(job, price, reason="Corroded pipe"):
@@ -9,8 +10,9 @@ async def set_price(job, price, reason="Corroded pipe"):
     )
 
 
-async def get_pending_change_id(job):
-    return (await job.customer.get_json(job.path))["pendingPriceChangeId"]
+async def propose_price(job, amount):
+    request = await job.provider.post_json(f"{job.path}/price-changes", amount=amount, reason="Second leak")
+    return f"/price-changes/{request['pendingPriceChangeId']}"
 
 
 @pytest.mark.parametrize("price", [100, 150.5, 200])
@@ -36,8 +38,7 @@ async def test_price_outside_estimate_requires_reason(factory):
 
     response = await set_price(job, 350, reason=None)
 
-    assert response.status_code == 422
-    assert "reason" in response.json()["fieldErrors"]
+    assert get_invalid_fields(response) == ["reason"]
 
 
 async def test_pending_price_blocks_in_progress(factory):
@@ -64,11 +65,6 @@ async def test_superseded_price_cannot_be_approved(factory):
     response = await job.customer.post(f"/price-changes/{superseded_id}/approve")
 
     assert get_error(response) == (409, "price_change_not_pending")
-
-
-async def propose_price(job, amount):
-    request = await job.provider.post_json(f"{job.path}/price-changes", amount=amount, reason="Second leak")
-    return f"/price-changes/{request['pendingPriceChangeId']}"
 
 
 async def test_later_price_needs_approval_even_within_the_estimate(factory):
@@ -136,10 +132,9 @@ async def test_rejected_price_cannot_be_approved(factory):
 async def test_provider_cannot_approve_a_price(factory):
     job = await factory.create_job("in_progress")
 
-    assert get_error(await job.provider.post(f"{await propose_price(job, 300)}/approve")) == (
-        403,
-        "forbidden",
-    )
+    response = await job.provider.post(f"{await propose_price(job, 300)}/approve")
+
+    assert get_error(response) == (403, "forbidden")
 
 
 @pytest.mark.parametrize("status", ["inspecting", "done", "closed"])

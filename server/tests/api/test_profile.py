@@ -4,8 +4,9 @@ from pathlib import Path
 import pytest
 
 from mizan.models import Provider
-from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import AREA, build_request_body
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import count_rows
 
 PHONE_CASES = json.loads((Path(__file__).parents[1] / "data/phone_cases.json").read_bytes())
 ONBOARDING = {"role": "customer", "phone": "0599123456", "areaId": AREA, "acceptsTerms": True}
@@ -124,9 +125,3 @@ async def test_approved_provider_can_resend_the_same_name_with_a_new_phone(provi
     response = await provider.patch("/me", json={"displayName": "Samer Odeh", "phone": "0569123456"})
 
     assert response.json()["phone"] == "+970569123456"
-
-
-async def test_guest_lists_cities_with_their_areas(guest):
-    cities = {city["id"]: city for city in await guest.get_items("/cities")}
-
-    assert {"id": AREA, "nameAr": "رفيديا", "nameEn": "Rafidia"} in cities["nablus"]["areas"]

@@ -1,8 +1,8 @@
 import pytest
 
 from mizan.models.enums import ProviderStatus
+from tests.support.api_calls import create_review, suspend_provider
 from tests.support.factories import AREA
-from tests.support.moderation import create_review, suspend_provider
 
 
 async def test_profile_shows_bio_fields_and_areas(guest, provider):

@@ -1,8 +1,8 @@
 import pytest
 
 from mizan.models.enums import ProviderStatus
-from tests.support.assertions import get_ids, get_invalid_fields
 from tests.support.factories import AREA, OTHER_AREA, OTHER_CITY_AREA
+from tests.support.responses import get_ids, get_invalid_fields
 
 
 async def get_names(guest, **query):

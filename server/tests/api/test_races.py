@@ -9,15 +9,11 @@ from mizan.models import ServiceRequest
 from mizan.models.enums import RequestStatus
 from mizan.services.cancellation import end_open_request
 from mizan.services.locks import lock_request
-from tests.support.assertions import (
-    count_rows,
-    get_error,
-    get_offer_statuses,
-    get_provider_row,
-    get_status_codes,
-)
+from tests.support.api_calls import get_offer_statuses, get_pending_change_id
 from tests.support.factories import ADDRESS, build_offer_body, build_request_body
 from tests.support.races import race_on_request, race_on_user, run_race
+from tests.support.responses import get_error, get_status_codes
+from tests.support.rows import count_rows, get_provider_row
 
 
 def accept_offer(job, offer_id=None):
@@ -104,7 +100,7 @@ async def test_two_offers_of_one_provider_leave_one_pending(database, job, provi
 
 async def test_approval_behind_a_new_proposal_approves_nothing(factory, database):
     job = await factory.create_job("price_set", price=350)
-    change_id = (await job.customer.get_json(job.path))["pendingPriceChangeId"]
+    change_id = await get_pending_change_id(job)
     proposal = job.provider.post(f"{job.path}/price-changes", json={"amount": 900, "reason": "Parts"})
 
     await race_on_request(database, job, proposal, job.customer.post(f"/price-changes/{change_id}/approve"))

@@ -6,15 +6,9 @@ from uuid import UUID, uuid4
 import pytest
 
 from mizan.models import Event, Notification, Offer, PriceChange, ServiceRequest, User
-from tests.support.assertions import (
-    count_rows,
-    get_error,
-    get_notification_types,
-    get_provider_row,
-    get_status_codes,
-    update_row,
-)
 from tests.support.factories import build_offer_body, build_request_body
+from tests.support.responses import get_error, get_status_codes
+from tests.support.rows import count_rows, get_notification_types, get_provider_row, update_row
 
 SEND_COUNT = 20
 
@@ -140,10 +134,9 @@ async def test_offer_replay_after_acceptance_returns_the_stored_offer(factory):
 async def test_request_id_of_another_customer_is_a_conflict(factory, customer):
     job = await factory.create_job("open")
 
-    assert get_error(await customer.post("/requests", json=build_request_body(id=job.id))) == (
-        409,
-        "id_conflict",
-    )
+    response = await customer.post("/requests", json=build_request_body(id=job.id))
+
+    assert get_error(response) == (409, "id_conflict")
 
 
 async def test_offer_id_of_another_provider_is_a_conflict(factory, provider):

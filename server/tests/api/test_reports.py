@@ -1,13 +1,8 @@
 import asyncio
 
-from tests.support.assertions import get_invalid_fields, get_status_codes
+from tests.support.api_calls import create_report, create_review, post_report, send_message
 from tests.support.factories import ADDRESS, DESCRIPTION, UNKNOWN_ID
-from tests.support.moderation import (
-    create_report,
-    create_review,
-    post_report,
-    send_message,
-)
+from tests.support.responses import get_invalid_fields, get_status_codes
 
 
 async def test_concurrent_identical_reports_store_one(customer, provider, reviewer):

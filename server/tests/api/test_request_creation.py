@@ -3,8 +3,9 @@ from datetime import datetime, timedelta
 import pytest
 
 from mizan.models import ServiceRequest
-from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import AREA, OTHER_CITY_AREA, UNKNOWN_ID, build_request_body
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import count_rows
 
 
 async def test_request_opens_in_the_customers_area(factory, customer):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.assertions import get_ids, get_invalid_fields
 from tests.support.factories import UNKNOWN_ID
+from tests.support.responses import get_ids, get_invalid_fields
 
 
 @pytest.mark.parametrize("role", ["customer", "provider"])

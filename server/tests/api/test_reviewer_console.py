@@ -3,19 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from mizan.core.errors import ConflictError, NotFoundError
-from mizan.services.operator_commands import grant_reviewer, revoke_reviewer
-from tests.support.assertions import get_error, get_ids, get_notification_types, get_status_codes
-from tests.support.moderation import create_applicant, suspend_provider
-
-
-@pytest.fixture
-def run_role_command(database, clock):
-    async def run_command(command, email):
-        async with database.begin_transaction() as session:
-            await command(session, email, clock.get_time())
-
-    return run_command
+from tests.support.api_calls import create_applicant, suspend_provider
+from tests.support.responses import get_error, get_ids, get_status_codes
+from tests.support.rows import get_notification_types
 
 
 async def test_queue_lists_pending_applications_oldest_first(factory, reviewer, provider):
@@ -64,7 +54,7 @@ async def test_second_decision_is_a_conflict(reviewer, provider, decision):
     assert get_error(response) == (409, "application_already_decided")
 
 
-async def test_one_of_two_concurrent_decisions_wins(reviewer, applicant):
+async def test_one_of_two_concurrent_decisions_succeeds(reviewer, applicant):
     path = f"/reviewer/providers/{applicant.id}"
 
     responses = await asyncio.gather(
@@ -104,29 +94,3 @@ async def test_audit_log_records_each_action_newest_first(reviewer, applicant):
     assert {(entry["reviewerName"], entry["targetName"]) for entry in entries} == {
         ("Nour Haddad", "Rami Hamdan")
     }
-
-
-async def test_granted_reviewer_opens_the_console_without_onboarding(factory, run_role_command):
-    user = await factory.sign_in("nour")
-
-    await run_role_command(grant_reviewer, " Nour@Example.com ")
-
-    (entry,) = await user.get_items("/reviewer/audit-log")
-    assert (entry["action"], entry["reviewerId"]) == ("grant_reviewer", None)
-
-
-async def test_revoked_reviewer_loses_access_at_once(reviewer, run_role_command):
-    await run_role_command(revoke_reviewer, f"{reviewer.subject}@example.com")
-
-    assert (await reviewer.get("/reviewer/providers")).status_code == 403
-
-
-async def test_grant_to_unknown_email_is_not_found(run_role_command):
-    with pytest.raises(NotFoundError):
-        await run_role_command(grant_reviewer, "nobody@example.com")
-
-
-@pytest.mark.parametrize("command", [grant_reviewer, revoke_reviewer])
-async def test_role_command_refuses_an_approved_provider(provider, run_role_command, command):
-    with pytest.raises(ConflictError):
-        await run_role_command(command, f"{provider.subject}@example.com")

@@ -1,7 +1,8 @@
 import pytest
 
 from mizan.models import User
-from tests.support.assertions import get_error, get_invalid_fields, get_provider_row, update_row
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import get_provider_row, update_row
 
 
 @pytest.fixture

@@ -3,8 +3,9 @@ from uuid import UUID
 import pytest
 
 from mizan.models import Block, Provider
-from tests.support.assertions import get_error, get_ids, get_notification_types, update_row
 from tests.support.factories import AREA, OTHER_AREA
+from tests.support.responses import get_error, get_ids
+from tests.support.rows import get_notification_types, update_row
 
 UNMATCHED_PROVIDERS = pytest.mark.parametrize(
     "options",

@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from mizan.models import User
-from tests.support.assertions import count_rows, get_error
+from tests.support.responses import get_error
+from tests.support.rows import count_rows
 
 
 async def test_first_sign_in_creates_a_user_who_is_not_onboarded(guest):

@@ -1,8 +1,9 @@
 import pytest
 
 from mizan.models import Event
-from tests.support.assertions import count_rows, get_error, get_invalid_fields
 from tests.support.factories import STAGES
+from tests.support.responses import get_error, get_invalid_fields
+from tests.support.rows import count_rows
 
 
 async def test_timeline_lists_every_stage_in_order(factory):

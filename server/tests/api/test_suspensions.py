@@ -1,9 +1,10 @@
 import pytest
 
-from tests.support.assertions import get_error, get_ids, get_notification_types, get_offer_statuses
+from tests.support.api_calls import get_offer_statuses, suspend_customer, suspend_provider
 from tests.support.factories import build_offer_body, build_request_body
-from tests.support.moderation import suspend_customer, suspend_provider
 from tests.support.races import race_on_user
+from tests.support.responses import get_error, get_ids
+from tests.support.rows import get_notification_types
 
 
 def post_suspension(reviewer, provider):
@@ -121,10 +122,9 @@ async def test_suspended_customer_cannot_create_requests(factory, reviewer):
 
     await suspend_customer(reviewer, job)
 
-    assert get_error(await job.customer.post("/requests", json=build_request_body())) == (
-        403,
-        "account_suspended",
-    )
+    response = await job.customer.post("/requests", json=build_request_body())
+
+    assert get_error(response) == (403, "account_suspended")
 
 
 async def test_suspended_customers_list_has_no_providers_or_active_customers(factory, reviewer, customer):

@@ -2,10 +2,12 @@
 
 import pytest
 
-from tests.support.assertions import get_ids
+from tests.support.api_calls import get_pending_change_id
 from tests.support.factories import ADDRESS, DESCRIPTION, Job
+from tests.support.responses import get_ids
 
 PIN = {"lat": 32.226234, "lng": 35.233567}
+ALL_DETAILS = {"address", "pin", "name", "phone"}
 
 
 @pytest.fixture
@@ -32,9 +34,6 @@ async def get_visible_customer_details(user, job):
     text = await read_all_responses(user, job)
     details = {"address": ADDRESS, "pin": str(PIN["lat"]), "name": "Khalil", "phone": job.customer.phone}
     return {name for name, value in details.items() if value in text}
-
-
-ALL_DETAILS = {"address", "pin", "name", "phone"}
 
 
 async def test_routed_provider_sees_the_description_and_first_name(factory, job):
@@ -167,7 +166,7 @@ async def test_offer_does_not_exist_for_another_customers_write(factory, job):
 
 async def test_price_change_does_not_exist_for_a_competitor(factory, job, competitor):
     await factory.advance_job(job, "price_set", price=350)
-    change_id = (await job.customer.get_json(job.path))["pendingPriceChangeId"]
+    change_id = await get_pending_change_id(job)
 
     assert (await competitor.post(f"/price-changes/{change_id}/approve")).status_code == 404
 

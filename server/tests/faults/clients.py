@@ -9,7 +9,8 @@ from websockets.exceptions import WebSocketException
 
 from mizan.models.enums import EventType
 from tests.faults.processes import HOST
-from tests.support.sockets import TIMEOUT_SECONDS, open_socket, wait_until
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
+from tests.support.sockets import open_socket
 
 EVENT_TYPES = [event_type.value for event_type in EventType]
 

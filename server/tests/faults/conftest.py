@@ -13,7 +13,7 @@ from mizan.core.settings import DatabaseSettings
 from tests.faults.clients import RetryingTransport
 from tests.faults.processes import HOST, Deployment
 from tests.support.factories import Factory
-from tests.support.sockets import TIMEOUT_SECONDS
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 class RecordingSmtpHandler:

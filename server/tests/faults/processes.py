@@ -13,7 +13,7 @@ from pathlib import Path
 import asyncpg
 import httpx
 
-from tests.support.sockets import TIMEOUT_SECONDS, wait_until
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
 
 HOST = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).parents[2]

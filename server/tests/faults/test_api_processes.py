@@ -4,17 +4,17 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, text
+from sqlalchemy import func
 
 from mizan.models import ServiceRequest
 from mizan.schemas.events import EventResponse
 from mizan.services.broadcasts import EventRecorded, queue_broadcasts
 from mizan.services.locks import lock_request
 from tests.faults.processes import HOST
-from tests.support.assertions import get_notification_types, update_row
-from tests.support.sockets import open_socket, wait_until
-
-COUNT_LOCK_WAITS = text("SELECT count(*) FROM pg_locks WHERE NOT granted")
+from tests.support.polling import wait_until
+from tests.support.races import wait_until_blocked
+from tests.support.rows import get_notification_types, update_row
+from tests.support.sockets import open_socket
 
 
 async def test_message_crosses_two_api_processes(deployment, factory):
@@ -89,15 +89,12 @@ async def test_shutdown_closes_sockets_and_finishes_the_call_in_progress(deploym
     job = await factory.create_job()
     api = deployment.apis[0]
 
-    async def count_lock_waits():
-        return (await database.execute(COUNT_LOCK_WAITS)).scalar_one()
-
     async with open_socket(api.port, job.customer.token) as socket, database.begin_transaction() as session:
         await lock_request(session, UUID(job.id))
         call = asyncio.create_task(
             api.client.post(f"{job.path}/messages", json={"text": "Hello"}, headers=job.customer.headers)
         )
-        await wait_until(count_lock_waits)
+        await wait_until_blocked(database, 1)
         shutdown = asyncio.create_task(api.stop(signal.SIGTERM))
         close_code = await socket.get_close_code()
     await shutdown

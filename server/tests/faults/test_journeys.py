@@ -7,7 +7,7 @@ import pytest
 
 from tests.faults.clients import EventSubscriber
 from tests.support.factories import STAGES
-from tests.support.sockets import wait_until
+from tests.support.polling import wait_until
 
 JOURNEY_COUNT = 3
 
@@ -36,10 +36,10 @@ class Journey:
         await asyncio.gather(advance_job(), send_messages())
         await self.factory.advance_job(self.job, "closed")
 
-    async def is_live(self):
+    async def has_received_message_event(self):
         return any(event["type"] == "message" for event in self.subscriber.events)
 
-    async def has_seen_closing(self):
+    async def has_received_closed_event(self):
         return self.subscriber.events[-1]["status"] == "closed"
 
 
@@ -50,7 +50,7 @@ async def run_journeys_with_restart(journeys, process):
         for journey in journeys:
             group.create_task(journey.run(fault_started, fault_ended))
         for journey in journeys:
-            await wait_until(journey.is_live)
+            await wait_until(journey.has_received_message_event)
         fault_started.set()
         await asyncio.sleep(0.1)
         await process.stop()
@@ -58,13 +58,13 @@ async def run_journeys_with_restart(journeys, process):
         await process.start()
         fault_ended.set()
         for journey in journeys:
-            await wait_until(journey.has_seen_closing)
+            await wait_until(journey.has_received_closed_event)
         for subscription in subscriptions:
             subscription.cancel()
 
 
 @pytest.mark.parametrize("process_name", ["api", "postgres", "redis"])
-async def test_restart_loses_and_doubles_nothing_and_clients_converge(deployment, factory, process_name):
+async def test_restart_loses_and_duplicates_nothing_and_clients_converge(deployment, factory, process_name):
     process = deployment.apis[0] if process_name == "api" else getattr(deployment, process_name)
     journeys = [Journey(deployment, factory, await factory.create_job("open")) for _ in range(JOURNEY_COUNT)]
 

@@ -33,14 +33,16 @@ async def test_unreachable_database_is_one_line_without_the_password(unused_tcp_
     assert "DATABASE_URL" in line
 
 
-async def test_operator_grants_and_revokes_the_reviewer_role(customer, database_url):
-    roles = []
+async def test_operator_grants_the_reviewer_role(customer, database_url):
+    await run_command("grant-reviewer", f"{customer.subject}@example.com", DATABASE_URL=database_url)
 
-    for command in ("grant-reviewer", "revoke-reviewer"):
-        await run_command(command, f"{customer.subject}@example.com", DATABASE_URL=database_url)
-        roles.append((await customer.get_json("/me"))["role"])
+    assert (await customer.get_json("/me"))["role"] == "reviewer"
 
-    assert roles == ["reviewer", "customer"]
+
+async def test_operator_revokes_the_reviewer_role(reviewer, database_url):
+    await run_command("revoke-reviewer", f"{reviewer.subject}@example.com", DATABASE_URL=database_url)
+
+    assert (await reviewer.get_json("/me"))["role"] == "customer"
 
 
 async def test_unknown_email_is_named(database_url):

@@ -5,7 +5,7 @@ from limits.aio.storage import MemoryStorage
 
 from mizan.core.request_limits import ADDRESS_LIMIT_BY_PATH, UPLOAD_LIMIT, WRITE_LIMIT
 from mizan.integrations.rate_limiter import RateLimiter
-from tests.support.assertions import get_error
+from tests.support.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -5,7 +5,8 @@ import pytest
 
 from mizan.core.http_server import create_http_server
 from mizan.realtime.listener import run_listener
-from tests.support.sockets import open_socket, wait_until
+from tests.support.polling import wait_until
+from tests.support.sockets import open_socket
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ from sqlalchemy import text
 
 from mizan.realtime.connections import MAX_QUEUED_FRAMES, CloseCode, Connection
 from mizan.schemas.frames import PongFrame
+from tests.support.api_calls import create_report, send_message
 from tests.support.factories import ADDRESS, Job
-from tests.support.moderation import create_report, send_message
 
 
 def get_events(socket):
@@ -141,11 +141,10 @@ async def test_no_frame_carries_the_customers_contact_details(connect, factory):
     assert [value for value in (job.customer.phone, ADDRESS, "Khalil") if value in text] == []
 
 
-async def test_hidden_message_arrives_as_an_event_without_the_message(connect, factory):
+async def test_hidden_message_arrives_as_an_event_without_the_message(connect, factory, reviewer):
     job = await factory.create_job()
     message = await send_message(job, job.provider, text="An insult")
     report_path = await create_report(job.customer, "message", message["id"])
-    reviewer = await factory.create_reviewer()
     socket = await connect(job.customer, job.id)
 
     await reviewer.post_json(f"{report_path}/hide")

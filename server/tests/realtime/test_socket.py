@@ -4,7 +4,8 @@ import pytest
 from fastapi import WebSocket
 
 from mizan.core.request_limits import WRITE_LIMIT
-from tests.support.sockets import open_socket, wait_until
+from tests.support.polling import wait_until
+from tests.support.sockets import open_socket
 
 
 async def test_subprotocol_token_authenticates(connect, customer):

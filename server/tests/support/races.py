@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import text
 
 from mizan.services.locks import lock_request, lock_users
+from tests.support.polling import wait_until
 
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -11,10 +12,10 @@ COUNT_BLOCKED_CONNECTIONS = text(
 
 
 async def wait_until_blocked(database, connection_count):
-    async with asyncio.timeout(20):
-        blocked_count = 0
-        while blocked_count < connection_count:
-            blocked_count = (await database.execute(COUNT_BLOCKED_CONNECTIONS)).scalar_one()
+    async def has_blocked_connections():
+        return (await database.execute(COUNT_BLOCKED_CONNECTIONS)).scalar_one() >= connection_count
+
+    await wait_until(has_blocked_connections, interval_seconds=0)
 
 
 async def run_race(database, lock, *calls):

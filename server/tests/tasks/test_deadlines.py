@@ -1,7 +1,8 @@
 from mizan.models import ServiceRequest
 from mizan.services import deadlines
 from mizan.tasks.timers import run_timers
-from tests.support.assertions import count_rows, get_notification_types, get_offer_statuses
+from tests.support.api_calls import get_offer_statuses
+from tests.support.rows import count_rows, get_notification_types
 
 
 async def count_notifications(database, user, notification_type):
@@ -16,12 +17,19 @@ async def test_request_stays_open_before_72_hours(factory, advance_time):
     assert (await job.customer.get_json(job.path))["status"] == "open"
 
 
-async def test_request_expires_at_72_hours_and_declines_its_offer(factory, advance_time):
+async def test_request_expires_at_72_hours(factory, advance_time):
     job = await factory.create_job("open")
 
     await advance_time(hours=72)
 
     assert (await job.customer.get_json(job.path))["status"] == "expired"
+
+
+async def test_expiry_declines_the_pending_offer(factory, advance_time):
+    job = await factory.create_job("open")
+
+    await advance_time(hours=72)
+
     assert await get_offer_statuses(job.customer, job.id) == {job.offer_id: "declined"}
 
 
@@ -44,7 +52,7 @@ async def test_accepted_job_does_not_expire(factory, advance_time):
 
 
 async def test_one_run_clears_a_backlog_of_several_batches(app, factory, customer, clock, monkeypatch):
-    monkeypatch.setattr(deadlines, "CLAIM_EXPIRED", deadlines.CLAIM_EXPIRED.limit(2))
+    monkeypatch.setattr(deadlines, "CLAIM_EXPIRED_REQUESTS", deadlines.CLAIM_EXPIRED_REQUESTS.limit(2))
     for _ in range(5):
         await factory.create_request(customer)
     clock.advance(hours=72)

@@ -9,7 +9,7 @@ from mizan.models.notification import NotificationType
 from mizan.services.notification_texts import TRANSLATIONS
 from mizan.services.notifications import notify_users
 from mizan.tasks.timers import run_timers
-from tests.support.assertions import count_rows
+from tests.support.rows import count_rows
 
 
 class FailingQueue:

@@ -2,7 +2,7 @@ import pytest
 
 from mizan.models import Delivery, Notification, UserSession
 from mizan.tasks.timers import run_timers
-from tests.support.assertions import count_rows
+from tests.support.rows import count_rows
 
 
 @pytest.fixture(autouse=True)

@@ -3,8 +3,8 @@ import pytest
 from mizan.models import Event, Notification, UserSession
 from mizan.services import retention
 from mizan.tasks.timers import run_timers
-from tests.support.assertions import count_rows, get_notification_types
 from tests.support.photos import list_media_files, upload_photo
+from tests.support.rows import count_rows, get_notification_types
 
 
 @pytest.mark.parametrize(("days", "expected_types"), [(179, ["request_matched"]), (180, [])])

@@ -1,7 +1,6 @@
 import pytest
 
-from mizan.assistant.suggestion import create_suggestion
-from mizan.models.enums import Locale
+from tests.support.assistant import get_field
 
 TEXTS_BY_FIELD = {
     "electric": ["الابريز ما فيه كهربا", "المصباح لا يضيء", "el lamba btermesh", "GFCI won't reset"],
@@ -14,10 +13,6 @@ TEXTS_BY_FIELD = {
     "cleaning": ["بدي تعزيل", "غسل السجاد", "bdi tandeef daraj", "End of tenancy clean"],
     "supplies": ["وين ببيعو براغي", "أريد شراء طلاء", "bdi ashtri lambat", "Who sells PEX?"],
 }
-
-
-def get_field(text):
-    return create_suggestion(text, Locale.AR).field
 
 
 @pytest.mark.parametrize(
@@ -76,7 +71,7 @@ def test_anything_from_an_air_conditioner_is_hvac(text):
         ("مش باب خشب، باب حديد", "metalwork"),
     ],
 )
-def test_door_goes_by_its_material(text, expected):
+def test_material_determines_the_field_of_a_door(text, expected):
     assert get_field(text) == expected
 
 
@@ -98,7 +93,7 @@ def test_purchase_without_labour_is_supplies(text):
 
 
 @pytest.mark.parametrize("text", ["بدي اسمنت", "لازمنا لمبات", "I need screws"])
-def test_wanting_consumables_is_supplies(text):
+def test_request_for_consumables_is_supplies(text):
     assert get_field(text) == "supplies"
 
 
@@ -106,11 +101,11 @@ def test_price_of_an_item_is_supplies():
     assert get_field("قديش سعر الحنفية") == "supplies"
 
 
-def test_price_of_a_fault_goes_to_the_trade():
+def test_price_of_a_fault_selects_the_trade():
     assert get_field("الحنفية بتنقط قديش السعر") == "plumbing"
 
 
-def test_purchase_with_labour_goes_to_the_trade():
+def test_purchase_with_labour_selects_the_trade():
     assert get_field("بدي اشتري مكيف مع تركيب") == "hvac"
 
 
@@ -129,7 +124,7 @@ def test_absent_utility_is_a_fault(text, expected):
     assert get_field(text) == expected
 
 
-def test_finished_job_gives_way_to_the_open_job():
+def test_open_job_outweighs_a_finished_job():
     assert get_field("The plumber has finished, now the ceiling needs repainting") == "painting"
 
 

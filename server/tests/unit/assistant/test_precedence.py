@@ -1,11 +1,6 @@
 import pytest
 
-from mizan.assistant.suggestion import create_suggestion
-from mizan.models.enums import Locale
-
-
-def get_field(text):
-    return create_suggestion(text, Locale.AR).field
+from tests.support.assistant import get_field
 
 
 @pytest.mark.parametrize("text", ["دهان صالون حلاقة", "عنا عزومة وبدي اطرش الدار"])
@@ -76,7 +71,7 @@ def test_purchase_verb_in_any_form_is_supplies(text):
 
 
 @pytest.mark.parametrize("text", ["بدي عشر لمبات", "بدي 100 بلوكة"])
-def test_wanting_a_quantity_of_goods_is_supplies(text):
+def test_request_for_a_quantity_of_goods_is_supplies(text):
     assert get_field(text) == "supplies"
 
 

@@ -1,27 +1,10 @@
-"""Reads outcomes from responses and from the database."""
+"""Reads and writes rows directly, for state that the API does not expose."""
 
 from uuid import UUID
 
 from sqlalchemy import func, select, update
 
 from mizan.models import Notification, Provider
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422, response.text
-    return list(response.json()["fieldErrors"])
-
-
-def get_status_codes(responses):
-    return sorted(response.status_code for response in responses)
-
-
-def get_ids(items):
-    return [item["id"] for item in items]
 
 
 async def count_rows(database, model, *conditions):
@@ -45,10 +28,3 @@ async def get_provider_row(database, provider):
 async def update_row(database, model, row_id, **values):
     (primary_key,) = model.__table__.primary_key
     await database.execute(update(model).where(primary_key == UUID(row_id)).values(**values))
-
-
-async def get_offer_statuses(customer, request_id):
-    """Return the status of each offer on the request, by offer id."""
-    return {
-        offer["id"]: offer["status"] for offer in await customer.get_items(f"/requests/{request_id}/offers")
-    }

@@ -1,4 +1,4 @@
-"""API calls for applications, reviews, messages, reports, suspensions and account deletion."""
+"""The API calls that several test modules make."""
 
 from tests.support.factories import AREA, get_json
 from tests.support.photos import upload_photo
@@ -64,3 +64,14 @@ async def suspend_customer(reviewer, job, reason="Abusive messages"):
 async def delete_account(user):
     response = await user.delete("/me")
     assert response.status_code == 204, response.text
+
+
+async def get_offer_statuses(customer, request_id):
+    """Return the status of each offer on the request, by offer id."""
+    return {
+        offer["id"]: offer["status"] for offer in await customer.get_items(f"/requests/{request_id}/offers")
+    }
+
+
+async def get_pending_change_id(job):
+    return (await job.customer.get_json(job.path))["pendingPriceChangeId"]
