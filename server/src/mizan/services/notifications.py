@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.sql import NOW
-from mizan.models import Notification, ServiceRequest
+from mizan.models import Base, Notification, ServiceRequest
 from mizan.models.notification import NotificationType
 from mizan.services.broadcasts import NotificationsCreated, queue_broadcasts
 from mizan.services.delivery_scheduling import has_push_token
@@ -29,11 +29,12 @@ NOTIFICATION_VALUES = {
     Notification.push_due_at: case((has_push_token(RECIPIENT_ID), NOW)),
     Notification.email_due_at: bindparam("email_time", type_=Notification.email_due_at.type),
 }
+# On the table, because the ORM copies an INSERT of a model, and derives its cache key, at each execution.
+TABLE = Base.metadata.tables[Notification.__tablename__]
 INSERT_NOTIFICATIONS = (
-    insert(Notification)
-    .from_select(list(NOTIFICATION_VALUES), select(*NOTIFICATION_VALUES.values()))
-    .returning(Notification.user_id, Notification.id)
-    .execution_options(dml_strategy="raw")
+    insert(TABLE)
+    .from_select([column.key for column in NOTIFICATION_VALUES], select(*NOTIFICATION_VALUES.values()))
+    .returning(TABLE.c.user_id, TABLE.c.id)
 )
 
 
