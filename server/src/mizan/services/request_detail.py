@@ -2,12 +2,12 @@ from datetime import datetime
 from uuid import UUID
 
 from mizan.core.database import Executor
-from mizan.core.errors import NotFoundError
-from mizan.core.pagination import RowDict, get_row_dicts
+from mizan.core.pagination import RowDict
 from mizan.models.enums import ProviderStatus, RequestStatus
 from mizan.schemas.request_views import BidderRequest, ParticipantRequest
 from mizan.services.allowed_actions import get_allowed_actions
 from mizan.services.request_detail_query import SELECT_REQUEST_DETAIL
+from mizan.services.rows import require_row
 from mizan.services.state_machine import NEXT_STAGE
 from mizan.services.visibility import can_provider_see_contact
 
@@ -36,10 +36,7 @@ async def get_request_view(
     executor: Executor, request_id: UUID, viewer_id: UUID, now: datetime
 ) -> ParticipantRequest | BidderRequest:
     result = await executor.execute(SELECT_REQUEST_DETAIL, {"request_id": request_id, "viewer_id": viewer_id})
-    rows = get_row_dicts(result)
-    if not rows:
-        raise NotFoundError("request_id", request_id)
-    row = rows[0]
+    row = require_row(result, "request_id", request_id)
     row["allowed_actions"] = get_allowed_actions(row, viewer_id, now)
     if row["is_hidden"]:
         row["photos"] = []
