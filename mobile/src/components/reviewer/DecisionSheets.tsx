@@ -15,6 +15,12 @@ interface ReasonedDecisionProps extends DecisionSheetProps {
   onConfirm(reason: string): void;
 }
 
+interface SuspendSheetProps extends ReasonedDecisionProps {
+  name: string | null;
+  userKind: 'customer' | 'applicant' | 'provider';
+  children?: ReactNode;
+}
+
 const REJECT_REASONS = ['unreadableId', 'nameMismatch', 'missingDetails'] as const;
 const SUSPEND_REASONS = ['abuse', 'fraud', 'complaints'] as const;
 
@@ -32,17 +38,13 @@ export function RejectSheet(props: ReasonedDecisionProps) {
   );
 }
 
-export function SuspendSheet({
-  name,
-  isProvider,
-  ...props
-}: ReasonedDecisionProps & { name: string | null; isProvider: boolean; children?: ReactNode }) {
+export function SuspendSheet({ name, userKind, ...props }: SuspendSheetProps) {
   const { t } = useTranslation();
   return (
     <ReasonSheet
       {...props}
       title={t('reviewer.suspend.title', { name: isolateText(formatName(name)) })}
-      message={t(isProvider ? 'reviewer.suspend.providerMessage' : 'reviewer.suspend.customerMessage')}
+      message={t(`reviewer.suspend.${userKind}Message`)}
       confirmLabel={t('reviewer.suspend.action')}
       suggestions={SUSPEND_REASONS.map((reason) => t(`reviewer.suspend.reasons.${reason}`))}
       isDestructive

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { ReinstateSheet, RejectSheet, SuspendSheet } from './DecisionSheets';
 
-interface ProviderActionsProps {
+export interface ProviderActionsProps {
   account: ProviderAccount;
   mutation: ReturnType<typeof useProviderDecision>;
 }
@@ -69,7 +69,7 @@ export function ProviderActions({ account, mutation }: ProviderActionsProps) {
         <SuspendSheet
           {...sheetProps}
           name={account.displayName}
-          isProvider
+          userKind={account.approvedAt ? 'provider' : 'applicant'}
           onConfirm={(reason) => mutation.mutate({ action: 'suspend', reason })}
         />
       )}

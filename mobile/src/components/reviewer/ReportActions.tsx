@@ -63,7 +63,7 @@ export function ReportActions({ report, isSubmitting, onDecide }: ReportActionsP
         <SuspendSheet
           {...sheetProps}
           name={displayName}
-          isProvider={role === 'provider'}
+          userKind={role === 'provider' ? 'provider' : 'customer'}
           onConfirm={(reason) => onDecide({ action, reason })}
         >
           {report.subjectType !== 'profile' && (

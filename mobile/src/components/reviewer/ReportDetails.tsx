@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import type { QueuedReport, ReportedContent } from '../../api/schema';
 import { UserSummary } from '../moderation/UserSummary';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Stars } from '../reviews/Stars';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Hint } from '../ui/Hint';
@@ -41,7 +43,8 @@ function ReportedItem({ content }: { content: ReportedContent | null }) {
 
 export function ReportDetails({ report }: { report: QueuedReport }) {
   const { t } = useTranslation();
-  const { displayName, role, isSuspended } = report.reportedUser;
+  const navigation = useNavigation();
+  const { id: userId, displayName, role, isSuspended } = report.reportedUser;
   return (
     <>
       <Notice
@@ -58,6 +61,14 @@ export function ReportDetails({ report }: { report: QueuedReport }) {
         <Divider />
         <ReportedItem content={report.content} />
       </Card>
+      {role === 'provider' && displayName !== null && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('reviewer.report.openProvider')}
+          onPress={() => navigation.navigate('ReviewerProvider', { providerId: userId })}
+        />
+      )}
       <Hint icon={Lock} text={t('reviewer.report.privacyHint')} />
     </>
   );

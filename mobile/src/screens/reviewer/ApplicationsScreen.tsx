@@ -19,6 +19,7 @@ export function ApplicationsScreen() {
     >
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.applications')}
         renderItem={(account) => <ProviderAccountCard account={account} />}
         empty={
           <EmptyState

@@ -17,6 +17,7 @@ export function AuditLogScreen() {
     >
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.auditLog')}
         renderItem={(entry) => <AuditEntryCard entry={entry} />}
         empty={
           <EmptyState

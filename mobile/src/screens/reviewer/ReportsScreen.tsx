@@ -17,6 +17,7 @@ export function ReportsScreen() {
     >
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.reports')}
         renderItem={(report) => <ReportCard report={report} />}
         empty={
           <EmptyState

@@ -39,6 +39,7 @@ export function ReviewerProvidersScreen() {
     >
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.providers')}
         header={
           <PillGroup
             label={t('reviewer.providers.statusFilter')}

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFoundError } from '../../api/errors';
 import { ReportActions } from '../../components/reviewer/ReportActions';
 import { ReportDetails } from '../../components/reviewer/ReportDetails';
 import { Button } from '../../components/ui/Button';
@@ -9,23 +10,22 @@ import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SkeletonCards } from '../../components/ui/Skeleton';
 import { joinWithDots } from '../../format/text';
 import { formatTimeAgo } from '../../format/time';
-import { type ReportDecision, useReportDecision } from '../../hooks/reviewerDecisions';
-import { useOpenReports } from '../../hooks/reviewerLists';
+import { type ReportDecision, useReport, useReportDecision } from '../../hooks/reviewerDecisions';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** Reads its report from the queue, which the report leaves once any reviewer has resolved it. */
 export function ReviewerReportScreen({ navigation, route }: ScreenProps<'ReviewerReport'>) {
   const { t } = useTranslation();
   const { reportId } = route.params;
-  const query = useOpenReports();
+  const query = useReport(reportId);
   const mutation = useReportDecision(reportId);
-  if (!query.data) return <QueryFallbackScreen query={query} title={t('reviewer.report.title')} />;
-
+  const report = query.data;
   const returnToQueue = () => navigation.goBack();
-  const report = query.data.find(({ id }) => id === reportId);
-  if (!report) {
+
+  // A report that was erased with an account is 404.
+  if (isNotFoundError(query.error) || (report && report.status !== 'open')) {
     return (
       <Screen header={<ScreenHeader title={t('reviewer.report.title')} />}>
         <EmptyState
@@ -36,6 +36,16 @@ export function ReviewerReportScreen({ navigation, route }: ScreenProps<'Reviewe
           <Button label={t('reviewer.report.returnToQueue')} onPress={returnToQueue} />
         </EmptyState>
       </Screen>
+    );
+  }
+  if (!report) {
+    return (
+      <QueryFallbackScreen
+        title={t('reviewer.report.title')}
+        query={query}
+        skeleton={<SkeletonCards count={2} />}
+        errorTitle={t('common.loadErrors.reports')}
+      />
     );
   }
 

@@ -15,6 +15,7 @@ export function SuspendedCustomersScreen() {
     <Screen header={<ScreenHeader title={t('reviewer.customers.title')} />}>
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.users')}
         renderItem={(customer) => <SuspendedCustomerCard customer={customer} />}
         empty={
           <EmptyState
