@@ -61,17 +61,7 @@ export function ApplicationStatusFooter({ user, status }: ApplicationStatusProps
   const navigation = useNavigation();
   const draft = useApplicationDraft(user.id);
   if (status === 'suspended') {
-    return (
-      <>
-        <Button label={t('application.suspended.support')} onPress={() => openPublicPage('support')} />
-        <Button
-          isCompact
-          variant="link"
-          label={t('application.suspended.jobs')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Jobs' })}
-        />
-      </>
-    );
+    return <Button label={t('application.suspended.support')} onPress={() => openPublicPage('support')} />;
   }
   const setupLabel = t(draft ? 'application.setup.resume' : 'application.setup.start');
   return (

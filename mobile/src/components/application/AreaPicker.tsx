@@ -9,7 +9,7 @@ import { CityPills } from '../locations/CityPills';
 import { Pill } from '../ui/Pill';
 import { QueryFallback } from '../ui/QueryFallback';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { CheckboxPills } from './CheckboxPills';
 
@@ -23,7 +23,16 @@ export function AreaPicker() {
   const { field: areaField, fieldState } = useController({ control, name: 'areaIds' });
   // Returning to a city restores the areas that were selected in it.
   const areaIdsByCity = useRef(new Map<string, string[]>());
-  if (!citiesQuery.data) return <QueryFallback query={citiesQuery} skeleton={<Skeleton height={220} />} />;
+  if (!citiesQuery.data) {
+    const skeleton = (
+      <SkeletonGroup>
+        <Skeleton height={220} />
+      </SkeletonGroup>
+    );
+    return (
+      <QueryFallback query={citiesQuery} skeleton={skeleton} errorTitle={t('common.loadErrors.areas')} />
+    );
+  }
 
   const areas = citiesQuery.data.find(({ id }) => id === cityField.value)?.areas ?? [];
   const isAllSelected = areaField.value.length === areas.length;

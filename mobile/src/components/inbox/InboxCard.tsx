@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InboxItem } from '../../api/schema';
 import { joinWithDots } from '../../format/text';
-import { formatDateTime, formatTimeAgo } from '../../format/time';
+import { formatTimeAgo } from '../../format/time';
 import { useHideRequest } from '../../hooks/inbox';
 import { useLocationNames } from '../../hooks/locations';
 import { OfferOutcomeTag } from '../offers/OfferOutcomeTag';
 import { FieldTitle } from '../requests/FieldTitle';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Hint } from '../ui/Hint';
 import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { DeclineRequestSheet } from './DeclineRequestSheet';
+import { PreferredTimeHint } from './PreferredTimeHint';
 
 function InboxSummary({ item }: { item: InboxItem }) {
   const { t } = useTranslation();
@@ -39,12 +38,7 @@ function InboxSummary({ item }: { item: InboxItem }) {
           photoCount > 0 && t('common.photoCount', { count: photoCount }),
         )}
       </Text>
-      {preferredAt && (
-        <Hint
-          icon={CalendarClock}
-          text={t('provider.inbox.preferredAt', { time: formatDateTime(preferredAt) })}
-        />
-      )}
+      <PreferredTimeHint preferredAt={preferredAt} />
     </Column>
   );
 }

@@ -54,6 +54,7 @@ export function InboxList() {
   return (
     <PagedList
       query={inboxQuery}
+      errorTitle={t('common.loadErrors.requests')}
       header={header}
       renderItem={(item) => <InboxCard item={item} />}
       empty={isUnavailable ? null : emptyState}

@@ -9,7 +9,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** Renders nothing after a failure: the list below has the error state, and a pull refreshes both. */
+/** Renders nothing after a failure: the list below has the error state, whose Retry reloads both. */
 export function OverviewTiles() {
   const { t } = useTranslation();
   const { data: overview, isLoading } = useProviderOverview();

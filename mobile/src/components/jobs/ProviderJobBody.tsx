@@ -44,13 +44,13 @@ function CustomerAddress({ request: { addressText, lat, lng } }: { request: Part
 }
 
 /** The body of a job, for the provider whose offer was accepted. */
-export function ProviderJobBody({ request, onOpenSheet }: ProviderJobProps) {
+export function ProviderJobBody({ request, onAnnounceDelay }: ProviderJobProps) {
   const { t } = useTranslation();
   const { provider, review, finalPrice } = request;
   const isActiveJob = isJobStage(request.status);
   return (
     <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
-      <ProviderJobNotice request={request} onOpenSheet={onOpenSheet} />
+      <ProviderJobNotice request={request} onAnnounceDelay={onAnnounceDelay} />
       {review && <ReviewCard title={t('provider.review.title')} review={review} />}
       <ReceiptCard request={request} />
       {isActiveJob && finalPrice !== null && <PriceSummary request={request} />}

@@ -14,11 +14,10 @@ import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import type { JobSheetName } from './useProviderActions';
 
 export interface ProviderJobProps {
   request: ParticipantRequest;
-  onOpenSheet(name: JobSheetName): void;
+  onAnnounceDelay(): void;
 }
 
 function CancellationNotice({ request }: { request: ParticipantRequest }) {
@@ -56,7 +55,7 @@ function PendingPriceCard({ change }: { change: PriceChangeResponse }) {
 }
 
 /** The one thing that the provider most needs to know or do now. */
-export function ProviderJobNotice({ request, onOpenSheet }: ProviderJobProps) {
+export function ProviderJobNotice({ request, onAnnounceDelay }: ProviderJobProps) {
   const { t } = useTranslation();
   const { status, finalPrice, reopenReason, allowedActions } = request;
   const latestPrice = request.priceChanges.at(-1);
@@ -79,13 +78,7 @@ export function ProviderJobNotice({ request, onOpenSheet }: ProviderJobProps) {
       finalPrice === null
         ? t('provider.price.rejectedText')
         : t('provider.price.earlierPriceStays', { amount: formatMoney(finalPrice) });
-    return (
-      <Notice tone="warning" icon={CircleX} title={title} message={message}>
-        {finalPrice === null && (
-          <Button isCompact label={t('provider.price.propose')} onPress={() => onOpenSheet('newPrice')} />
-        )}
-      </Notice>
-    );
+    return <Notice tone="warning" icon={CircleX} title={title} message={message} />;
   }
   if (status === 'in_progress' && reopenReason) {
     return (
@@ -102,12 +95,7 @@ export function ProviderJobNotice({ request, onOpenSheet }: ProviderJobProps) {
   return (
     <ArrivalCard request={request}>
       {allowedActions.includes('announce_delay') && (
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('provider.delay.action')}
-          onPress={() => onOpenSheet('delay')}
-        />
+        <Button isCompact variant="secondary" label={t('provider.delay.action')} onPress={onAnnounceDelay} />
       )}
     </ArrivalCard>
   );

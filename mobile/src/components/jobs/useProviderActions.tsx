@@ -1,7 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lock from 'lucide-react-native/icons/lock';
-import Reply from 'lucide-react-native/icons/reply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +15,13 @@ import { PriceSheet } from './PriceSheet';
 import { ProviderCancelSheet } from './ProviderCancelSheet';
 import { ReviewReplySheet } from './ReviewReplySheet';
 
-export type JobSheetName = 'delay' | 'firstPrice' | 'newPrice' | 'finish' | 'cancel' | 'reply';
+type SheetName = 'delay' | 'firstPrice' | 'newPrice' | 'finish' | 'cancel' | 'reply';
 
 /** The stage button ignores presses for this long after a stage change, so a double tap advances once. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The stages that need input or confirmation before the call. */
-const STAGE_SHEETS: Partial<Record<RequestStatus, JobSheetName>> = {
+const STAGE_SHEETS: Partial<Record<RequestStatus, SheetName>> = {
   price_set: 'firstPrice',
   done: 'finish',
 };
@@ -31,11 +30,13 @@ const STAGE_SHEETS: Partial<Record<RequestStatus, JobSheetName>> = {
 export function useProviderActions(request: ParticipantRequest) {
   const { t } = useTranslation();
   const advanceStage = useAdvanceStage(request.id);
-  const [sheetName, setSheetName] = useState<JobSheetName | null>(null);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { nextStage, acceptedOffer, review } = request;
   const hasStageJustChanged = useDebouncedValue(nextStage, DOUBLE_TAP_INTERVAL_MS) !== nextStage;
 
   const isAllowed = (action: RequestAction) => request.allowedActions.includes(action);
+  const needsNewPrice =
+    isAllowed('propose_price') && request.finalPrice === null && request.pendingPrice === null;
   const closeSheet = () => setSheetName(null);
   const startStage = (status: RequestStatus) => {
     const stageSheet = STAGE_SHEETS[status];
@@ -45,7 +46,9 @@ export function useProviderActions(request: ParticipantRequest) {
 
   const renderFooter = () => {
     if (isAllowed('reply_to_review'))
-      return <Button icon={Reply} label={t('provider.review.reply')} onPress={() => setSheetName('reply')} />;
+      return <Button label={t('provider.review.reply')} onPress={() => setSheetName('reply')} />;
+    if (needsNewPrice)
+      return <Button label={t('provider.price.propose')} onPress={() => setSheetName('newPrice')} />;
     if (!nextStage) return null;
     return (
       <>
@@ -61,11 +64,12 @@ export function useProviderActions(request: ParticipantRequest) {
   };
 
   const menuItems = [
-    isAllowed('propose_price') && {
-      title: t('provider.price.propose'),
-      icon: Banknote,
-      onPress: () => setSheetName('newPrice'),
-    },
+    isAllowed('propose_price') &&
+      !needsNewPrice && {
+        title: t('provider.price.propose'),
+        icon: Banknote,
+        onPress: () => setSheetName('newPrice'),
+      },
     isAllowed('cancel') && {
       title: t('provider.cancel.action'),
       icon: CircleX,
@@ -86,6 +90,6 @@ export function useProviderActions(request: ParticipantRequest) {
     footer: renderFooter(),
     menuItems,
     sheet: sheetName && sheets[sheetName],
-    openSheet: setSheetName,
+    openDelaySheet: () => setSheetName('delay'),
   };
 }

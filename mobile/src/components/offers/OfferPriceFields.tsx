@@ -6,7 +6,6 @@ import { offerPriceSchema, type OfferTermsInput, type OfferValues } from '../../
 import { isWideEstimate } from '../../services/offerComparison';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
-import { DetailRow } from '../ui/DetailRow';
 import { Hint } from '../ui/Hint';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/Stack';
@@ -67,7 +66,12 @@ function TotalPreview({ form }: OfferFieldsProps) {
     );
   return (
     <Card variant="accent" testID="offer-total">
-      <DetailRow label={t('requests.price.totalWithFee')} value={total ?? '–'} valueColor="accent" />
+      <Column gap="none">
+        <Text variant="overline" color="accent">
+          {t('requests.price.totalWithFee')}
+        </Text>
+        <Text variant="title">{total ?? '–'}</Text>
+      </Column>
       {price && isWideEstimate(price.estimate) ? (
         <Hint tone="warning" text={t('provider.offerForm.wideEstimate')} />
       ) : (

@@ -1,10 +1,8 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateTime } from '../../format/time';
 import { useColors } from '../../theme/useColors';
+import { PreferredTimeHint } from '../inbox/PreferredTimeHint';
 import { Card } from '../ui/Card';
-import { Hint } from '../ui/Hint';
 import { Text } from '../ui/Text';
 
 interface OfferRequestSummaryProps {
@@ -19,12 +17,7 @@ export function OfferRequestSummary({ request: { description, preferredAt } }: O
       <Text variant="secondary" numberOfLines={4}>
         {description || t('requests.content.hidden')}
       </Text>
-      {preferredAt && (
-        <Hint
-          icon={CalendarClock}
-          text={t('provider.inbox.preferredAt', { time: formatDateTime(preferredAt) })}
-        />
-      )}
+      <PreferredTimeHint preferredAt={preferredAt} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/errors';
@@ -10,10 +11,19 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 /** A provider without an offer gets 404 for a request that has ended, so a 404 is not shown as a failure. */
-export function RequestFallbackScreen({ query }: { query: FailedQuery }) {
+export function RequestFallbackScreen({ query, skeleton }: { query: FailedQuery; skeleton?: ReactNode }) {
   const { t } = useTranslation();
   const title = t('requests.content.title');
-  if (!isNotFoundError(query.error)) return <QueryFallbackScreen title={title} query={query} />;
+  if (!isNotFoundError(query.error)) {
+    return (
+      <QueryFallbackScreen
+        title={title}
+        query={query}
+        skeleton={skeleton}
+        errorTitle={t('common.loadErrors.request')}
+      />
+    );
+  }
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <EmptyState

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BidderRequest, RequestAction } from '../../api/schema';
 import { useHideRequest } from '../../hooks/inbox';
 import { DeclineRequestSheet } from '../inbox/DeclineRequestSheet';
+import { OpenInboxButton } from '../inbox/OpenInboxButton';
 import { Button } from '../ui/Button';
 import { WithdrawOfferSheet } from './WithdrawOfferSheet';
 
@@ -29,7 +30,7 @@ export function useBidderActions(request: BidderRequest) {
       return <Button label={t('provider.inbox.sendOffer')} onPress={openOfferForm} />;
     if (isAllowed('revise_offer'))
       return <Button variant="secondary" label={t('provider.offers.revise')} onPress={openOfferForm} />;
-    return null;
+    return <OpenInboxButton />;
   };
 
   const menuItems = [
@@ -45,7 +46,7 @@ export function useBidderActions(request: BidderRequest) {
     },
     isAllowed('withdraw_offer') && {
       title: t('provider.offers.withdraw'),
-      icon: Undo2,
+      icon: CircleMinus,
       isDestructive: true,
       onPress: () => setSheetName('withdraw'),
     },

@@ -15,19 +15,21 @@ import { useRequestList } from '../../hooks/requests';
 export function JobsScreen() {
   const { t } = useTranslation();
   const [statusGroup, setStatusGroup] = useState<StatusGroup>('active');
+  const activeQuery = useRequestList('active');
   const query = useRequestList(statusGroup);
   return (
     <Screen
       header={
         <>
           <ScreenHeader isTab overline={t('requests.list.overline')} title={t('common.tabs.Jobs')} />
-          <StatusGroupPills value={statusGroup} onChange={setStatusGroup} />
+          <StatusGroupPills value={statusGroup} onChange={setStatusGroup} activeQuery={activeQuery} />
         </>
       }
     >
       <PagedList
         key={statusGroup}
         query={query}
+        errorTitle={t('common.loadErrors.jobs')}
         renderItem={(job) => <RequestCard request={job} />}
         empty={
           <EmptyState
@@ -35,7 +37,7 @@ export function JobsScreen() {
             title={t(`provider.jobs.empty.${statusGroup}.title`)}
             message={t(`provider.jobs.empty.${statusGroup}.text`)}
           >
-            {statusGroup === 'active' && <OpenInboxButton />}
+            <OpenInboxButton />
           </EmptyState>
         }
       />

@@ -26,6 +26,7 @@ export function MyOffersScreen() {
     >
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.offers')}
         header={hasQueuedOffers && <QueuedOffers />}
         renderItem={(offer) => <SentOfferCard offer={offer} />}
         empty={hasQueuedOffers ? null : emptyState}

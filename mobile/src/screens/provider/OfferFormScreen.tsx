@@ -14,14 +14,15 @@ import { OfferRequestSummary } from '../../components/offers/OfferRequestSummary
 import { RequestFallbackScreen } from '../../components/offers/RequestFallbackScreen';
 import { QueuedOffers } from '../../components/queue/QueuedOffers';
 import { Button } from '../../components/ui/Button';
+import { Hint } from '../../components/ui/Hint';
+import { NoteField } from '../../components/ui/NoteField';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
-import { TextField } from '../../components/ui/TextField';
+import { SkeletonForm } from '../../components/ui/Skeleton';
 import { useDiscardConfirmation } from '../../components/ui/useDiscardConfirmation';
 import { formatName } from '../../format/names';
 import { isolateText, joinWithDots } from '../../format/text';
-import { LIMITS } from '../../forms/limits';
 import { buildOfferValues, offerSchema } from '../../forms/offerForm';
 import { useInbox } from '../../hooks/inbox';
 import { useLocationNames } from '../../hooks/locations';
@@ -90,13 +91,8 @@ function OfferForm({ request, isNotFound, queueItemId }: OfferFormProps) {
         <OfferRequestSummary request={request} />
         <OfferPriceFields form={form} />
         <OfferArrivalFields form={form} />
-        <TextField
-          control={form.control}
-          name="note"
-          label={t('provider.offerForm.note')}
-          characterLimit={LIMITS.noteLength}
-          multiline
-        />
+        {request.preferredAt && <Hint text={t('provider.offerForm.preferredTimeHint')} />}
+        <NoteField control={form.control} name="note" label={t('provider.offerForm.note')} />
       </ScrollBody>
       {discardSheet}
     </Screen>
@@ -117,7 +113,7 @@ export function OfferFormScreen({ route, navigation }: ScreenProps<'OfferForm'>)
     if (isAccepted) navigation.popTo('Request', { requestId });
   }, [isAccepted, navigation, requestId]);
 
-  if (!request || isAccepted) return <RequestFallbackScreen query={query} />;
+  if (!request || isAccepted) return <RequestFallbackScreen query={query} skeleton={<SkeletonForm />} />;
   return (
     <OfferForm
       key={queueItemId}

@@ -15,6 +15,7 @@ import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Row } from '../../components/ui/Stack';
 import { StepProgress } from '../../components/ui/StepProgress';
 import { APPLICATION_STEPS, type ApplicationStepName, REVIEW_STEP_INDEX } from '../../forms/providerForm';
@@ -97,6 +98,7 @@ function ApplicationForm({ user, provider, onSubmitted }: ApplicationFormProps) 
 }
 
 export function ProviderApplicationScreen({ navigation }: ScreenProps<'ProviderApplication'>) {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useOwnProvider();
   const isApproved = user?.providerStatus === 'approved';
@@ -109,7 +111,16 @@ export function ProviderApplicationScreen({ navigation }: ScreenProps<'ProviderA
   }, [isApproved, navigation]);
 
   if (!user) return null;
-  if (user.providerStatus && !query.data) return <QueryFallbackScreen query={query} />;
+  if (user.providerStatus && !query.data) {
+    return (
+      <QueryFallbackScreen
+        title={t('settings.provider.application')}
+        query={query}
+        skeleton={<SkeletonRows count={APPLICATION_STEPS.length} />}
+        errorTitle={t('common.loadErrors.application')}
+      />
+    );
+  }
   return (
     <ApplicationForm
       user={user}

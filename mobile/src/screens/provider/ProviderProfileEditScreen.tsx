@@ -17,6 +17,7 @@ import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SkeletonForm } from '../../components/ui/Skeleton';
 import { Column } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useDiscardConfirmation } from '../../components/ui/useDiscardConfirmation';
@@ -93,6 +94,15 @@ function ProfileForm({ provider }: { provider: ProviderAccount }) {
 export function ProviderProfileEditScreen() {
   const { t } = useTranslation();
   const query = useOwnProvider();
-  if (!query.data) return <QueryFallbackScreen title={t('application.profile.title')} query={query} />;
+  if (!query.data) {
+    return (
+      <QueryFallbackScreen
+        title={t('application.profile.title')}
+        query={query}
+        skeleton={<SkeletonForm />}
+        errorTitle={t('common.loadErrors.profile')}
+      />
+    );
+  }
   return <ProfileForm provider={query.data} />;
 }
