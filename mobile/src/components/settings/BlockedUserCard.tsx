@@ -16,14 +16,13 @@ export function BlockedUserCard({ user }: { user: BlockedUser }) {
       <UserSummary
         name={user.displayName}
         detail={t('settings.blocked.since', { date: formatDate(user.createdAt) })}
-      >
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('moderation.unblock.action')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </UserSummary>
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('moderation.unblock.action')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <UnblockSheet
           target={{ userId: user.id, name: user.displayName }}

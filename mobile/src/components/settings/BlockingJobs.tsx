@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import type { RequestBase } from '../../api/schema';
-import { useCurrentUser } from '../../stores/session';
 import { FieldTitle } from '../requests/FieldTitle';
 import { StatusTag } from '../requests/StatusTag';
 import { Card } from '../ui/Card';
@@ -11,10 +10,9 @@ import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export function BlockingJobs({ jobs }: { jobs: RequestBase[] }) {
+export function BlockingJobs({ jobs, isProvider }: { jobs: RequestBase[]; isProvider: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isProvider = useCurrentUser()?.role === 'provider';
   return (
     <Column>
       <Notice

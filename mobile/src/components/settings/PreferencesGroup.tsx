@@ -20,12 +20,15 @@ const THEMES = ['system', 'light', 'dark'] as const;
 export function PreferencesGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const role = useCurrentUser()?.role;
+  const user = useCurrentUser();
+  const role = user?.role;
+  // Once a provider has applied, the areas of their profile decide which requests reach them.
+  const usesLocation = role !== 'reviewer' && !user?.providerStatus;
   const { language, theme, location } = usePreferencesStore();
   const { getAreaName } = useLocationNames();
   return (
     <SettingsGroup title={t('settings.preferencesGroup')}>
-      {role !== 'reviewer' && (
+      {usesLocation && (
         <ListRow
           icon={MapPin}
           title={t('auth.location.title')}

@@ -15,6 +15,7 @@ export function BlockedUsersScreen() {
     <Screen header={<ScreenHeader title={t('settings.blocked.title')} />}>
       <PagedList
         query={query}
+        errorTitle={t('common.loadErrors.users')}
         renderItem={(user) => <BlockedUserCard user={user} />}
         empty={
           <EmptyState

@@ -9,17 +9,29 @@ import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useBlockingJobs, useDeleteAccount } from '../../hooks/accountDeletion';
 import { openPublicPage } from '../../services/links';
+import { useCurrentUser } from '../../stores/session';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const query = useBlockingJobs();
+  const isProvider = useCurrentUser()?.role === 'provider';
   const deleteAccount = useDeleteAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('settings.deletion.action');
-  if (!query.data) return <QueryFallbackScreen query={query} title={title} />;
+  if (!query.data) {
+    return (
+      <QueryFallbackScreen
+        title={title}
+        query={query}
+        skeleton={<SkeletonRows count={5} />}
+        errorTitle={t('common.loadErrors.account')}
+      />
+    );
+  }
 
   const isBlocked = query.data.length > 0;
   return (
@@ -31,9 +43,11 @@ export function DeleteAccountScreen() {
     >
       <ScrollBody onRefresh={query.refetch}>
         {isBlocked ? (
-          <BlockingJobs jobs={query.data} />
+          <BlockingJobs jobs={query.data} isProvider={isProvider} />
         ) : (
-          <Text color="textSecondary">{t('settings.deletion.intro')}</Text>
+          <Text color="textSecondary">
+            {t(isProvider ? 'settings.deletion.providerIntro' : 'settings.deletion.intro')}
+          </Text>
         )}
         <DeletionSummary />
         <Button

@@ -14,6 +14,7 @@ import { Column } from '../../components/ui/Stack';
 import { useDiscardConfirmation } from '../../components/ui/useDiscardConfirmation';
 import { useContactForm } from '../../hooks/useContactForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { clearApplicationDraft } from '../../stores/applicationDraft';
 import { useCurrentUser } from '../../stores/session';
 
 export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
@@ -21,12 +22,14 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
   const user = useCurrentUser();
   const [newRole, setNewRole] = useState<SelectableRole>();
   const [isSaved, setIsSaved] = useState(false);
-  const { form, submit, isSubmitting } = useContactForm(() => {
+  const isRoleChanged = newRole !== undefined && newRole !== user?.role;
+  const { form, submit, isSubmitting } = useContactForm((savedUser) => {
     // An application holds the name, and a change of role deletes it.
     void queryClient.resetQueries({ queryKey: queryKeys.ownProvider });
+    if (savedUser.role === 'customer') clearApplicationDraft();
     setIsSaved(true);
   });
-  const discardSheet = useDiscardConfirmation(form.formState.isDirty && !isSaved);
+  const discardSheet = useDiscardConfirmation((form.formState.isDirty || isRoleChanged) && !isSaved);
 
   // In an effect, so that the discard confirmation is already off.
   useEffect(() => {

@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Column } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useNotificationSettings, useUpdateNotificationSetting } from '../../hooks/notifications';
@@ -38,7 +39,16 @@ export function NotificationSettingsScreen() {
   const categories = useCurrentUser()?.role === 'provider' ? PROVIDER_CATEGORIES : CUSTOMER_CATEGORIES;
   const title = t('notifications.settings.title');
   const settings = query.data;
-  if (!settings) return <QueryFallbackScreen title={title} query={query} />;
+  if (!settings) {
+    return (
+      <QueryFallbackScreen
+        title={title}
+        query={query}
+        skeleton={<SkeletonRows count={5} />}
+        errorTitle={t('common.loadErrors.settings')}
+      />
+    );
+  }
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollBody gap="xl">

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import IdCard from 'lucide-react-native/icons/id-card';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
@@ -39,25 +37,6 @@ export function ProviderGroup({ user: { id, providerStatus } }: { user: UserResp
           onPress={() => navigation.navigate('ProviderApplication')}
         />
       )}
-    </SettingsGroup>
-  );
-}
-
-export function ReviewerGroup() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <SettingsGroup title={t('settings.reviewerGroup')}>
-      <ListRow
-        icon={ScrollText}
-        title={t('reviewer.audit.title')}
-        onPress={() => navigation.navigate('AuditLog')}
-      />
-      <ListRow
-        icon={UserRoundX}
-        title={t('reviewer.customers.title')}
-        onPress={() => navigation.navigate('SuspendedCustomers')}
-      />
     </SettingsGroup>
   );
 }
