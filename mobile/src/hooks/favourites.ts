@@ -6,6 +6,7 @@ import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ProviderCard } from '../api/schema';
 import { enqueueFavourite } from '../services/queue';
+import { showErrorToast } from '../services/toasts';
 import { useQueueStore } from '../stores/queue';
 import { useCurrentUser } from '../stores/session';
 
@@ -34,5 +35,8 @@ export function setFavourite(provider: ProviderCard, isFavourite: boolean): void
     const others = favourites.filter(({ id }) => id !== provider.id);
     return isFavourite ? [{ ...provider, isListed: true }, ...others] : others;
   });
-  void enqueueFavourite(provider.id, isFavourite);
+  enqueueFavourite(provider.id, isFavourite).catch((error: unknown) => {
+    showErrorToast(error);
+    return queryClient.invalidateQueries({ queryKey: queryKeys.favourites });
+  });
 }
