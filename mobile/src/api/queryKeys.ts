@@ -12,6 +12,10 @@ export const queryKeys = {
   inbox: ['inbox'],
   sentOffers: ['sent-offers'],
   notifications: ['notifications'],
+  notificationList: ['notifications', 'list'],
+  unreadCount: ['notifications', 'unread-count'],
+  /** Outside `notifications`, which each new notification refreshes. */
+  notificationSettings: ['notification-settings'],
   reviewer: ['reviewer'],
   request: (requestId: string) => ['request', requestId],
   requestDetail: (requestId: string) => ['request', requestId, 'detail'],

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
 import type { NotificationSettings } from '../api/schema';
 import {
   fetchNotifications,
@@ -9,12 +10,11 @@ import {
   settingsQuery,
   unreadCountQuery,
 } from '../services/notifications/api';
-import { notificationKeys } from '../services/notifications/queryKeys';
 import { useCurrentUser } from '../stores/session';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useNotifications() {
-  return usePagedQuery(notificationKeys.list, fetchNotifications);
+  return usePagedQuery(queryKeys.notificationList, fetchNotifications);
 }
 
 export function useUnreadNotificationCount(): number {

@@ -23,6 +23,7 @@ export function useSendOffer() {
     onSuccess: (result, body) => {
       if (result.status === 'queued') return showToast('info', t('provider.offerForm.queued'));
       showToast('success', t('provider.offerForm.sent'));
+      // The toast above has replaced the queue's explanation.
       explainMasking(body.note, result.data.note);
     },
   });

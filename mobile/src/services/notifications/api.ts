@@ -1,17 +1,17 @@
 import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '../../api/client';
+import { queryKeys } from '../../api/queryKeys';
 import type { NotificationResponse, PageNotificationResponse, UnreadCount } from '../../api/schema';
 import { patchQueryData } from '../realtime/queryRefresh';
-import { notificationKeys } from './queryKeys';
 
 export const settingsQuery = queryOptions({
-  queryKey: notificationKeys.settings,
+  queryKey: queryKeys.notificationSettings,
   queryFn: () => callApi((api) => api.GET('/me/notification-settings')),
 });
 
 export const unreadCountQuery = queryOptions({
-  queryKey: notificationKeys.unreadCount,
+  queryKey: queryKeys.unreadCount,
   queryFn: () => callApi((api) => api.GET('/notifications/unread-count')),
 });
 
@@ -24,8 +24,8 @@ function storeReadState(
   isSelected: (notification: NotificationResponse) => boolean,
 ): void {
   const readAt = new Date().toISOString();
-  patchQueryData(notificationKeys.unreadCount, () => count);
-  patchQueryData<InfiniteData<PageNotificationResponse>>(notificationKeys.list, (data) => ({
+  patchQueryData(queryKeys.unreadCount, () => count);
+  patchQueryData<InfiniteData<PageNotificationResponse>>(queryKeys.notificationList, (data) => ({
     ...data,
     pages: data.pages.map((page) => ({
       ...page,

@@ -8,7 +8,6 @@ import { scheduleRefresh, waitUntilIdle } from '../realtime/queryRefresh';
 import { showToast } from '../toasts';
 import { settingsQuery, unreadCountQuery } from './api';
 import { isSubjectOnScreen, openNotification, readNotification } from './navigation';
-import { notificationKeys } from './queryKeys';
 import { getNotificationDetail, getNotificationTitle } from './text';
 
 /** Refreshes what any notification can change, for when some may have been missed. */
@@ -63,6 +62,6 @@ export function handleNotification(notification: NotificationResponse): void {
   } else if (notification.type !== 'message_received') {
     // The chat's read receipt already covers a message.
     readNotification(notification);
-    scheduleRefresh(notificationKeys.list);
+    scheduleRefresh(queryKeys.notificationList);
   }
 }

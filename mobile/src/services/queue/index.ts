@@ -5,8 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import type { OfferInput, OfferResponse, ParticipantRequest, RequestInput } from '../../api/schema';
 import { useQueueStore } from '../../stores/queue';
 import { deletePhotoFiles, type PhotoItem } from '../photos';
-import { flushQueue, getActiveQueue, type Outcome, outcomeListeners } from './activeQueue';
+import { flushQueue, getActiveQueue } from './activeQueue';
 import type { NewQueueItem, QueueItem, QueueItemKind, QueueItemOf } from './items';
+import { type Outcome, outcomeListeners } from './outcomes';
 
 export type { QueueItem, QueueItemOf } from './items';
 type EnqueueResult<Data> = { status: 'sent'; data: Data } | { status: 'queued' };
