@@ -85,4 +85,19 @@ export class AppPage {
     await this.selectOption(this.t(`requests.list.${statusGroup}`));
     await this.pressCard(description);
   }
+
+  /** Opens one of a provider's active jobs from Jobs. */
+  async openJob(description: string): Promise<void> {
+    await this.openTab('Jobs');
+    await this.pressCard(description);
+  }
+
+  /** Starts on Sign-in, and completes onboarding as a new customer. */
+  async signUp(displayName: string, phone: string): Promise<void> {
+    await this.pressButton(this.t('auth.signIn.google'));
+    await this.pressCard('New account');
+    await this.getField(this.t('auth.onboarding.name')).fill(displayName);
+    await this.getField(this.t('auth.onboarding.phone')).fill(phone);
+    await this.pressButton(this.t('auth.onboarding.submit'));
+  }
 }

@@ -39,7 +39,7 @@ export async function waitUntilCached({ page }: AppPage, text: string): Promise<
   await expect.poll(() => page.evaluate(() => localStorage.getItem('mizan.query-cache'))).toContain(text);
 }
 
-export interface ApiLink {
+interface ApiLink {
   disconnect(): Promise<void>;
   reconnect(): void;
   waitUntilSocketOpen(): Promise<void>;

@@ -13,11 +13,6 @@ import { expect, test } from '../support/fixtures';
 const AREA_A = 'nablus-rafidia';
 const AREA_B = 'nablus-makhfiya';
 
-async function openJob(app: AppPage, description: string) {
-  await app.openTab('Jobs');
-  await app.pressCard(description);
-}
-
 function getInboxItem(app: AppPage, description: string) {
   return app.getByTestId('inbox-item').filter({ hasText: description });
 }
@@ -26,7 +21,7 @@ test('1. Guest browsing', async ({ openApp }) => {
   const application = { cityId: 'tubas', areaIds: ['tubas-tammun'] };
   const approved = await createProvider(makeUnique('معتمد'), application);
   const pending = await createApplicant(makeUnique('بانتظار'), application);
-  const elsewhere = await createProvider(makeUnique('بعيد'), { cityId: 'tubas', areaIds: ['tubas-aqqaba'] });
+  const outOfArea = await createProvider(makeUnique('بعيد'), { cityId: 'tubas', areaIds: ['tubas-aqqaba'] });
   const app = await openApp(undefined, { isFreshInstall: true });
 
   await app.selectOption('طوباس');
@@ -36,7 +31,7 @@ test('1. Guest browsing', async ({ openApp }) => {
 
   await expect(app.getText(approved.user.displayName)).toBeVisible();
   await expect(app.getText(pending.user.displayName)).toHaveCount(0);
-  await expect(app.getText(elsewhere.user.displayName)).toHaveCount(0);
+  await expect(app.getText(outOfArea.user.displayName)).toHaveCount(0);
 });
 
 test('2. Guest blocked from requesting', async ({ openApp }) => {
@@ -66,18 +61,18 @@ test('3. Request validation', async ({ openApp }) => {
 });
 
 test('4. Open request routing', async ({ openApp }) => {
-  const insider = await createProvider('Nader', { fields: ['electric'], areaIds: [AREA_A] });
-  const outsider = await createProvider('Basel', { fields: ['electric'], areaIds: [AREA_B] });
+  const inAreaProvider = await createProvider('Nader', { fields: ['electric'], areaIds: [AREA_A] });
+  const outOfAreaProvider = await createProvider('Basel', { fields: ['electric'], areaIds: [AREA_B] });
   const customer = await createCustomer();
   const request = await createRequest(customer, { field: 'electric', areaId: AREA_A });
   const controlRequest = await createRequest(customer, { field: 'electric', areaId: AREA_B });
 
-  const insiderApp = await openApp(insider);
-  const outsiderApp = await openApp(outsider);
+  const inAreaApp = await openApp(inAreaProvider);
+  const outOfAreaApp = await openApp(outOfAreaProvider);
 
-  await expect(getInboxItem(insiderApp, request.description)).toBeVisible();
-  await expect(getInboxItem(outsiderApp, controlRequest.description)).toBeVisible();
-  await expect(getInboxItem(outsiderApp, request.description)).toHaveCount(0);
+  await expect(getInboxItem(inAreaApp, request.description)).toBeVisible();
+  await expect(getInboxItem(outOfAreaApp, controlRequest.description)).toBeVisible();
+  await expect(getInboxItem(outOfAreaApp, request.description)).toHaveCount(0);
 });
 
 test('5. Direct request routing', async ({ openApp }) => {
@@ -131,7 +126,7 @@ test('7. Price change held', async ({ openApp }) => {
   const providerApp = await openApp(job.provider);
   const customerApp = await openApp(job.customer);
   const { t } = providerApp;
-  await openJob(providerApp, job.description);
+  await providerApp.openJob(job.description);
   await customerApp.openRequest(job.description);
 
   await providerApp.pressButton(t('provider.job.advance.price_set'));

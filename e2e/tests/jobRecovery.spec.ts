@@ -1,12 +1,6 @@
-import { createJob, type Job } from '../support/api';
-import type { AppPage } from '../support/AppPage';
+import { createJob } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createIsolatedProvider } from '../support/isolatedProvider';
-
-async function openJob(provider: AppPage, job: Job): Promise<void> {
-  await provider.openTab('Jobs');
-  await provider.pressCard(job.description);
-}
 
 test('a provider announces a checkpoint delay and cancels, and the customer reposts in one tap', async ({
   openApp,
@@ -16,7 +10,7 @@ test('a provider announces a checkpoint delay and cancels, and the customer repo
   const { t } = customer;
   await customer.openRequest(job.description);
   await expect(customer.getByTestId('arrival')).toContainText(t('requests.job.arrival'));
-  await openJob(provider, job);
+  await provider.openJob(job.description);
 
   await provider.pressButton(t('provider.delay.action'));
   await provider.selectOption(t('requests.delayReasons.checkpoint'));
@@ -43,7 +37,7 @@ test('a job that is not fixed returns to the provider, and ends with a receipt a
   const [customer, provider] = await Promise.all([openApp(job.customer), openApp(job.provider)]);
   const { t } = customer;
   await customer.openRequest(job.description);
-  await openJob(provider, job);
+  await provider.openJob(job.description);
   await expect(provider.getText(t('provider.job.waitingTitle'))).toBeVisible();
 
   await customer.pressButton(t('requests.job.notFixed'));

@@ -13,11 +13,7 @@ test('a repair runs from request to rating in Arabic, live on both phones', asyn
     await customer.selectOption('رفيديا');
     await customer.pressButton(t('common.continue'));
     await customer.pressButton(t('common.newRequest'));
-    await customer.pressButton(t('auth.signIn.google'));
-    await customer.pressCard('New account');
-    await customer.getField(t('auth.onboarding.name')).fill('ليلى خليل');
-    await customer.getField(t('auth.onboarding.phone')).fill('٠٥٦٩ ١٢٣ ٤٥٦');
-    await customer.pressButton(t('auth.onboarding.submit'));
+    await customer.signUp('ليلى خليل', '٠٥٦٩ ١٢٣ ٤٥٦');
     await customer.selectOption('نجارة');
     await customer.getField(t('compose.description')).fill(description);
     await customer.getField(t('compose.address')).fill(ADDRESS);

@@ -71,8 +71,7 @@ test('a viewed list, request, profile and chat open after a restart with no netw
 test('two users chat live, with an unread badge, a photo and read receipts', async ({ openApp }) => {
   const job = await createJob('accepted');
   const [customerApp, providerApp] = await Promise.all([openApp(job.customer), openApp(job.provider)]);
-  await providerApp.openTab('Jobs');
-  await providerApp.pressCard(job.description);
+  await providerApp.openJob(job.description);
   await openCustomerChat(customerApp, job);
   const getReceipt = (name: string) => customerApp.page.getByRole('img', { name, exact: true });
 
@@ -128,7 +127,6 @@ test('a notification raises a toast that opens its request and reads it', async 
 test("after a session ends, the next user sees and sends nothing of the first's", async ({ openApp }) => {
   const job = await createJob('accepted');
   const app = await openApp(job.customer);
-  const { t } = app;
   const link = await interceptApi(app);
   await openCustomerChat(app, job);
   await waitUntilCached(app, job.provider.user.phone);
@@ -139,11 +137,7 @@ test("after a session ends, the next user sees and sends nothing of the first's"
 
   await job.customer.post('/auth/sign-out');
   link.reconnect();
-  await app.pressButton(t('auth.signIn.google'));
-  await app.pressCard('New account');
-  await app.getField(t('auth.onboarding.name')).fill('Omar Najjar');
-  await app.getField(t('auth.onboarding.phone')).fill('0599123456');
-  await app.pressButton(t('auth.onboarding.submit'));
+  await app.signUp('Omar Najjar', '0599123456');
   await app.openTab('MyRequests');
 
   await expect(app.getText('No requests yet — create your first')).toBeVisible();

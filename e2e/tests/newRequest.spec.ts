@@ -62,11 +62,7 @@ test('a guest goes from the assistant through sign-in to a filled form', async (
   await app.pressButton(t('assistant.send'));
 
   await app.pressButton(t('assistant.useThis'));
-  await app.pressButton(t('auth.signIn.google'));
-  await app.pressCard('New account');
-  await app.getField(t('auth.onboarding.name')).fill('Layla Khalil');
-  await app.getField(t('auth.onboarding.phone')).fill('0599123456');
-  await app.pressButton(t('auth.onboarding.submit'));
+  await app.signUp('Layla Khalil', '0599123456');
 
   await expect(app.getField(t('compose.description'))).toHaveValue('water leaking under the sink.');
   await expect(app.page.getByRole('radio', { name: 'Plumbing' })).toBeChecked();

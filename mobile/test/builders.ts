@@ -89,6 +89,20 @@ export const REQUEST_BASE = {
   createdAt: CREATED_AT,
 } as const;
 
+/** What the participant's and the bidder's views share. */
+export function buildRequestDetailBase() {
+  return {
+    ...REQUEST_BASE,
+    customerId: 'customer-1',
+    cityId: 'nablus',
+    photos: [],
+    preferredAt: null,
+    expiresAt: '2027-01-13T10:00:00Z',
+    declinedAt: null,
+    isHidden: false,
+  };
+}
+
 export function buildRequestSummary(overrides: Partial<RequestSummary> = {}): RequestSummary {
   return {
     ...REQUEST_BASE,
@@ -104,15 +118,8 @@ export function buildRequestSummary(overrides: Partial<RequestSummary> = {}): Re
 
 export function buildRequest(overrides: Partial<ParticipantRequest> = {}): ParticipantRequest {
   return {
-    ...REQUEST_BASE,
+    ...buildRequestDetailBase(),
     view: 'participant',
-    customerId: 'customer-1',
-    cityId: 'nablus',
-    photos: [],
-    preferredAt: null,
-    expiresAt: '2027-01-13T10:00:00Z',
-    declinedAt: null,
-    isHidden: false,
     allowedActions: ['cancel'],
     addressText: 'Near the hospital',
     lat: null,

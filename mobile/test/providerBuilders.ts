@@ -1,15 +1,10 @@
 import type { BidderRequest, InboxItem, ProviderAccount } from '../src/api/schema';
-import { buildProviderSummary, CREATED_AT, REQUEST_BASE } from './builders';
+import { buildPublicProfile } from './browseBuilders';
+import { buildRequestDetailBase, CREATED_AT, REQUEST_BASE } from './builders';
 
 export function buildProviderAccount(overrides: Partial<ProviderAccount> = {}): ProviderAccount {
   return {
-    ...buildProviderSummary(),
-    bio: 'Leaks and heaters',
-    fields: ['plumbing'],
-    cityId: 'nablus',
-    areaIds: ['nablus-rafidia'],
-    portfolio: [],
-    approvedAt: CREATED_AT,
+    ...buildPublicProfile({ bio: 'Leaks and heaters' }),
     phone: '+970599123456',
     status: 'approved',
     rejectReason: null,
@@ -33,16 +28,9 @@ export function buildInboxItem(overrides: Partial<InboxItem> = {}): InboxItem {
 
 export function buildBidderRequest(overrides: Partial<BidderRequest> = {}): BidderRequest {
   return {
-    ...REQUEST_BASE,
+    ...buildRequestDetailBase(),
     view: 'bidder',
-    customerId: 'customer-1',
     customerFirstName: 'Layla',
-    cityId: 'nablus',
-    photos: [],
-    preferredAt: null,
-    expiresAt: '2027-01-13T10:00:00Z',
-    declinedAt: null,
-    isHidden: false,
     allowedActions: ['send_offer', 'hide_request'],
     ownOffer: null,
     hasThread: false,

@@ -63,7 +63,7 @@ describe('on Android', () => {
   test('cancels when a dialog fails to open', () => {
     const { onCancel } = renderPicker(AndroidPicker);
 
-    getOpenDialog().onError?.(new Error('no activityLabel'));
+    getOpenDialog().onError?.(new Error('no activity'));
 
     expect(onCancel).toHaveBeenCalledTimes(1);
   });

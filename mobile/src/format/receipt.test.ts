@@ -1,27 +1,16 @@
 import { buildJob, CREATED_AT } from '../../test/builders';
+import { buildPriceChange } from '../../test/priceBuilders';
 import { buildReceipt, formatReceiptText } from './receipt';
 import { removeDirectionMarks } from './text';
-
-function buildPrice(amount, status) {
-  return {
-    id: `price-${amount}`,
-    amount,
-    totalPrice: amount + 50,
-    reason: null,
-    status,
-    createdAt: CREATED_AT,
-    decidedAt: CREATED_AT,
-  };
-}
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(CREATED_AT), advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 test('the text lists the fee, each approved price with its time, and the total', () => {
   const priceChanges = [
-    buildPrice(150, 'approved'),
-    buildPrice(900, 'rejected'),
-    buildPrice(350, 'approved'),
+    buildPriceChange({ amount: 150, status: 'approved' }),
+    buildPriceChange({ amount: 900, status: 'rejected' }),
+    buildPriceChange({ amount: 350, status: 'approved' }),
   ];
   const job = buildJob({ status: 'closed', finalPrice: 350, totalPrice: 400, priceChanges });
 

@@ -2,7 +2,7 @@ import openapi from '../../../server/openapi.json';
 import { LIMITS } from './limits';
 
 /** An optional property holds its constraints in its first alternative. */
-function getServerLimit(reference) {
+function getServerLimit(reference: string) {
   const [schemaName, propertyName, constraint] = reference.split('.');
   const property = openapi.components.schemas[schemaName].properties[propertyName];
   return property[constraint] ?? property.anyOf[0][constraint];
