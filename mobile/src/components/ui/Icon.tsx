@@ -1,8 +1,28 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Reply from 'lucide-react-native/icons/reply';
+import Send from 'lucide-react-native/icons/send';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { I18nManager, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
+
+/** These point along the reading direction, so a right-to-left layout mirrors them. */
+const DIRECTIONAL_ICONS = new Set([
+  ArrowUpRight,
+  ChevronLeft,
+  ChevronRight,
+  LogOut,
+  Reply,
+  Send,
+  SendHorizontal,
+  Undo2,
+]);
 
 export interface IconProps {
   icon: LucideIcon;
@@ -13,10 +33,10 @@ export interface IconProps {
   isDirectional?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled, isDirectional }: IconProps) {
+export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconProps) {
   const stroke = useColors()[color];
   return (
-    <View aria-hidden style={isDirectional && I18nManager.isRTL && styles.mirrored}>
+    <View aria-hidden style={I18nManager.isRTL && DIRECTIONAL_ICONS.has(Glyph) && styles.mirrored}>
       <Glyph size={size} color={stroke} strokeWidth={1.6} fill={isFilled ? stroke : 'none'} />
     </View>
   );

@@ -42,8 +42,12 @@ export function Input({
   const frame = useRef<View>(null);
   const reportFocusedFrame = use(FocusedFrameContext);
   const { fontFamily, fontSize } = getTextStyle('body', getScript(i18n.language, props.value));
-  const restingBorder = isFocused ? colors.text : colors.borderStrong;
-  const frameColors = { backgroundColor: colors.card, borderColor: hasError ? colors.danger : restingBorder };
+  const validBorderColor = isFocused ? colors.text : colors.borderStrong;
+  const textColor = props.readOnly ? colors.textSecondary : colors.text;
+  const frameColors = {
+    backgroundColor: props.readOnly ? colors.inset : colors.card,
+    borderColor: hasError ? colors.danger : validBorderColor,
+  };
   // Unlike on Text, left and right are not mirrored on a TextInput.
   const textAlign = I18nManager.isRTL ? 'right' : 'left';
   return (
@@ -67,7 +71,7 @@ export function Input({
           reportFocusedFrame?.(null);
           onBlur?.(event);
         }}
-        style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.text }, style]}
+        style={[styles.input, { fontFamily, fontSize, textAlign, color: textColor }, style]}
         {...props}
       />
       {trailing}

@@ -24,7 +24,7 @@ export interface ListRowProps {
 
 export function ListRow({ title, description, icon, value, trailing, isDestructive, onPress }: ListRowProps) {
   const style = [styles.row, { borderBottomColor: useColors().border }];
-  const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textTertiary" isDirectional />;
+  const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textTertiary" />;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}

@@ -46,7 +46,6 @@ export function MessageInput({
         />
         <IconButton
           icon={SendHorizontal}
-          isDirectional
           variant="accent"
           label={sendLabel}
           isDisabled={isDisabled}

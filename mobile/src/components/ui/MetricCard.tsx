@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** Place two or three in a `Row` with align="stretch". */
 export function MetricCard({ label, value }: { label: string; value: string }) {
   return (
-    <Card style={styles.tile}>
+    <Card style={styles.card}>
       <Text variant="caption">{label}</Text>
       <Text variant="title">{value}</Text>
     </Card>
@@ -15,5 +15,5 @@ export function MetricCard({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, justifyContent: 'space-between', padding: spacing.md },
+  card: { flex: 1, gap: 0, justifyContent: 'space-between', padding: spacing.md },
 });

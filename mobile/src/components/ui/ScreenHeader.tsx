@@ -22,12 +22,7 @@ export function ScreenHeader({ title, overline, isTab, children }: ScreenHeaderP
   return (
     <Row gap="md">
       {!isTab && (
-        <IconButton
-          icon={ChevronLeft}
-          isDirectional
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       )}
       <Column gap="none" grows>
         {overline ? (

@@ -70,9 +70,11 @@ function SheetPanel({ title, onClose, isCovered, children, footer }: SheetFrameP
             onPress={onClose}
           />
         </Row>
-        <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView contentStyle={[styles.content, !footer && styles.lastContent]}>
+          {children}
+        </FormScrollView>
         {footer ? (
-          <Column gap="sm" style={styles.content}>
+          <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>
         ) : null}
@@ -137,5 +139,7 @@ const styles = StyleSheet.create({
   },
   dialog: { flexShrink: 1 },
   header: { paddingStart: spacing.page, paddingEnd: spacing.sm, paddingVertical: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  lastContent: { paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

@@ -30,7 +30,11 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
       <Row justify="space-between">
         <Text variant="overline">{label}</Text>
         {characterLimit !== undefined && (
-          <Text variant="caption" color={length > characterLimit ? 'danger' : 'textTertiary'}>
+          <Text
+            variant="caption"
+            color={length > characterLimit ? 'danger' : 'textTertiary'}
+            style={styles.counter}
+          >
             {isolateLtr(`${length} / ${characterLimit}`)}
           </Text>
         )}
@@ -52,5 +56,6 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
 }
 
 const styles = StyleSheet.create({
+  counter: { flexShrink: 0 },
   multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
 });
