@@ -76,7 +76,7 @@ function holdResponse(route: string, body: object) {
 const countCalls = (route: string) => fakeApi.getCalls(route).length;
 
 function startApp() {
-  renderScreen(RequestProbe, { otherRoutes: ['Request', 'Chat'] });
+  renderScreen(RequestProbe, { otherRoutes: ['Request', 'OfferForm', 'Chat'] });
   return runAndSettle(() => undefined);
 }
 
@@ -312,14 +312,17 @@ describe('with an open socket', () => {
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
-  test('the request on screen has no toast', async () => {
-    await runAndSettle(() => navigationRef.navigate('Request', { requestId: 'request-1' }));
+  test.each(['Request', 'OfferForm'] as const)(
+    'the request on the %s screen has no toast',
+    async (routeName) => {
+      await runAndSettle(() => navigationRef.navigate(routeName, { requestId: 'request-1' }));
 
-    await sendNotification();
+      await sendNotification();
 
-    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
-    expect(countCalls('POST /notifications/notification-1/read')).toBe(1);
-  });
+      expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+      expect(countCalls('POST /notifications/notification-1/read')).toBe(1);
+    },
+  );
 
   test.each([
     ['the chat on screen has no toast', 'provider-1', 0],

@@ -8,7 +8,9 @@ import type { RootRoutes } from '../../navigation/routes';
 import { markNotificationRead, markNotificationsRead, unreadCountQuery } from './api';
 
 /** The params of the current route, if it is `routeName` and the app is in the foreground. */
-function getVisibleParams<Name extends 'Request' | 'Chat'>(routeName: Name): RootRoutes[Name] | undefined {
+function getVisibleParams<Name extends 'Request' | 'OfferForm' | 'Chat'>(
+  routeName: Name,
+): RootRoutes[Name] | undefined {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const isVisible = route?.name === routeName && focusManager.isFocused();
   return isVisible ? (route.params as RootRoutes[Name]) : undefined;
@@ -16,7 +18,8 @@ function getVisibleParams<Name extends 'Request' | 'Chat'>(routeName: Name): Roo
 
 /** Whether the user is looking at the request or chat in which the notification's cause appears. */
 export function isSubjectOnScreen({ type, requestId, providerId }: NotificationResponse): boolean {
-  if (type !== 'message_received') return getVisibleParams('Request')?.requestId === requestId;
+  if (type !== 'message_received')
+    return (getVisibleParams('Request') ?? getVisibleParams('OfferForm'))?.requestId === requestId;
   const chat = getVisibleParams('Chat');
   return chat?.requestId === requestId && chat.providerId === providerId;
 }
