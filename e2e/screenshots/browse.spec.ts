@@ -1,4 +1,5 @@
-import { createCustomer, createProvider, signIn } from '../support/api';
+import { createCustomer, createProvider, makeUnique, signIn } from '../support/api';
+import { openProviderProfile } from '../support/moderation';
 import { expect, test } from '../support/screenshots';
 
 test('customer', async ({ openApp, capture }) => {
@@ -21,18 +22,20 @@ test('customer', async ({ openApp, capture }) => {
 });
 
 test('guest', async ({ openApp, capture, fitText }) => {
-  await createProvider(fitText('أحمد الشنار', 60), { bio: fitText('تمديدات صحية وكشف تسريبات.', 1000) });
+  const name = fitText('أحمد الشنار', 60);
+  await createProvider(name, { bio: fitText('تمديدات صحية وكشف تسريبات.', 1000) });
   const app = await openApp();
   const { t } = app;
   await capture(app, 'browse-guest-home');
   await app.pressButton(t('browse.search.label'));
+  await capture(app, 'browse-search-start');
   await app.getField(t('browse.search.label')).fill('%');
   await expect(app.getText(t('browse.search.noMatchTitle'))).toBeVisible();
   await capture(app, 'browse-search-empty');
   await app.getField(t('browse.search.label')).fill('احمد');
   await expect(app.getByTestId('provider').first()).toBeVisible();
   await capture(app, 'browse-search');
-  await app.getByTestId('provider').last().click();
+  await app.pressCard(name);
   await capture(app, 'browse-profile-new');
 });
 
@@ -44,4 +47,17 @@ test('empty lists', async ({ openApp, capture }) => {
   await app.goBack();
   await app.openTab('Favourites');
   await capture(app, 'browse-favourites-empty');
+});
+
+test('unavailable shop with a large portfolio', async ({ openApp, capture }) => {
+  const name = makeUnique('محلات النور');
+  const shop = await createProvider(name, { kind: 'shop', fields: ['supplies', 'electric', 'painting'] });
+  const portfolio = await Promise.all(Array.from({ length: 9 }, () => shop.uploadPhoto('portfolio')));
+  await shop.call('PATCH', '/me/provider', { portfolio, available: false });
+  const app = await openApp();
+  await openProviderProfile(app, name);
+  await expect(app.getText(app.t('browse.profile.unavailableHint'))).toBeVisible();
+  await capture(app, 'browse-profile-shop');
+  await app.goBack();
+  await capture(app, 'browse-search-shop');
 });

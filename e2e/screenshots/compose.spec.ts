@@ -32,6 +32,9 @@ test('new request', async ({ openApp, capture, fitText, language }) => {
   await app.pressButton(t('compose.submit'));
   await capture(app, 'compose-form-errors');
   await fillRequestForm(app, fitText(TEXTS[language].leak, 1000), fitText(ADDRESS, 300));
+  await app.pressButton(t('photos.add'));
+  await capture(app, 'compose-photo-source');
+  await app.pressSheetButton(t('common.close'));
   await addPhotos(app, 2);
   await capture(app, 'compose-form-filled');
   await app.pressButton(t('photos.position', { number: 1, total: 2 }));
@@ -40,9 +43,13 @@ test('new request', async ({ openApp, capture, fitText, language }) => {
 
   await app.pressCard(t('compose.pin.title'));
   await app.pressSheetButton(t('compose.pin.useMyLocation'));
+  await expect(app.getText(t('compose.pin.denied'))).toBeVisible();
   await app.sheet.getByRole('img', { name: t('compose.pin.map') }).click();
   await capture(app, 'compose-pin');
   await app.pressSheetButton(t('compose.pin.save'));
+  await app.pressCard(t('compose.time.title'));
+  await capture(app, 'compose-time');
+  await app.pressSheetButton(t('common.close'));
   await setPreferredTime(app);
   await app.page.route('**/media', (route) => route.abort());
   await pickPhotos(app, 1);

@@ -30,11 +30,9 @@ const styles = StyleSheet.create({
   tile: {
     flexBasis: '30%',
     flexGrow: 1,
-    minHeight: 84,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.lg,
   },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateRequest } from '../../api/queryClient';
 import type { ParticipantRequest } from '../../api/schema';
+import { EarlierChats } from '../chat/EarlierChats';
 import { ContactCard } from '../requests/ContactCard';
 import { PriceSummary } from '../requests/PriceSummary';
 import { ReceiptCard } from '../requests/ReceiptCard';
@@ -29,8 +30,10 @@ export function CustomerJobBody({ request, onCancel }: CustomerJobBodyProps) {
   const priceSummary = isJobStage(request.status) && request.pendingPrice === null && (
     <PriceSummary request={request} />
   );
+  // A new status or price starts at the top, where its notice is.
+  const scrollKey = `${request.status} ${request.pendingPriceChangeId}`;
   return (
-    <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
+    <ScrollBody key={scrollKey} onRefresh={() => invalidateRequest(request.id)}>
       {request.isProviderSuspended && request.allowedActions.includes('cancel') && (
         <Notice
           tone="danger"
@@ -49,6 +52,7 @@ export function CustomerJobBody({ request, onCancel }: CustomerJobBodyProps) {
       {provider && <Timeline request={request} />}
       {!hasAgreedPrice && priceSummary}
       <RequestContent request={request} addressText={request.addressText} />
+      <EarlierChats request={request} />
     </ScrollBody>
   );
 }

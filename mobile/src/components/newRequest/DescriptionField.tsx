@@ -22,7 +22,7 @@ export function DescriptionField({ control }: { control: RequestControl }) {
   const navigation = useNavigation();
   const description = useWatch({ control, name: 'description' });
   const isHazard = useIsHazard(description);
-  // The keyboard can cover the advice.
+  // The advice can be behind the keyboard or below the screen's edge.
   useEffect(() => {
     if (isHazard) showToast('error', t('compose.hazardToast'));
   }, [isHazard, t]);

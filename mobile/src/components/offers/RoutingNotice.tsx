@@ -12,6 +12,7 @@ import { useConvertRequest } from '../../hooks/customerActions';
 import { ChatButton } from '../chat/ChatButton';
 import { needsAnotherProvider } from '../requests/directRequests';
 import { Button } from '../ui/Button';
+import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { Quote } from '../ui/Quote';
 import { Row } from '../ui/Stack';
@@ -29,9 +30,10 @@ function DirectNotice({ request, providerId }: { request: ParticipantRequest; pr
       tone="accent"
       icon={isDeclined ? UserRoundX : UserRound}
       title={isDeclined ? declinedTitle : t('requests.offers.directTitle', { name })}
-      message={t(isDeclined ? 'requests.offers.directDeclinedText' : 'requests.offers.directText')}
+      message={isDeclined ? null : t('requests.offers.directText')}
     >
       <Quote text={request.declineReason} />
+      {isDeclined && <Hint text={t('requests.offers.directDeclinedText')} />}
       <Row justify="flex-end">
         {request.allowedActions.includes('convert') && (
           <Button

@@ -9,13 +9,15 @@ import type { MediaPurpose } from '../../api/schema';
 import { isolateLtr } from '../../format/text';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { deletePhotoFiles, getPhotoSource, type PhotoItem } from '../../services/photos';
-import { radius } from '../../theme/layout';
+import { radius, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { IDENTITY_CARD_ASPECT_RATIO } from './IdentityCardPhoto';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 import { TileGrid } from './TileGrid';
@@ -42,7 +44,7 @@ export function PhotoField(props: PhotoFieldProps) {
   const { label, purpose, limit, value, onChange, error, onProcessingChange } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < MIN_FOUR_COLUMN_WIDTH;
+  const columnCount = useWindowDimensions().width < MIN_FOUR_COLUMN_WIDTH ? 3 : 4;
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   // Compression and uploads finish after the render that started them.
@@ -73,25 +75,26 @@ export function PhotoField(props: PhotoFieldProps) {
   const isRetryable = uploadError instanceof ApiError && uploadError.isTransient;
   const uploadMessage = isRetryable ? t('photos.uploadFailed') : getErrorMessage(uploadError);
   const errorMessage = uploadError ? uploadMessage : error;
-  const isSensitive = purpose === 'identity';
+  const isIdentity = purpose === 'identity';
+  const tileStyle = [styles.tile, { aspectRatio: isIdentity ? IDENTITY_CARD_ASPECT_RATIO : 1 }];
   return (
     <Column gap="sm" role="group" aria-label={label}>
       <SectionHeader title={label} trailing={limit > 1 && isolateLtr(`${value.length} / ${limit}`)} />
-      <TileGrid columnCount={limit === 1 || isNarrow ? 3 : 4}>
+      <TileGrid columnCount={isIdentity ? 1 : columnCount}>
         {value.map((photo, index) => (
           <PhotoTile
             key={photo.id}
             photo={photo}
             label={t('photos.position', { number: index + 1, total: value.length })}
             hasFailed={errors.has(photo.id)}
-            isSensitive={isSensitive}
+            isIdentity={isIdentity}
             onOpen={() => setOpenIndex(index)}
             onRetry={() => retryUpload(photo.id)}
             onRemove={() => removePhoto(photo)}
           />
         ))}
         {Array.from({ length: pendingCount }, (_, index) => (
-          <View key={index} style={[styles.tile, { backgroundColor: colors.inset }]}>
+          <View key={index} style={[tileStyle, { backgroundColor: colors.inset }]}>
             <ActivityIndicator aria-label={t('photos.preparing')} size={20} color={colors.textTertiary} />
           </View>
         ))}
@@ -99,9 +102,10 @@ export function PhotoField(props: PhotoFieldProps) {
           <PressableScale
             aria-label={t('photos.add')}
             onPress={openPicker}
-            style={[styles.tile, styles.addTile, { borderColor: colors.borderStrong }]}
+            style={[tileStyle, styles.addTile, { borderColor: colors.borderStrong }]}
           >
             <Icon icon={Camera} size={22} color="textSecondary" />
+            {isIdentity && <Text variant="secondary">{t('photos.add')}</Text>}
           </PressableScale>
         )}
       </TileGrid>
@@ -111,7 +115,7 @@ export function PhotoField(props: PhotoFieldProps) {
         <PhotoViewer
           sources={value.map(getPhotoSource)}
           initialIndex={openIndex}
-          isSensitive={isSensitive}
+          isSensitive={isIdentity}
           onClose={() => setOpenIndex(null)}
         />
       )}
@@ -120,6 +124,6 @@ export function PhotoField(props: PhotoFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  tile: { gap: spacing.sm, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
   addTile: { borderWidth: 1, borderStyle: 'dashed' },
 });

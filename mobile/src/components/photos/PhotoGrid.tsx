@@ -20,12 +20,12 @@ interface PhotoGridProps {
   isSensitive?: boolean;
 }
 
-function OverflowCount({ count }: { count: number }) {
+function TileOverlay({ text }: { text: string }) {
   const colors = useColors();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overflow, { backgroundColor: colors.scrim }]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.scrim }]}>
       <Text variant="title" color="onPhoto">
-        {isolateLtr(`+${count}`)}
+        {text}
       </Text>
     </View>
   );
@@ -41,21 +41,27 @@ export function PhotoGrid({
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (paths.length === 0) return null;
-  const overflowCount = paths.length - maxTileCount;
+
+  const renderTile = (path: string, index: number) => {
+    const position = t('photos.position', { number: index + 1, total: paths.length });
+    const overflowText =
+      index === maxTileCount - 1 &&
+      paths.length > maxTileCount &&
+      isolateLtr(`+${paths.length - maxTileCount}`);
+    return (
+      <PressableScale
+        key={path}
+        aria-label={overflowText ? `${position} (${overflowText})` : position}
+        onPress={() => setOpenIndex(index)}
+      >
+        <Photo source={path} isSensitive={isSensitive} />
+        {overflowText && <TileOverlay text={overflowText} />}
+      </PressableScale>
+    );
+  };
   return (
     <>
-      <TileGrid columnCount={columnCount}>
-        {paths.slice(0, maxTileCount).map((path, index) => (
-          <PressableScale
-            key={path}
-            aria-label={t('photos.position', { number: index + 1, total: paths.length })}
-            onPress={() => setOpenIndex(index)}
-          >
-            <Photo source={path} isSensitive={isSensitive} />
-            {overflowCount > 0 && index === maxTileCount - 1 && <OverflowCount count={overflowCount} />}
-          </PressableScale>
-        ))}
-      </TileGrid>
+      <TileGrid columnCount={columnCount}>{paths.slice(0, maxTileCount).map(renderTile)}</TileGrid>
       {openIndex !== null && (
         <PhotoViewer
           sources={paths}
@@ -69,5 +75,5 @@ export function PhotoGrid({
 }
 
 const styles = StyleSheet.create({
-  overflow: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  overlay: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
 });

@@ -13,6 +13,7 @@ import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
+import { IdentityCardPhoto } from './IdentityCardPhoto';
 import { Photo } from './Photo';
 
 interface PhotoTileProps {
@@ -20,7 +21,7 @@ interface PhotoTileProps {
   /** Names the photo for screen readers. */
   label: string;
   hasFailed: boolean;
-  isSensitive: boolean;
+  isIdentity: boolean;
   onOpen(): void;
   onRetry(): void;
   onRemove(): void;
@@ -31,7 +32,7 @@ export function PhotoTile({
   photo,
   label,
   hasFailed,
-  isSensitive,
+  isIdentity,
   onOpen,
   onRetry,
   onRemove,
@@ -40,6 +41,7 @@ export function PhotoTile({
   const colors = useColors();
   const isOnline = useIsOnline();
   const percent = useUploadProgressStore((progress) => Math.round((progress[photo.id] ?? 0) * 100));
+  const source = getPhotoSource(photo);
   const isUploading = !photo.path && !hasFailed && isOnline;
   const pendingState = hasFailed ? 'failed' : isOnline ? 'uploading' : 'waiting';
   return (
@@ -48,7 +50,7 @@ export function PhotoTile({
         aria-label={photo.path ? label : t(`photos.states.${pendingState}`, { label, percent })}
         onPress={hasFailed ? onRetry : onOpen}
       >
-        <Photo source={getPhotoSource(photo)} isSensitive={isSensitive} />
+        {isIdentity ? <IdentityCardPhoto source={source} /> : <Photo source={source} />}
         {!photo.path && (
           <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.scrim }]}>
             {isUploading ? (

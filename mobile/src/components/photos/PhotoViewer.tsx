@@ -75,7 +75,7 @@ export function PhotoViewer({ sources, initialIndex = 0, isSensitive, onClose }:
     </View>
   );
   const barStyle = [styles.bar, { backgroundColor: colors.scrim }];
-  const buttonProps = { variant: 'plain', color: 'onPhoto', isDirectional: true } as const;
+  const buttonProps = { variant: 'plain', color: 'onPhoto' } as const;
 
   return (
     <Modal

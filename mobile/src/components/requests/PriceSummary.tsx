@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ParticipantRequest } from '../../api/schema';
 import { formatMoney } from '../../format/money';
+import { useCurrentUser } from '../../stores/session';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
@@ -15,6 +16,7 @@ export function PriceSummary({
   request: ParticipantRequest;
 }) {
   const { t } = useTranslation();
+  const isProvider = useCurrentUser()?.role === 'provider';
   if (!acceptedOffer) return null;
   return (
     <Card testID="price-summary">
@@ -29,7 +31,11 @@ export function PriceSummary({
           />
           <DetailRow label={t('requests.price.repair')} value={formatMoney(finalPrice)} />
           <Divider />
-          <DetailRow label={t('requests.price.total')} value={formatMoney(totalPrice)} valueColor="accent" />
+          <DetailRow
+            label={t(isProvider ? 'provider.price.total' : 'requests.price.total')}
+            value={formatMoney(totalPrice)}
+            valueColor="accent"
+          />
         </>
       )}
     </Card>

@@ -42,7 +42,8 @@ export function RequestCard({ request }: { request: RequestSummary }) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
-  const prompt = useCurrentUser()?.role === 'customer' ? getPrompt(request, t) : null;
+  const isCustomer = useCurrentUser()?.role === 'customer';
+  const prompt = isCustomer ? getPrompt(request, t) : null;
   const { status, counterpartName, createdAt, totalPrice } = request;
   const arrivalAt = status === 'accepted' || status === 'on_the_way' ? request.expectedArrivalAt : null;
   return (
@@ -66,6 +67,11 @@ export function RequestCard({ request }: { request: RequestSummary }) {
             {t('requests.list.arrives', { time: formatShortDateTime(arrivalAt) })}
           </Text>
         )}
+        {!isCustomer && request.hasPendingPrice && (
+          <Text variant="caption" color="warning">
+            {t('provider.job.pricePendingTitle')}
+          </Text>
+        )}
         {totalPrice !== null && status !== 'cancelled' && (
           <Text weight="bold">{formatMoney(totalPrice)}</Text>
         )}
@@ -77,7 +83,7 @@ export function RequestCard({ request }: { request: RequestSummary }) {
             <Text variant="secondary" weight="semibold" color="accent">
               {prompt.action}
             </Text>
-            <Icon icon={ChevronRight} size={16} color="accent" isDirectional />
+            <Icon icon={ChevronRight} size={16} color="accent" />
           </Row>
         </Row>
       )}

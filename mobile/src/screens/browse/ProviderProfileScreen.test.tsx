@@ -50,7 +50,7 @@ describe('a portfolio of nine photos', () => {
   });
 
   test('has the remaining photos in the viewer', async () => {
-    await pressButton('Photo 6 of 9');
+    await pressButton(/^Photo 6 of 9/);
 
     await pressButton('Next photo');
 

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildJob, buildReceivedOffer, buildRequest, CREATED_AT } from '../../../test/builders';
+import { buildThread } from '../../../test/chatBuilders';
 import { buildPage, fakeApi } from '../../../test/fakeApi';
 import { buildPriceChange } from '../../../test/priceBuilders';
 import { renderScreen } from '../../../test/renderScreen';
@@ -52,7 +53,7 @@ test('cancels an open request that has offers without asking for a reason', asyn
 test('explains a withdrawn offer in place', async () => {
   renderRequest(buildRequest(), [buildReceivedOffer({ status: 'withdrawn' })]);
 
-  expect(await screen.findByText(/Samer Odeh.* withdrew this offer/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Offer withdrawn by .*Samer Odeh/)).toBeOnTheScreen();
 });
 
 test('warns about a wide estimate', async () => {
@@ -77,6 +78,17 @@ test("dials the provider's local number", async () => {
   await pressButton('Call');
 
   expect(openUrl).toHaveBeenCalledWith('tel:0599123456');
+});
+
+test('lists the chats of providers who did not get the job', async () => {
+  const otherThread = buildThread({ providerId: 'provider-2', counterpartName: 'Mahmoud Nasser' });
+  fakeApi.stubRoute('GET /requests/request-1/threads', buildPage([buildThread(), otherThread]));
+
+  renderRequest(buildJob());
+
+  const earlierChats = within(await screen.findByTestId('earlier-chats'));
+  expect(earlierChats.getByText('Mahmoud Nasser')).toBeOnTheScreen();
+  expect(earlierChats.queryByText('Samer Odeh')).toBeNull();
 });
 
 test('approves the price change that is on screen', async () => {

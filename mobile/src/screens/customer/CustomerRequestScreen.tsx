@@ -8,12 +8,13 @@ import { useCustomerActions } from '../../components/jobs/useCustomerActions';
 import { useModerationMenu } from '../../components/moderation/useModerationMenu';
 import { OfferComparison } from '../../components/offers/OfferComparison';
 import { needsAnotherProvider } from '../../components/requests/directRequests';
+import { RequestSkeleton } from '../../components/requests/RequestSkeleton';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { joinWithDots } from '../../format/text';
-import { formatApproximateDuration } from '../../format/time';
+import { formatApproximateDuration, formatDay } from '../../format/time';
 import { useReceivedOffers } from '../../hooks/receivedOffers';
 import { useRequest } from '../../hooks/requests';
 
@@ -33,11 +34,11 @@ function getTitle(request: ParticipantRequest, t: TFunction): string {
   return t(`requests.job.title.${status}`);
 }
 
-function getOverline({ field, status, description, expiresAt }: ParticipantRequest, t: TFunction): string {
+function getOverline({ field, status, createdAt, expiresAt }: ParticipantRequest, t: TFunction): string {
   const duration = formatApproximateDuration(Math.max(differenceInMinutes(expiresAt, new Date()), 1));
   return joinWithDots(
     t(`common.fields.${field}`),
-    status === 'open' ? t('requests.offers.expiresIn', { duration }) : description,
+    status === 'open' ? t('requests.offers.expiresIn', { duration }) : formatDay(createdAt),
   );
 }
 
@@ -82,6 +83,7 @@ export function CustomerRequestScreen({ requestId }: { requestId: string }) {
       <QueryFallbackScreen
         title={t('requests.content.title')}
         query={query}
+        skeleton={<RequestSkeleton />}
         errorTitle={t('common.loadErrors.request')}
       />
     );

@@ -103,6 +103,14 @@ describe('an open request', () => {
 
     expect(await screen.findByText('Your safety comes first')).toBeOnTheScreen();
   });
+
+  test('points to the safety advice, which may be off screen', async () => {
+    fakeApi.stubRoute('POST /assistant', { isHazard: true });
+
+    fireEvent.changeText(getDescriptionInput(), 'I smell gas');
+
+    expect(await screen.findByText(/This may be dangerous/)).toBeOnTheScreen();
+  });
 });
 
 test('rejects a preferred time in the past', async () => {

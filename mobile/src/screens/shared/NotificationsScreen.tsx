@@ -30,7 +30,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       />
     </ScreenHeader>
   );
-  const footer = unreadCount > 0 && (
+  const footer = query.data && unreadCount > 0 && (
     <Button
       variant="secondary"
       label={t('notifications.markAllRead')}
