@@ -257,6 +257,7 @@ test('reviewer', async ({ openApp, captureLoadStates }) => {
     },
     {
       name: 'report',
+      apiPattern: /^\/reviewer\/reports\/[^/]+$/,
       open: () => app.getByTestId('report').first().click(),
       content: app.getButton(t('reviewer.report.suspendUser')),
     },
