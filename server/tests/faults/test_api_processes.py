@@ -8,8 +8,9 @@ from sqlalchemy import func
 
 from mizan.models import ServiceRequest
 from mizan.schemas.events import EventResponse
-from mizan.services.broadcasts import EventRecorded, queue_broadcasts
+from mizan.services.broadcasts import EventRecorded
 from mizan.services.locks import lock_request
+from mizan.services.outbox import get_outbox
 from tests.faults.processes import HOST
 from tests.support.polling import wait_until
 from tests.support.races import wait_until_blocked
@@ -49,10 +50,10 @@ async def test_slow_reader_is_closed_while_another_socket_receives_everything(de
         await fast_socket.join_request(job.id)
         slow_socket.websocket.transport.pause_reading()
 
-        # 2,000 frames of 8 kB overflow the kernel's buffers and the outbox.
+        # 2,000 frames of 8 kB overflow the kernel's buffers and the send queue.
         for _ in range(40):
             async with database.begin_transaction() as session:
-                queue_broadcasts(session, *batch)
+                get_outbox(session).broadcasts.extend(batch)
             for _ in batch:
                 await fast_socket.receive_frame("message")
 

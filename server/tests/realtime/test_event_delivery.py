@@ -106,13 +106,13 @@ async def test_listener_reconnection_closes_sockets_so_that_they_catch_up(connec
     assert await socket.get_close_code() == 1012
 
 
-def test_full_outbox_closes_the_connection_and_stops_growing():
+def test_full_send_queue_closes_the_connection_and_stops_growing():
     connection = Connection(uuid4(), uuid4())
 
     for _ in range(2 * MAX_QUEUED_FRAMES):
         connection.send_frame(PongFrame())
 
-    items = [connection.outbox.get_nowait() for _ in range(connection.outbox.qsize())]
+    items = [connection.send_queue.get_nowait() for _ in range(connection.send_queue.qsize())]
     assert items[MAX_QUEUED_FRAMES:] == [CloseCode.TRY_AGAIN_LATER]
 
 

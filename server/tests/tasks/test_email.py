@@ -91,7 +91,7 @@ async def test_suspension_is_emailed_even_if_read_and_switched_off(
 ):
     await provider.patch("/me/notification-settings", json={"email": False})
     async with database.begin_transaction() as session:
-        await notify_users(session, [UUID(provider.id)], NotificationType.ACCOUNT_SUSPENDED, now=clock.time)
+        notify_users(session, [UUID(provider.id)], NotificationType.ACCOUNT_SUSPENDED, now=clock.time)
     await provider.post_json("/notifications/read")
 
     await advance_time()

@@ -22,24 +22,24 @@ class CloseCode(IntEnum):
 
 @dataclass(eq=False)
 class Connection:
-    """Senders only append to `outbox`, so a slow reader delays no other socket."""
+    """Senders only append to `send_queue`, so a slow reader delays no other socket."""
 
     user_id: UUID
     session_id: UUID
     request_ids: set[UUID] = field(default_factory=set)
-    outbox: asyncio.Queue[str | CloseCode] = field(default_factory=asyncio.Queue)
+    send_queue: asyncio.Queue[str | CloseCode] = field(default_factory=asyncio.Queue)
     is_closing: bool = False
 
     def send_frame(self, frame: OutputSchema) -> None:
-        if self.outbox.qsize() >= MAX_QUEUED_FRAMES:
+        if self.send_queue.qsize() >= MAX_QUEUED_FRAMES:
             self.close(CloseCode.TRY_AGAIN_LATER)
         if not self.is_closing:
-            self.outbox.put_nowait(frame.model_dump_json(by_alias=True))
+            self.send_queue.put_nowait(frame.model_dump_json(by_alias=True))
 
     def close(self, code: CloseCode) -> None:
         if not self.is_closing:
             self.is_closing = True
-            self.outbox.put_nowait(code)
+            self.send_queue.put_nowait(code)
 
 
 class ConnectionIndex:

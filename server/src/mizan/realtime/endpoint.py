@@ -27,7 +27,7 @@ def get_token(websocket: WebSocket) -> str:
 
 async def write_frames(websocket: WebSocket, connection: Connection) -> None:
     with suppress(WebSocketDisconnect):
-        while isinstance(item := await connection.outbox.get(), str):
+        while isinstance(item := await connection.send_queue.get(), str):
             await websocket.send_text(item)
         await websocket.close(item)
 

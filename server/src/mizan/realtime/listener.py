@@ -48,7 +48,7 @@ async def relay_broadcasts(connection: AsyncConnection, registry: ConnectionRegi
                 await dispatch_broadcasts(connection, registry, broadcasts)
             else:
                 await connection.execute(select(1))
-        # Lets the sockets drain their outboxes between the batches of a backlog.
+        # Lets the sockets drain their send queues between the batches of a backlog.
         await asyncio.sleep(0)
 
 

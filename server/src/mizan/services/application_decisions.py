@@ -39,7 +39,7 @@ async def approve_application(session: AsyncSession, provider_id: UUID, staff: S
     provider.status = ProviderStatus.APPROVED
     provider.approved_at = staff.now
     record_staff_action(session, staff, AuditAction.APPROVE_PROVIDER, provider_id)
-    await notify_users(session, [provider_id], NotificationType.APPLICATION_APPROVED, now=staff.now)
+    notify_users(session, [provider_id], NotificationType.APPLICATION_APPROVED, now=staff.now)
 
 
 async def reject_application(
@@ -49,4 +49,4 @@ async def reject_application(
     provider.status = ProviderStatus.REJECTED
     provider.reject_reason = reason
     record_staff_action(session, staff, AuditAction.REJECT_PROVIDER, provider_id, reason)
-    await notify_users(session, [provider_id], NotificationType.APPLICATION_REJECTED, now=staff.now)
+    notify_users(session, [provider_id], NotificationType.APPLICATION_REJECTED, now=staff.now)

@@ -22,7 +22,7 @@ from mizan.services.bulk_requests import (
 )
 from mizan.services.locks import lock_users, require_existing_account
 from mizan.services.notifications import notify_providers
-from mizan.services.offer_status import decline_pending_offers
+from mizan.services.offer_status import decline_offers, get_pending_offers
 from mizan.services.user_visibility import require_visible_user
 from mizan.services.visibility import get_first_name
 
@@ -57,8 +57,9 @@ async def decline_offers_between(
     session: AsyncSession, customer_id: UUID, provider_id: UUID, now: datetime
 ) -> None:
     for request in await lock_requests_with_pending_offer(session, customer_id, provider_id):
-        provider_ids = await decline_pending_offers(session, request, now, provider_id)
-        await notify_providers(session, request, NotificationType.OFFER_DECLINED, provider_ids, now)
+        offers = await get_pending_offers(session, request.id, provider_id)
+        provider_ids = decline_offers(session, request, offers, now)
+        notify_providers(session, request, NotificationType.OFFER_DECLINED, provider_ids, now)
 
 
 async def withdraw_offers_between(

@@ -41,4 +41,4 @@ async def withdraw_pending_offer(
 ) -> None:
     for offer in await get_pending_offers(session, request.id, provider_id):
         change_offer_status(session, request, offer, OfferStatus.WITHDRAWN, now)
-        await notify_customer(session, request, NotificationType.OFFER_WITHDRAWN, provider_id, now)
+        notify_customer(session, request, NotificationType.OFFER_WITHDRAWN, provider_id, now)

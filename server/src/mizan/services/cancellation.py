@@ -11,7 +11,7 @@ from mizan.schemas.request_views import RequestAction
 from mizan.services.events import change_status
 from mizan.services.locks import lock_visible_request
 from mizan.services.notifications import notify_accepted_provider, notify_customer, notify_providers
-from mizan.services.offer_status import decline_pending_offers
+from mizan.services.offer_status import decline_offers, get_pending_offers
 from mizan.services.prices import supersede_pending_price
 
 END_NOTIFICATIONS = {
@@ -24,24 +24,25 @@ async def end_open_request(
     session: AsyncSession, request: ServiceRequest, status: RequestStatus, now: datetime
 ) -> None:
     """Cancel or expire a locked open request, and notify the providers who were waiting on it."""
-    provider_ids = set(await decline_pending_offers(session, request, now))
+    offers = await get_pending_offers(session, request.id)
+    provider_ids = set(decline_offers(session, request, offers, now))
     if request.target_provider_id is not None and request.declined_at is None:
         provider_ids.add(request.target_provider_id)
     change_status(session, request, status, now)
-    await notify_providers(session, request, END_NOTIFICATIONS[status], list(provider_ids), now)
+    notify_providers(session, request, END_NOTIFICATIONS[status], list(provider_ids), now)
 
 
 async def cancel_job(session: AsyncSession, request: ServiceRequest, now: datetime) -> None:
     await supersede_pending_price(session, request, now)
     change_status(session, request, RequestStatus.CANCELLED, now)
     if request.cancelled_by is Role.PROVIDER:
-        await notify_customer(session, request, NotificationType.REQUEST_CANCELLED, request.provider_id, now)
+        notify_customer(session, request, NotificationType.REQUEST_CANCELLED, request.provider_id, now)
         return
     provider = await session.get_one(Provider, request.provider_id)
     request.is_inspection_fee_owed = (
         request.arrived_at is not None and provider.status is not ProviderStatus.SUSPENDED
     )
-    await notify_accepted_provider(session, request, NotificationType.REQUEST_CANCELLED, now)
+    notify_accepted_provider(session, request, NotificationType.REQUEST_CANCELLED, now)
 
 
 async def cancel_request(

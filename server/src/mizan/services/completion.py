@@ -44,7 +44,7 @@ async def confirm_job(session: AsyncSession, request_id: UUID, customer_id: UUID
     request.reminder_at = None
     change_status(session, request, RequestStatus.CLOSED, now)
     await count_closed_job(session, request)
-    await notify_accepted_provider(session, request, NotificationType.JOB_CLOSED, now)
+    notify_accepted_provider(session, request, NotificationType.JOB_CLOSED, now)
 
 
 async def reopen_job(
@@ -59,4 +59,4 @@ async def reopen_job(
     request.reopen_reason = reason
     request.reminder_at = None
     change_status(session, request, RequestStatus.IN_PROGRESS, now)
-    await notify_accepted_provider(session, request, NotificationType.JOB_REOPENED, now)
+    notify_accepted_provider(session, request, NotificationType.JOB_REOPENED, now)

@@ -46,7 +46,7 @@ async def hide_reported_request(session: AsyncSession, request_id: UUID, now: da
     if request.status is RequestStatus.OPEN:
         request.cancelled_by = Role.REVIEWER
         await end_open_request(session, request, RequestStatus.CANCELLED, now)
-        await notify_customer(session, request, NotificationType.REQUEST_CANCELLED, None, now)
+        notify_customer(session, request, NotificationType.REQUEST_CANCELLED, None, now)
 
 
 async def hide_reported_message(session: AsyncSession, message_id: UUID, now: datetime) -> None:

@@ -39,7 +39,7 @@ async def expire_requests(session: AsyncSession, now: datetime) -> int:
     requests = (await session.scalars(CLAIM_EXPIRED_REQUESTS, {"now": now})).all()
     for request in requests:
         await end_open_request(session, request, RequestStatus.EXPIRED, now)
-        await notify_customer(session, request, NotificationType.REQUEST_EXPIRED, None, now)
+        notify_customer(session, request, NotificationType.REQUEST_EXPIRED, None, now)
     return len(requests)
 
 
@@ -47,7 +47,7 @@ async def send_direct_notices(session: AsyncSession, now: datetime) -> int:
     requests = (await session.scalars(CLAIM_UNANSWERED_REQUESTS, {"now": now})).all()
     for request in requests:
         request.direct_notice_at = None
-        await notify_customer(
+        notify_customer(
             session, request, NotificationType.DIRECT_REQUEST_UNANSWERED, request.target_provider_id, now
         )
     return len(requests)
@@ -59,7 +59,5 @@ async def send_due_reminders(session: AsyncSession, now: datetime) -> int:
         assert request.done_at is not None
         second_reminder_at = request.done_at + SECOND_REMINDER_DELAY
         request.reminder_at = second_reminder_at if now < second_reminder_at else None
-        await notify_customer(
-            session, request, NotificationType.CONFIRMATION_REMINDER, request.provider_id, now
-        )
+        notify_customer(session, request, NotificationType.CONFIRMATION_REMINDER, request.provider_id, now)
     return len(requests)

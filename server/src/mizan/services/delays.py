@@ -42,4 +42,4 @@ async def announce_delay(
     request.expected_arrival_at = compute_arrival_time(request, body, now)
     request.delay_reason = body.reason
     record_event(session, request, EventType.DELAY, subject_id=body.id, provider_id=provider_id, now=now)
-    await notify_customer(session, request, NotificationType.PROVIDER_DELAYED, provider_id, now)
+    notify_customer(session, request, NotificationType.PROVIDER_DELAYED, provider_id, now)

@@ -5,24 +5,13 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.core.pagination import format_timestamp
-from mizan.models import Event, ServiceRequest
+from mizan.models import ServiceRequest
 from mizan.models.enums import EventType, RequestStatus
 from mizan.schemas.events import EventResponse
-from mizan.services.broadcasts import EventRecorded, queue_broadcasts
+from mizan.services.broadcasts import EventRecorded
+from mizan.services.outbox import get_outbox
 
 TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
-
-
-def build_event_response(event: Event) -> EventResponse:
-    return EventResponse(
-        id=event.id,
-        request_id=event.request_id,
-        type=event.type,
-        subject_id=event.subject_id,
-        status=event.status,
-        provider_id=event.provider_id,
-        occurred_at=format_timestamp(event.occurred_at),
-    )
 
 
 def get_next_event_time(request: ServiceRequest, now: datetime) -> datetime:
@@ -39,24 +28,22 @@ def record_event(
     provider_id: UUID | None,
     status: StrEnum | None = None,
     now: datetime,
-) -> Event:
+) -> None:
     """Store an event for the customer and `provider_id` (None: every provider). `request` is locked."""
     occurred_at = get_next_event_time(request, now)
     request.last_event_at = request.updated_at = occurred_at
-    event = Event(
+    event = EventResponse(
         id=uuid4(),
         request_id=request.id,
         type=event_type,
         subject_id=subject_id,
         status=status,
         provider_id=provider_id,
-        occurred_at=occurred_at,
+        occurred_at=format_timestamp(occurred_at),
     )
-    session.add(event)
-    queue_broadcasts(
-        session, EventRecorded(customer_id=request.customer_id, event=build_event_response(event))
-    )
-    return event
+    outbox = get_outbox(session)
+    outbox.events.append(event)
+    outbox.broadcasts.append(EventRecorded(customer_id=request.customer_id, event=event))
 
 
 def change_status(

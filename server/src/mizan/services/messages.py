@@ -58,7 +58,7 @@ async def create_message(
     record_event(
         session, request, EventType.MESSAGE, subject_id=message.id, provider_id=thread.provider_id, now=now
     )
-    await notify_users(
+    notify_users(
         session,
         [thread.counterpart_id],
         NotificationType.MESSAGE_RECEIVED,
@@ -78,14 +78,14 @@ async def mark_thread_read(
     if view.unread_count == 0:
         return view
 
-    event = record_event(
+    record_event(
         session, request, EventType.READ, subject_id=reader_id, provider_id=view.provider_id, now=now
     )
     thread = await session.get_one(Thread, (request_id, view.provider_id))
     if reader_id == view.provider_id:
-        thread.provider_read_at = event.occurred_at
+        thread.provider_read_at = request.last_event_at
     else:
-        thread.customer_read_at = event.occurred_at
+        thread.customer_read_at = request.last_event_at
     await mark_notifications_read(
         session,
         reader_id,

@@ -63,4 +63,4 @@ async def create_offer(session: AsyncSession, body: OfferInput, provider_id: UUI
     request.direct_notice_at = None
     change_offer_status(session, request, offer, OfferStatus.PENDING, now)
     notification_type = NotificationType.OFFER_REVISED if pending_offer else NotificationType.OFFER_RECEIVED
-    await notify_customer(session, request, notification_type, provider_id, now)
+    notify_customer(session, request, notification_type, provider_id, now)

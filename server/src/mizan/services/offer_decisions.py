@@ -12,7 +12,7 @@ from mizan.schemas.request_views import RequestAction
 from mizan.services.events import change_status
 from mizan.services.locks import LockedRequest, lock_users, lock_visible_request
 from mizan.services.notifications import notify_customer, notify_providers
-from mizan.services.offer_status import change_offer_status, decline_pending_offers
+from mizan.services.offer_status import change_offer_status, decline_offers, get_pending_offers
 from mizan.services.visibility import is_party_to
 
 SELECT_VISIBLE_OFFER = (
@@ -50,15 +50,17 @@ async def accept_offer(session: AsyncSession, offer_id: UUID, customer_id: UUID,
     require_pending(offer)
     locked.require_action(RequestAction.ACCEPT_OFFER, ErrorCode.REQUEST_NOT_OPEN)
 
+    # Read before the changes, so that all of them are written in one flush.
+    competing_offers = [item for item in await get_pending_offers(session, request.id) if item is not offer]
     arrival_at = max(now + timedelta(minutes=offer.arrival_minutes), request.preferred_at or now)
     request.provider_id = offer.provider_id
     request.accepted_offer_id = offer.id
     request.promised_arrival_at = request.expected_arrival_at = arrival_at
     change_offer_status(session, request, offer, OfferStatus.ACCEPTED, now)
-    declined_provider_ids = await decline_pending_offers(session, request, now)
+    declined_provider_ids = decline_offers(session, request, competing_offers, now)
     change_status(session, request, RequestStatus.ACCEPTED, now)
-    await notify_providers(session, request, NotificationType.OFFER_ACCEPTED, [offer.provider_id], now)
-    await notify_providers(session, request, NotificationType.OFFER_DECLINED, declined_provider_ids, now)
+    notify_providers(session, request, NotificationType.OFFER_ACCEPTED, [offer.provider_id], now)
+    notify_providers(session, request, NotificationType.OFFER_DECLINED, declined_provider_ids, now)
     return request.id
 
 
@@ -69,7 +71,7 @@ async def decline_offer(session: AsyncSession, offer_id: UUID, customer_id: UUID
     require_pending(offer)
     locked.require_action(RequestAction.DECLINE_OFFER, ErrorCode.REQUEST_NOT_OPEN)
     change_offer_status(session, locked.request, offer, OfferStatus.DECLINED, now)
-    await notify_providers(session, locked.request, NotificationType.OFFER_DECLINED, [offer.provider_id], now)
+    notify_providers(session, locked.request, NotificationType.OFFER_DECLINED, [offer.provider_id], now)
 
 
 async def withdraw_offer(session: AsyncSession, offer_id: UUID, provider_id: UUID, now: datetime) -> None:
@@ -79,4 +81,4 @@ async def withdraw_offer(session: AsyncSession, offer_id: UUID, provider_id: UUI
     require_pending(offer)
     locked.require_action(RequestAction.WITHDRAW_OFFER)
     change_offer_status(session, locked.request, offer, OfferStatus.WITHDRAWN, now)
-    await notify_customer(session, locked.request, NotificationType.OFFER_WITHDRAWN, provider_id, now)
+    notify_customer(session, locked.request, NotificationType.OFFER_WITHDRAWN, provider_id, now)

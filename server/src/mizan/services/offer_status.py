@@ -39,11 +39,10 @@ async def get_pending_offers(
     return (await session.scalars(statement)).all()
 
 
-async def decline_pending_offers(
-    session: AsyncSession, request: ServiceRequest, now: datetime, provider_id: UUID | None = None
+def decline_offers(
+    session: AsyncSession, request: ServiceRequest, offers: Sequence[Offer], now: datetime
 ) -> list[UUID]:
-    """Decline the offer of `provider_id`, or of every provider, and return those providers' ids."""
-    offers = await get_pending_offers(session, request.id, provider_id)
+    """Return the ids of the offers' providers."""
     for offer in offers:
         change_offer_status(session, request, offer, OfferStatus.DECLINED, now)
     return [offer.provider_id for offer in offers]

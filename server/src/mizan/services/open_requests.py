@@ -50,7 +50,7 @@ async def decline_request(
     request.direct_notice_at = None
     await remove_from_inbox(session, request_id, provider_id)
     record_event(session, request, EventType.DECLINE, subject_id=request.id, provider_id=provider_id, now=now)
-    await notify_customer(session, request, NotificationType.DIRECT_REQUEST_DECLINED, provider_id, now)
+    notify_customer(session, request, NotificationType.DIRECT_REQUEST_DECLINED, provider_id, now)
 
 
 async def delete_unused_thread(session: AsyncSession, request_id: UUID) -> None:

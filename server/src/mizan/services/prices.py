@@ -52,7 +52,7 @@ async def supersede_pending_price(session: AsyncSession, request: ServiceRequest
         change_price_status(session, request, change, PriceChangeStatus.SUPERSEDED, now)
 
 
-async def add_price(
+def add_price(
     session: AsyncSession,
     request: ServiceRequest,
     change: PriceChange,
@@ -65,7 +65,7 @@ async def add_price(
     change_price_status(session, request, change, status, now)
     is_pending = status is PriceChangeStatus.PENDING
     notification_type = NotificationType.PRICE_CHANGE_PROPOSED if is_pending else NotificationType.PRICE_SET
-    await notify_customer(session, request, notification_type, request.provider_id, now)
+    notify_customer(session, request, notification_type, request.provider_id, now)
 
 
 async def set_first_price(
@@ -80,7 +80,7 @@ async def set_first_price(
             "reason", f"required because price={price} is outside {offer.est_min}-{offer.est_max}"
         )
     status = PriceChangeStatus.APPROVED if is_within_estimate else PriceChangeStatus.PENDING
-    await add_price(session, request, PriceChange(id=uuid4(), amount=price, reason=reason), status, now)
+    add_price(session, request, PriceChange(id=uuid4(), amount=price, reason=reason), status, now)
 
 
 async def get_first_price(session: AsyncSession, request_id: UUID) -> Decimal | None:
@@ -103,7 +103,7 @@ async def propose_price(
         return
     locked.require_action(RequestAction.PROPOSE_PRICE)
     await supersede_pending_price(session, locked.request, now)
-    await add_price(session, locked.request, PriceChange(**body.model_dump()), PriceChangeStatus.PENDING, now)
+    add_price(session, locked.request, PriceChange(**body.model_dump()), PriceChangeStatus.PENDING, now)
 
 
 async def decide_price(
@@ -132,5 +132,5 @@ async def decide_price(
         )
     locked.require_action(RequestAction.DECIDE_PRICE)
     change_price_status(session, locked.request, change, decision, now)
-    await notify_accepted_provider(session, locked.request, DECISION_NOTIFICATIONS[decision], now)
+    notify_accepted_provider(session, locked.request, DECISION_NOTIFICATIONS[decision], now)
     return request_id

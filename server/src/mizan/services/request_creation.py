@@ -93,8 +93,10 @@ async def send_to_target(
 ) -> None:
     request.notified_count = 1
     request.direct_notice_at = now + DIRECT_NOTICE_DELAY
+    session.add(request)
+    await session.flush()
     session.add(Thread(request_id=request.id, provider_id=target_id))
-    await notify_providers(session, request, NotificationType.DIRECT_REQUEST_RECEIVED, [target_id], now)
+    notify_providers(session, request, NotificationType.DIRECT_REQUEST_RECEIVED, [target_id], now)
 
 
 async def create_request(session: AsyncSession, body: RequestInput, customer_id: UUID, now: datetime) -> None:
@@ -116,10 +118,10 @@ async def create_request(session: AsyncSession, body: RequestInput, customer_id:
         await require_available_target(session, body, customer_id)
     await attach_photos(session, body.photos, customer_id, MediaPurpose.REQUEST, "photos")
 
-    session.add(request)
-    await session.flush()
     if target_id is None:
+        # Routing comes first, so that the request is inserted with its notified_count.
         await notify_routed_providers(session, request, now)
+        session.add(request)
     else:
         await send_to_target(session, request, target_id, now)
     record_event(

@@ -12,7 +12,7 @@ from mizan.models.enums import RequestStatus, Role
 from mizan.schemas.base import Page
 from mizan.schemas.request_views import InboxItem, RequestSummary, StatusGroup
 from mizan.services.columns import PENDING_OFFER_COUNT, REQUEST_BASE_COLUMNS
-from mizan.services.routing import IS_HIDDEN_BY_PROVIDER, IS_UNEXPIRED
+from mizan.services.routing import IS_UNEXPIRED, is_hidden_by_provider
 from mizan.services.state_machine import ACTIVE_STATUSES, FINAL_STATUSES
 from mizan.services.visibility import (
     IS_OPEN_TO_PROVIDER,
@@ -81,7 +81,7 @@ def select_inbox_ids(reaches_provider: ColumnElement[bool]) -> Select[Any]:
     """The lateral join makes PostgreSQL walk an index in page order and stop at the limit."""
     ids = order_newest_first(
         select(ServiceRequest.id)
-        .where(reaches_provider, IS_UNEXPIRED, ~IS_HIDDEN_BY_PROVIDER)
+        .where(reaches_provider, IS_UNEXPIRED, ~is_hidden_by_provider(ServiceRequest.id))
         .correlate(Provider),
         ServiceRequest.created_at,
         ServiceRequest.id,

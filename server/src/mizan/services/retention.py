@@ -6,7 +6,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mizan.models import Notification, UserSession
-from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
+from mizan.services.broadcasts import SessionsRevoked
+from mizan.services.outbox import get_outbox
 
 NOTIFICATION_RETENTION = timedelta(days=180)
 NOTIFICATION_BATCH_SIZE = 1000
@@ -37,5 +38,7 @@ async def delete_expired_sessions(session: AsyncSession, now: datetime) -> int:
     expired_sessions = (await session.scalars(batch)).all()
     for user_session in expired_sessions:
         await session.delete(user_session)
-        queue_broadcasts(session, SessionsRevoked(user_id=user_session.user_id, session_id=user_session.id))
+        get_outbox(session).broadcasts.append(
+            SessionsRevoked(user_id=user_session.user_id, session_id=user_session.id)
+        )
     return len(expired_sessions)

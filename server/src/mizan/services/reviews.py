@@ -64,7 +64,7 @@ async def create_review(session: AsyncSession, body: ReviewInput, customer_id: U
     session.add(review)
     await adjust_rating(session, review.provider_id, sum_delta=review.stars, count_delta=1)
     record_review_event(session, request, review, now)
-    await notify_accepted_provider(session, request, NotificationType.REVIEW_RECEIVED, now)
+    notify_accepted_provider(session, request, NotificationType.REVIEW_RECEIVED, now)
     return review
 
 
@@ -93,5 +93,5 @@ async def reply_to_review(
     locked.require_action(RequestAction.REPLY_TO_REVIEW, ErrorCode.ALREADY_REPLIED)
     review.reply = reply
     record_review_event(session, locked.request, review, now)
-    await notify_customer(session, locked.request, NotificationType.REVIEW_REPLIED, provider_id, now)
+    notify_customer(session, locked.request, NotificationType.REVIEW_REPLIED, provider_id, now)
     return review

@@ -20,7 +20,8 @@ from mizan.integrations.google import GoogleIdentity
 from mizan.models import BannedSubject, User, UserSession
 from mizan.models.enums import Role
 from mizan.schemas.base import MAX_NAME_LENGTH
-from mizan.services.broadcasts import SessionsRevoked, queue_broadcasts
+from mizan.services.broadcasts import SessionsRevoked
+from mizan.services.outbox import get_outbox
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -120,9 +121,9 @@ async def load_callers(executor: Executor, session_ids: Sequence[UUID], now: dat
 
 async def revoke_session(session: AsyncSession, caller: Caller) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == caller.session_id))
-    queue_broadcasts(session, SessionsRevoked(user_id=caller.id, session_id=caller.session_id))
+    get_outbox(session).broadcasts.append(SessionsRevoked(user_id=caller.id, session_id=caller.session_id))
 
 
 async def revoke_all_sessions(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
-    queue_broadcasts(session, SessionsRevoked(user_id=user_id, session_id=None))
+    get_outbox(session).broadcasts.append(SessionsRevoked(user_id=user_id, session_id=None))

@@ -60,4 +60,4 @@ async def advance_stage(
         request.done_at = now
         request.reminder_at = now + FIRST_REMINDER_DELAY
     change_status(session, request, body.status, now)
-    await notify_customer(session, request, STAGE_NOTIFICATIONS[body.status], provider_id, now)
+    notify_customer(session, request, STAGE_NOTIFICATIONS[body.status], provider_id, now)

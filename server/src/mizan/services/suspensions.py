@@ -50,7 +50,7 @@ async def suspend_provider_work(session: AsyncSession, provider_id: UUID, now: d
     for request in await lock_requests(session, select_affected_requests(provider_id), is_active):
         await withdraw_pending_offer(session, request, provider_id, now)
         if provider_id in (request.provider_id, request.target_provider_id):
-            await notify_customer(session, request, NotificationType.PROVIDER_SUSPENDED, provider_id, now)
+            notify_customer(session, request, NotificationType.PROVIDER_SUSPENDED, provider_id, now)
 
 
 async def suspend_user(session: AsyncSession, user: User, reason: str, staff: StaffContext) -> None:
@@ -66,7 +66,7 @@ async def suspend_user(session: AsyncSession, user: User, reason: str, staff: St
         await suspend_provider_work(session, user.id, staff.now)
         provider.status = ProviderStatus.SUSPENDED
     record_staff_action(session, staff, AuditAction.SUSPEND_USER, user.id, reason)
-    await notify_users(session, [user.id], NotificationType.ACCOUNT_SUSPENDED, now=staff.now)
+    notify_users(session, [user.id], NotificationType.ACCOUNT_SUSPENDED, now=staff.now)
 
 
 def get_status_before_suspension(provider: Provider) -> ProviderStatus:
@@ -84,4 +84,4 @@ async def reinstate_user(session: AsyncSession, user: User, staff: StaffContext)
     if provider is not None:
         provider.status = get_status_before_suspension(provider)
     record_staff_action(session, staff, AuditAction.REINSTATE_USER, user.id)
-    await notify_users(session, [user.id], NotificationType.ACCOUNT_REINSTATED, now=staff.now)
+    notify_users(session, [user.id], NotificationType.ACCOUNT_REINSTATED, now=staff.now)

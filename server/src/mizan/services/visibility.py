@@ -39,19 +39,34 @@ def get_first_name(display_name: SQLColumnExpression[str | None]) -> ColumnEleme
 
 IS_PUBLIC_PROVIDER = has_value(Provider.status, ProviderStatus.APPROVED)
 
+
+def is_available_to(
+    customer_id: SQLColumnExpression[UUID], city_id: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    return and_(
+        IS_PUBLIC_PROVIDER,
+        Provider.available,
+        Provider.city_id == city_id,
+        ~is_blocked_between(Provider.user_id, customer_id),
+    )
+
+
+def serves_area_and_field(
+    area_id: SQLColumnExpression[str], field: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    return and_(
+        Provider.area_ids.contains(array([func.text(area_id)])),
+        Provider.fields.contains(array([func.text(field)])),
+    )
+
+
 IS_OPEN_TO_PROVIDER = and_(
     has_value(ServiceRequest.status, RequestStatus.OPEN),
     has_value(ServiceRequest.mode, RequestMode.OPEN),
     ~ServiceRequest.is_hidden,
-    IS_PUBLIC_PROVIDER,
-    Provider.available,
-    Provider.city_id == ServiceRequest.city_id,
-    ~is_blocked_between(Provider.user_id, ServiceRequest.customer_id),
+    is_available_to(ServiceRequest.customer_id, ServiceRequest.city_id),
 )
-MATCHES_AREA_AND_FIELD = and_(
-    Provider.area_ids.contains(array([ServiceRequest.area_id])),
-    Provider.fields.contains(array([func.text(ServiceRequest.field)])),
-)
+MATCHES_AREA_AND_FIELD = serves_area_and_field(ServiceRequest.area_id, ServiceRequest.field)
 # Joins a ServiceRequest to each Provider to whom it is routed.
 IS_ROUTED = and_(IS_OPEN_TO_PROVIDER, MATCHES_AREA_AND_FIELD)
 
