@@ -29,8 +29,6 @@ export interface IconProps {
   size?: number;
   color?: ColorName;
   isFilled?: boolean;
-  /** Mirrors the icon in a right-to-left layout. */
-  isDirectional?: boolean;
 }
 
 export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconProps) {
