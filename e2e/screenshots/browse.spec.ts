@@ -8,6 +8,8 @@ test('customer', async ({ openApp, capture }) => {
   await expect(app.getText(t('browse.home.activeRequests'))).toBeVisible();
   await capture(app, 'browse-home');
   await app.pressButton(t('common.fields.plumbing'));
+  // By rating, a provider whom another test rated once would come before the seeded ones.
+  await app.selectOption(t('browse.list.sort.jobs'));
   await expect(app.getByTestId('provider').first()).toBeVisible();
   await capture(app, 'browse-list');
   await app.getByTestId('provider').first().click();
