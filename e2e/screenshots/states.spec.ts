@@ -216,7 +216,7 @@ test('provider', async ({ openApp, captureLoadStates }) => {
         await restartOnTab(app, 'Account');
         await app.pressCard(t('settings.provider.edit'));
       },
-      content: app.getText(t('application.profile.lockedName')),
+      content: app.getField(t('application.bio.label')),
     },
   ]);
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createFakeAdapters } from '../test/fakeAdapters';
 import { fakeApi } from '../test/fakeApi';
@@ -8,7 +9,13 @@ import { App } from './App';
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
-  default: { expoConfig: { version: '1.9.0' } },
+  default: {
+    expoConfig: {
+      version: '1.9.0',
+      ios: { appStoreUrl: 'https://store.test/ios' },
+      android: { playStoreUrl: 'https://store.test/android' },
+    },
+  },
 }));
 
 // React and the cache persister log the failures that these tests cause.
@@ -56,6 +63,16 @@ test('an app below the minimum version asks for an update', async () => {
   launchApp();
 
   expect(await screen.findByText('Update Mizan to continue')).toBeOnTheScreen();
+});
+
+test("the update screen opens the platform's store", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  fakeApi.stubRoute('GET /health', { status: 'ok', minimumAppVersion: '1.10.0' });
+  launchApp();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open the store' }));
+
+  expect(openUrl).toHaveBeenCalledWith(`https://store.test/${Platform.OS}`);
 });
 
 test('a render error shows the recovery screen', async () => {
