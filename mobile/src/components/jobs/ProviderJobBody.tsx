@@ -48,8 +48,10 @@ export function ProviderJobBody({ request, onAnnounceDelay }: ProviderJobProps) 
   const { t } = useTranslation();
   const { provider, review, finalPrice } = request;
   const isActiveJob = isJobStage(request.status);
+  // A new key scrolls back to the notice when the stage or a price's status changes.
+  const scrollKey = `${request.status} ${request.priceChanges.at(-1)?.status}`;
   return (
-    <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
+    <ScrollBody key={scrollKey} onRefresh={() => invalidateRequest(request.id)}>
       <ProviderJobNotice request={request} onAnnounceDelay={onAnnounceDelay} />
       {review && <ReviewCard title={t('provider.review.title')} review={review} />}
       <ReceiptCard request={request} />

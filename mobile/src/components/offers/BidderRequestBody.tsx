@@ -17,7 +17,8 @@ export function BidderRequestBody({ request }: { request: BidderRequest }) {
   const { t } = useTranslation();
   const endReason = getBiddingEndReason(request);
   return (
-    <ScrollBody onRefresh={() => invalidateRequest(request.id)}>
+    // The key scrolls back to the notice when the bidding ends.
+    <ScrollBody key={endReason} onRefresh={() => invalidateRequest(request.id)}>
       {endReason && <BiddingEndedNotice reason={endReason} />}
       {request.allowedActions.includes('decline_request') && (
         <Notice
