@@ -11,12 +11,12 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AvailabilityToggle } from './AvailabilityToggle';
 
-/** Below this window width the avatar would leave too little space for the name. */
+/** Below this window width, at the default text size, the avatar would leave too little space for the name. */
 const MIN_WIDTH_FOR_AVATAR = 360;
 
 export function InboxHeader() {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { getCityName } = useLocationNames();
   const user = useCurrentUser();
   const provider = useOwnProvider().data;
@@ -25,7 +25,7 @@ export function InboxHeader() {
   return (
     <Row>
       <Row gap="md" grows>
-        {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
         <Column gap="none" grows>
           <Text variant="caption" numberOfLines={1}>
             {joinWithDots(

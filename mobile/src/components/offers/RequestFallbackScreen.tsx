@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '../../api/errors';
 import { OpenInboxButton } from '../inbox/OpenInboxButton';
+import { RequestSkeleton } from '../requests/RequestSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import type { FailedQuery } from '../ui/ErrorState';
 import { QueryFallbackScreen } from '../ui/QueryFallbackScreen';
@@ -11,7 +12,13 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 /** A provider without an offer gets 404 for a request that has ended, so a 404 is not shown as a failure. */
-export function RequestFallbackScreen({ query, skeleton }: { query: FailedQuery; skeleton?: ReactNode }) {
+export function RequestFallbackScreen({
+  query,
+  skeleton = <RequestSkeleton />,
+}: {
+  query: FailedQuery;
+  skeleton?: ReactNode;
+}) {
   const { t } = useTranslation();
   const title = t('requests.content.title');
   if (!isNotFoundError(query.error)) {

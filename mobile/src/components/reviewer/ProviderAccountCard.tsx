@@ -27,7 +27,7 @@ export function ProviderAccountCard({ account }: { account: ProviderAccount }) {
         name={account.displayName}
         detail={joinWithDots(getCityName(account.cityId), activityLabel)}
       >
-        <Icon icon={ChevronRight} size={18} color="textTertiary" isDirectional />
+        <Icon icon={ChevronRight} size={18} color="textTertiary" />
       </UserSummary>
       <ProviderTags account={account} />
     </Card>

@@ -24,7 +24,7 @@ export function HelpGroup() {
           key={page}
           icon={icon}
           title={t(titleKey)}
-          trailing={<Icon icon={ArrowUpRight} size={18} color="textTertiary" isDirectional />}
+          trailing={<Icon icon={ArrowUpRight} size={18} color="textTertiary" />}
           onPress={() => openPublicPage(page)}
         />
       ))}

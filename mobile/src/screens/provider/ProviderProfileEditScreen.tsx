@@ -71,7 +71,7 @@ function ProfileForm({ provider }: { provider: ProviderAccount }) {
             <ListRow
               icon={Lock}
               title={formatName(provider.displayName)}
-              description={t('application.profile.lockedName')}
+              description={t('errors.name_locked')}
             />
             <SwitchRow
               icon={RadioTower}

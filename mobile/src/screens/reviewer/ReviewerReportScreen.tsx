@@ -44,7 +44,7 @@ export function ReviewerReportScreen({ navigation, route }: ScreenProps<'Reviewe
         title={t('reviewer.report.title')}
         query={query}
         skeleton={<SkeletonCards count={2} />}
-        errorTitle={t('common.loadErrors.reports')}
+        errorTitle={t('common.loadErrors.report')}
       />
     );
   }
