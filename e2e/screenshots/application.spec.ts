@@ -1,4 +1,5 @@
 import { createApplicant, createProvider, createUser, signIn } from '../support/api';
+import { closeToast, scrollToEnd } from '../support/pageStates';
 import { addPhotos } from '../support/requestForm';
 import { expect, test } from '../support/screenshots';
 
@@ -24,6 +25,12 @@ test('steps', async ({ openApp, capture, fitText }) => {
   await expect(app.getHeading(t('application.steps.identity.title'))).toBeVisible();
   await continueToNextStep();
   await capture(app, 'application-5-identity');
+  await addPhotos(app, 1);
+  await capture(app, 'application-5-identity-attached');
+  await app.goBack();
+  await capture(app, 'application-0-checklist-resumed');
+  await app.pressButton(t('application.switchRole.action'));
+  await capture(app, 'application-switch-role-sheet');
 });
 
 test('decisions', async ({ openApp, capture, fitText }) => {
@@ -36,23 +43,31 @@ test('decisions', async ({ openApp, capture, fitText }) => {
   const reason = fitText('صورة الهوية غير واضحة.', 500);
   await (await signIn('reviewer')).post(`/reviewer/providers/${applicant.id}/reject`, { reason });
   await expect(app.getText(reason)).toBeVisible();
+  await closeToast(app);
   await capture(app, 'application-7-rejected');
   await app.pressButton(t('application.rejected.edit'));
   await capture(app, 'application-8-review');
 });
 
 test('approved provider', async ({ openApp, capture, fitText }) => {
-  const provider = await createProvider(fitText('سامر عودة', 60));
+  const provider = await createProvider(fitText('سامر عودة', 60), { areaIds: ['nablus-huwara'] });
   const app = await openApp(provider);
   const { t } = app;
   await app.openTab('Account');
   await app.pressCard(t('settings.provider.edit'));
   await capture(app, 'application-profile-edit');
+  const plumbingPill = app.page.getByRole('checkbox', { name: t('common.fields.plumbing') });
+  await plumbingPill.click();
+  await app.pressButton(t('common.save'));
+  await scrollToEnd(app);
+  await capture(app, 'application-profile-edit-error');
+  await plumbingPill.click();
   await app.goBack();
 
   const reason = fitText('شكاوى متكررة من الزبائن.', 500);
   await app.openTab('Inbox');
   await (await signIn('reviewer')).post(`/reviewer/providers/${provider.id}/suspend`, { reason });
   await expect(app.getText(reason).first()).toBeVisible();
+  await closeToast(app);
   await capture(app, 'application-suspended');
 });
