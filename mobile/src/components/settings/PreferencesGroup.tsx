@@ -20,15 +20,12 @@ const THEMES = ['system', 'light', 'dark'] as const;
 export function PreferencesGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
-  const role = user?.role;
-  // Once a provider has applied, the areas of their profile decide which requests reach them.
-  const usesLocation = role !== 'reviewer' && !user?.providerStatus;
+  const role = useCurrentUser()?.role;
   const { language, theme, location } = usePreferencesStore();
   const { getAreaName } = useLocationNames();
   return (
     <SettingsGroup title={t('settings.preferencesGroup')}>
-      {usesLocation && (
+      {role !== 'reviewer' && (
         <ListRow
           icon={MapPin}
           title={t('auth.location.title')}
