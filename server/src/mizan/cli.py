@@ -83,7 +83,7 @@ def serve_api() -> None:
     if settings.metrics_port is not None:
         start_http_server(settings.metrics_port, settings.metrics_host)
     api = create_app(settings, create_production_adapters(settings))
-    # Keep start-up objects out of every collection, and let most of a call's objects die before the next.
+    # Exclude start-up objects from garbage collection, and collect less often than a call allocates.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     create_http_server(api, settings.host, settings.port).run()

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from limits.aio.storage import MemoryStorage
 
-from mizan.core.request_limits import ADDRESS_LIMIT_BY_PATH, UPLOAD_LIMIT, WRITE_LIMIT
+from mizan.core.request_limits import IP_LIMIT_BY_PATH, UPLOAD_LIMIT, WRITE_LIMIT
 from mizan.integrations.rate_limiter import RateLimiter
 from tests.support.responses import get_error
 
@@ -66,7 +66,7 @@ async def test_uploads_have_their_own_limit(customer, exhaust_rate_limit):
 
 @pytest.mark.parametrize("path", ["/auth/google", "/assistant"])
 async def test_public_write_is_limited_per_address(guest, exhaust_rate_limit, path):
-    await exhaust_rate_limit(ADDRESS_LIMIT_BY_PATH[path], "127.0.0.1")
+    await exhaust_rate_limit(IP_LIMIT_BY_PATH[path], "127.0.0.1")
 
     assert get_error(await guest.post(path, json={})) == (429, "rate_limited")
 

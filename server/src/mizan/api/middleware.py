@@ -13,7 +13,7 @@ from mizan.api.error_handlers import build_error_response
 from mizan.context import AppContext
 from mizan.core.metrics import HTTP_DURATION
 from mizan.core.request_limits import (
-    ADDRESS_LIMIT_BY_PATH,
+    IP_LIMIT_BY_PATH,
     MAX_JSON_BYTES,
     MAX_UPLOAD_BODY_BYTES,
     UPLOAD_PATH,
@@ -92,7 +92,7 @@ class RequestLimitMiddleware:
         max_bytes = MAX_UPLOAD_BODY_BYTES if scope["path"] == UPLOAD_PATH else MAX_JSON_BYTES
         if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
             raise BodyTooLargeError(max_bytes)
-        if limit := ADDRESS_LIMIT_BY_PATH.get(scope["path"]):
+        if limit := IP_LIMIT_BY_PATH.get(scope["path"]):
             context: AppContext = scope["app"].state.context
             await context.enforce_rate_limit(limit, scope["client"][0])
         await self.app(scope, limit_streamed_body(receive, max_bytes), send)

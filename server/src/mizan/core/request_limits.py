@@ -22,7 +22,7 @@ class RateLimit(NamedTuple):
 WRITE_LIMIT = RateLimit("writes", RateLimitItemPerMinute(120))
 UPLOAD_LIMIT = RateLimit("uploads", RateLimitItemPerMinute(60))
 # Per IP address. These are high because a mobile carrier's subscribers share addresses.
-ADDRESS_LIMIT_BY_PATH = {
+IP_LIMIT_BY_PATH = {
     "/auth/google": RateLimit("sign_ins", RateLimitItemPerMinute(600)),
     "/assistant": RateLimit("assistant_calls", RateLimitItemPerMinute(600)),
 }

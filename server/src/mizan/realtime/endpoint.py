@@ -54,7 +54,8 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
     token = get_token(websocket)
     with ExitStack() as stack:
         try:
-            connection = Connection(*context.decode_token(token))
+            claims = context.decode_token(token)
+            connection = Connection(claims.user_id, claims.session_id)
             # Registering comes first, so that a sign-out which the session lookup misses closes this socket.
             stack.enter_context(context.registry.register_connection(connection))
             await context.authenticate(token)

@@ -17,6 +17,8 @@ class EventRecorded(BaseModel):
 
 
 class NotificationsCreated(BaseModel):
+    """WRITE_OUTBOX builds this payload in SQL, where the notification ids are generated."""
+
     kind: Literal["notifications"] = "notifications"
     notification_id_by_user_id: dict[UUID, UUID]
 

@@ -29,7 +29,7 @@ def record_event(
     status: StrEnum | None = None,
     now: datetime,
 ) -> None:
-    """Store an event for the customer and `provider_id` (None: every provider). `request` is locked."""
+    """Add an event for the customer and `provider_id` (None: every provider). `request` is locked."""
     occurred_at = get_next_event_time(request, now)
     request.last_event_at = request.updated_at = occurred_at
     event = EventResponse(

@@ -46,7 +46,7 @@ class LockedRequest:
     def require_accepted_provider(self) -> None:
         if self.caller_id != self.request.provider_id:
             raise ForbiddenError(
-                ErrorCode.FORBIDDEN, f"the caller does not hold the job of request_id={self.view.id}"
+                ErrorCode.FORBIDDEN, f"the caller is not the accepted provider of request_id={self.view.id}"
             )
 
     def require_action(self, action: RequestAction, code: ErrorCode = ErrorCode.ACTION_NOT_ALLOWED) -> None:
@@ -58,7 +58,7 @@ class LockedRequest:
 
 
 async def lock_users(session: AsyncSession, *user_ids: UUID, is_exclusive: bool = False) -> dict[UUID, User]:
-    """FOR SHARE holds off suspension and deletion, which take the exclusive FOR NO KEY UPDATE."""
+    """FOR SHARE blocks suspension and deletion, which take the exclusive FOR NO KEY UPDATE."""
     statement = LOCK_USERS_EXCLUSIVE if is_exclusive else LOCK_USERS_SHARED
     return {user.id: user for user in await session.scalars(statement, {"user_ids": user_ids})}
 

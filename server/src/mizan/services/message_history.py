@@ -18,7 +18,7 @@ from mizan.models import Message
 from mizan.schemas.base import Page
 from mizan.schemas.chat import MessageResponse
 from mizan.services.columns import map_columns
-from mizan.services.threads import SELECT_THREAD_KEY, require_visible_thread
+from mizan.services.threads import SELECT_THREAD_PROVIDER_ID, require_visible_thread
 
 SELECT_MESSAGES = select(
     *label_columns(
@@ -32,7 +32,7 @@ SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(Message.id == any_(bindparam("ids"
 SELECT_THREAD_MESSAGES = order_newest_first(
     SELECT_MESSAGES.where(
         Message.request_id == bindparam("request_id"),
-        Message.provider_id == SELECT_THREAD_KEY.scalar_subquery(),
+        Message.provider_id == SELECT_THREAD_PROVIDER_ID.scalar_subquery(),
     ),
     Message.sent_at,
     Message.id,

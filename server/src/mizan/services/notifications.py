@@ -22,7 +22,7 @@ def notify_users(
     actor_id: UUID | None = None,
     now: datetime,
 ) -> None:
-    """Store one notification per user, in the transaction of its cause."""
+    """Add one notification per user to the outbox, which is written in the transaction of their cause."""
     batches = get_outbox(session).notification_batches
     for start_index in range(0, len(user_ids), RECIPIENTS_PER_BATCH):
         batch = NotificationBatch(

@@ -23,9 +23,9 @@ from mizan.services.provider_profiles import CARD_COLUMNS
 from mizan.services.visibility import IS_PUBLIC_PROVIDER
 
 CITY_IDS = [city["id"] for city in CITIES]
-MAX_COUNT = 2**31 - 1
+MAX_INT32 = 2**31 - 1
 
-CursorCount = Annotated[int, Field(ge=0, le=MAX_COUNT)]
+CursorCount = Annotated[int, Field(ge=0, le=MAX_INT32)]
 CursorRating = Annotated[Decimal, Field(ge=0, le=5, decimal_places=1)]
 
 # Spaces are ignored, because compound names are written both ways: عبد الله and عبدالله.
@@ -95,13 +95,13 @@ SORT_ORDERS = {
         build_search_statement(Provider.rating_average, Provider.rating_count),
         ("rating_average", "rating_count", "id"),
         TypeAdapter(tuple[CursorRating, CursorCount, UUID]),
-        (Decimal(5), MAX_COUNT, UUID(int=0)),
+        (Decimal(5), MAX_INT32, UUID(int=0)),
     ),
     ProviderSort.JOBS: SortOrder(
         build_search_statement(Provider.jobs_done),
         ("jobs_done", "id"),
         TypeAdapter(tuple[CursorCount, UUID]),
-        (MAX_COUNT, UUID(int=0)),
+        (MAX_INT32, UUID(int=0)),
     ),
 }
 

@@ -70,7 +70,7 @@ def require_open_request_quota(customer_id: UUID, open_request_count: int) -> No
     if open_request_count >= MAX_OPEN_REQUESTS:
         raise ConflictError(
             ErrorCode.TOO_MANY_OPEN_REQUESTS,
-            f"customer_id={customer_id} has {MAX_OPEN_REQUESTS} open requests",
+            f"customer_id={customer_id} has open_request_count={open_request_count}, the maximum",
         )
 
 
@@ -88,7 +88,7 @@ def build_request(body: RequestInput, customer: User, now: datetime) -> ServiceR
     )
 
 
-async def send_to_target(
+async def add_direct_request(
     session: AsyncSession, request: ServiceRequest, target_id: UUID, now: datetime
 ) -> None:
     request.notified_count = 1
@@ -123,7 +123,7 @@ async def create_request(session: AsyncSession, body: RequestInput, customer_id:
         await notify_routed_providers(session, request, now)
         session.add(request)
     else:
-        await send_to_target(session, request, target_id, now)
+        await add_direct_request(session, request, target_id, now)
     record_event(
         session,
         request,

@@ -21,7 +21,7 @@ from mizan.services.visibility import CAN_SEE_REQUEST, HAS_THREAD, get_first_nam
 
 Customer = aliased(User, name="customer")
 
-# The provider whose offer and standing the row describes: the viewer, or the customer's chosen one.
+# The provider whose offer and status the row describes: the viewer, or the accepted or target provider.
 PROVIDER_ID = case(
     (ServiceRequest.customer_id != VIEWER_ID, VIEWER_ID),
     else_=func.coalesce(ServiceRequest.provider_id, ServiceRequest.target_provider_id),

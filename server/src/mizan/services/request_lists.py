@@ -67,7 +67,7 @@ SELECT_SUMMARIES = {
     for group in STATUSES_BY_GROUP
 }
 
-IS_ADDRESSED = and_(
+IS_DIRECT_TO_PROVIDER = and_(
     has_value(ServiceRequest.status, RequestStatus.OPEN),
     ServiceRequest.target_provider_id == Provider.user_id,
     ServiceRequest.declined_at.is_(None),
@@ -91,7 +91,7 @@ def select_inbox_ids(reaches_provider: ColumnElement[bool]) -> Select[Any]:
 
 INBOX_IDS = union_all(
     select_inbox_ids(IS_OPEN_TO_PROVIDER & hide_selectivity(MATCHES_AREA_AND_FIELD)),
-    select_inbox_ids(IS_ADDRESSED),
+    select_inbox_ids(IS_DIRECT_TO_PROVIDER),
 ).subquery("inbox")
 
 SELECT_INBOX = (

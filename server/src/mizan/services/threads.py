@@ -76,7 +76,7 @@ HAS_PROVIDER_ID = Thread.provider_id == func.coalesce(
     bindparam("provider_id", type_=Uuid), DEFAULT_PROVIDER_ID
 )
 SELECT_THREAD = SELECT_THREADS.where(HAS_PROVIDER_ID)
-SELECT_THREAD_KEY = (
+SELECT_THREAD_PROVIDER_ID = (
     select(Thread.provider_id)
     .join(ServiceRequest, ServiceRequest.id == Thread.request_id)
     .where(IS_VISIBLE_THREAD, HAS_PROVIDER_ID)
@@ -138,7 +138,7 @@ async def require_thread_row(
 async def require_visible_thread(
     executor: Executor, request_id: UUID, provider_id: UUID | None, viewer_id: UUID
 ) -> None:
-    await require_thread_row(executor, SELECT_THREAD_KEY, request_id, provider_id, viewer_id)
+    await require_thread_row(executor, SELECT_THREAD_PROVIDER_ID, request_id, provider_id, viewer_id)
 
 
 async def get_thread(
