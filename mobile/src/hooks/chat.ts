@@ -7,6 +7,7 @@ import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { ThreadResponse } from '../api/schema';
 import { patchThread } from '../services/realtime/cacheUpdates';
+import { refreshListsIfPolling } from '../services/realtime/polling';
 import { scheduleRefresh } from '../services/realtime/queryRefresh';
 import { buildRequestParams } from './requests';
 import { useIsOnline } from './useIsOnline';
@@ -48,6 +49,7 @@ async function markThreadRead(requestId: string, providerId: string): Promise<vo
   try {
     await callApi((api) => api.POST('/requests/{request_id}/messages/read', options));
     scheduleRefresh(queryKeys.notifications);
+    refreshListsIfPolling();
   } catch {
     // The next fetch restores the count, which repeats the call.
     await queryClient.invalidateQueries({

@@ -12,7 +12,7 @@ export function useCities() {
     queryKey: queryKeys.cities,
     queryFn: async () => (await callApi((api) => api.GET('/cities'))).items,
     staleTime: CITIES_STALE_TIME_MS,
-    // A stale list refreshes on the next foreground, and so leaves the link to the first screens.
+    // A stale list refreshes on the next foreground, so it does not compete for bandwidth at start-up.
     refetchOnMount: false,
   });
 }

@@ -126,6 +126,19 @@ test('a notification between the first fetches and the opening of the socket ref
   expect(countCalls(LIST_ROUTE)).toBe(2);
 });
 
+test('the first opening of the socket refreshes the lists after an outage at start-up', async () => {
+  server.isReachable = false;
+  queryClient.setQueryData(queryKeys.unreadCount, { unreadCount: 1 }, { updatedAt: 0 });
+  fakeApi.stubError(UNREAD_COUNT_ROUTE, 503, 'service_unavailable');
+  await startApp();
+
+  fakeApi.stubRoute(UNREAD_COUNT_ROUTE, { unreadCount: 1 });
+  server.isReachable = true;
+  await advanceTime(POLL_INTERVAL_MS / 2);
+
+  expect(countCalls(LIST_ROUTE)).toBe(2);
+});
+
 describe('with a blocked socket', () => {
   beforeEach(() => {
     server.isReachable = false;
@@ -146,6 +159,12 @@ describe('with a blocked socket', () => {
     fakeApi.stubRoute(UNREAD_COUNT_ROUTE, { unreadCount: 2 });
 
     await advanceTime(POLL_INTERVAL_MS);
+
+    expect(countCalls(LIST_ROUTE)).toBe(2);
+  });
+
+  test('a read refreshes the lists', async () => {
+    await runAndSettle(() => navigationRef.navigate('Request', { requestId: 'request-1' }));
 
     expect(countCalls(LIST_ROUTE)).toBe(2);
   });
@@ -323,6 +342,14 @@ describe('with an open socket', () => {
       expect(countCalls('POST /notifications/notification-1/read')).toBe(1);
     },
   );
+
+  test('a declined offer has a toast on the offer form', async () => {
+    await runAndSettle(() => navigationRef.navigate('OfferForm', { requestId: 'request-1' }));
+
+    await sendNotification({ type: 'offer_declined' });
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
 
   test.each([
     ['the chat on screen has no toast', 'provider-1', 0],

@@ -4,7 +4,7 @@ import { getAdapters } from '../adapters/registry';
 import { startAccountCache } from '../services/accountCache';
 import {
   handleNotification,
-  refreshIfNotified,
+  refreshDataIfNotified,
   refreshNotifiedData,
 } from '../services/notifications/liveNotifications';
 import { watchVisibleRequest } from '../services/notifications/navigation';
@@ -20,13 +20,13 @@ function startUserServices(token: string): () => void {
   const handleSocketOpen = () => {
     flushQueue();
     // At the first open the screens have just fetched their data, or polling has kept it current.
-    if (isFirstOpen) void refreshIfNotified();
+    if (isFirstOpen) refreshDataIfNotified().catch(refreshNotifiedData);
     else refreshNotifiedData();
     isFirstOpen = false;
   };
   const stopFunctions = [
     startSocket(token, { onOpen: handleSocketOpen, onNotification: handleNotification }),
-    startPolling(refreshIfNotified),
+    startPolling(refreshDataIfNotified),
     startQueue(),
     watchVisibleRequest(),
     pushGateway && startPush(pushGateway),

@@ -3,6 +3,7 @@ import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 import { callApi } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
 import type { NotificationResponse, PageNotificationResponse, UnreadCount } from '../../api/schema';
+import { refreshListsIfPolling } from '../realtime/polling';
 import { patchQueryData } from '../realtime/queryRefresh';
 
 export const settingsQuery = queryOptions({
@@ -32,6 +33,7 @@ function storeReadState(
       items: page.items.map((item) => (!item.readAt && isSelected(item) ? { ...item, readAt } : item)),
     })),
   }));
+  refreshListsIfPolling();
 }
 
 /** Marks the notifications of one request, or all of them. */

@@ -18,13 +18,13 @@ export function refreshNotifiedData(): void {
   refreshRequestLists();
 }
 
-/** Like `refreshNotifiedData`, but costs one small call unless the unread count has changed. */
-export async function refreshIfNotified(): Promise<void> {
+/** Like `refreshNotifiedData`, but costs one small call unless the unread count has changed or failed. */
+export async function refreshDataIfNotified(): Promise<void> {
   const { queryKey } = unreadCountQuery;
   await waitUntilIdle(queryKey);
-  const previousCount = queryClient.getQueryData(queryKey)?.unreadCount;
-  await queryClient.prefetchQuery({ ...unreadCountQuery, staleTime: 0 });
-  if (queryClient.getQueryData(queryKey)?.unreadCount !== previousCount) refreshNotifiedData();
+  const previous = queryClient.getQueryState(queryKey);
+  const { unreadCount } = await queryClient.fetchQuery({ ...unreadCountQuery, staleTime: 0 });
+  if (previous?.status === 'error' || previous?.data?.unreadCount !== unreadCount) refreshNotifiedData();
 }
 
 function refreshSubject({ type, category, requestId }: NotificationResponse): void {

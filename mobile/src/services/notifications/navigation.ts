@@ -18,6 +18,8 @@ function getVisibleParams<Name extends 'Request' | 'OfferForm' | 'Chat'>(
 
 /** Whether the user is looking at the request or chat in which the notification's cause appears. */
 export function isSubjectOnScreen({ type, requestId, providerId }: NotificationResponse): boolean {
+  // The offer form explains why bidding ended, but not that one offer was declined.
+  if (type === 'offer_declined') return getVisibleParams('Request')?.requestId === requestId;
   if (type !== 'message_received')
     return (getVisibleParams('Request') ?? getVisibleParams('OfferForm'))?.requestId === requestId;
   const chat = getVisibleParams('Chat');

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { refreshRequestLists } from './cacheUpdates';
 import { socketClient } from '.';
 
 export const POLL_INTERVAL_MS = 10_000;
@@ -17,4 +18,9 @@ export function startPolling(onPoll: () => Promise<void>): () => void {
     isPolling = false;
   }, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
+}
+
+/** Call it after a read, whose new unread count can hide an arrival from the next poll. */
+export function refreshListsIfPolling(): void {
+  if (!socketClient.isOpen) refreshRequestLists();
 }
