@@ -71,5 +71,3 @@ export const test = base.extend<LoadStateFixtures>({
     });
   },
 });
-
-export { expect };

@@ -12,9 +12,9 @@ import {
   selectLatestOffers,
   sortOffers,
 } from '../../services/offerComparison';
-import { CancelRequestButton } from '../jobs/CancelRequestButton';
 import { RequestContent } from '../requests/RequestContent';
 import { Timeline } from '../requests/Timeline';
+import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { PillGroup } from '../ui/PillGroup';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -85,7 +85,7 @@ export function OfferComparison({ request, onCancel }: OfferComparisonProps) {
         <Column>
           <RequestContent request={request} addressText={request.addressText} />
           <Timeline request={request} />
-          <CancelRequestButton onPress={onCancel} />
+          <Button isCompact variant="danger" label={t('requests.cancel.openAction')} onPress={onCancel} />
         </Column>
       }
       onRefresh={() => invalidateRequest(request.id)}

@@ -16,8 +16,6 @@ interface PhotoGridProps {
   columnCount?: number;
   /** The last tile counts the photos past this limit, which the viewer still pages through. */
   maxTileCount?: number;
-  /** Keeps the photos out of the disk cache, as an ID photo requires. */
-  isSensitive?: boolean;
 }
 
 function TileOverlay({ text }: { text: string }) {
@@ -32,12 +30,7 @@ function TileOverlay({ text }: { text: string }) {
 }
 
 /** Thumbnails that open the full-screen viewer. */
-export function PhotoGrid({
-  paths,
-  columnCount = 3,
-  maxTileCount = paths.length,
-  isSensitive,
-}: PhotoGridProps) {
+export function PhotoGrid({ paths, columnCount = 3, maxTileCount = paths.length }: PhotoGridProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (paths.length === 0) return null;
@@ -54,7 +47,7 @@ export function PhotoGrid({
         aria-label={overflowText ? `${position} (${overflowText})` : position}
         onPress={() => setOpenIndex(index)}
       >
-        <Photo source={path} isSensitive={isSensitive} />
+        <Photo source={path} />
         {overflowText && <TileOverlay text={overflowText} />}
       </PressableScale>
     );
@@ -63,12 +56,7 @@ export function PhotoGrid({
     <>
       <TileGrid columnCount={columnCount}>{paths.slice(0, maxTileCount).map(renderTile)}</TileGrid>
       {openIndex !== null && (
-        <PhotoViewer
-          sources={paths}
-          initialIndex={openIndex}
-          isSensitive={isSensitive}
-          onClose={() => setOpenIndex(null)}
-        />
+        <PhotoViewer sources={paths} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}
     </>
   );

@@ -36,7 +36,7 @@ function ReportedItem({ content }: { content: ReportedContent | null }) {
           <Text variant="secondary">{content.reply}</Text>
         </Column>
       ) : null}
-      {content.photos.length > 0 && <PhotoGrid paths={content.photos} />}
+      <PhotoGrid paths={content.photos} />
     </>
   );
 }

@@ -3,26 +3,15 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Reply from 'lucide-react-native/icons/reply';
 import Send from 'lucide-react-native/icons/send';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { I18nManager, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
 
 /** These point along the reading direction, so a right-to-left layout mirrors them. */
-const DIRECTIONAL_ICONS = new Set([
-  ArrowUpRight,
-  ChevronLeft,
-  ChevronRight,
-  LogOut,
-  Reply,
-  Send,
-  SendHorizontal,
-  Undo2,
-]);
+const DIRECTIONAL_ICONS = new Set([ArrowUpRight, ChevronLeft, ChevronRight, LogOut, Send, SendHorizontal]);
 
 export interface IconProps {
   icon: LucideIcon;

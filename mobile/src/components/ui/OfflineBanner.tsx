@@ -14,7 +14,12 @@ export function OfflineBanner() {
   const colors = useColors();
   if (useIsOnline()) return null;
   return (
-    <Row role="status" aria-live="polite" style={[styles.banner, { backgroundColor: colors.inset }]}>
+    <Row
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.inset }]}
+    >
       <Icon icon={WifiOff} size={15} color="textSecondary" />
       <Text variant="caption" color="textSecondary">
         {t('common.offline')}

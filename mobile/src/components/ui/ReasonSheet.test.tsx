@@ -20,6 +20,7 @@ test.each([
   ['', 'Road closed'],
   ['Too far', 'Road closed'],
   ['I will call tomorrow', 'I will call tomorrow\nRoad closed'],
+  ['I will call tomorrow\nToo far', 'I will call tomorrow\nRoad closed'],
   ['Road closed until noon', 'Road closed until noon'],
 ])('the suggestion "Road closed" turns reason=%j into %j', async (reason, expectedReason) => {
   renderScreen(ScreenWithSheet);

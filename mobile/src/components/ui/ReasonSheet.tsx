@@ -31,8 +31,8 @@ export function ReasonSheet({
   const reason = useWatch({ control: form.control, name: 'reason' });
   const applySuggestion = (suggestion: string) => {
     if (reason.includes(suggestion)) return;
-    const typedText = suggestions.includes(reason) ? '' : reason;
-    form.setValue('reason', `${typedText}\n${suggestion}`.trim(), {
+    const typedLines = reason.split('\n').filter((line) => !suggestions.includes(line));
+    form.setValue('reason', [...typedLines, suggestion].join('\n').trim(), {
       shouldDirty: true,
       shouldValidate: true,
     });

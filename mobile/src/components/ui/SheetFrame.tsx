@@ -50,6 +50,8 @@ function SheetPanel({ title, onClose, isCovered, children, footer }: SheetFrameP
   return (
     <Animated.View style={[styles.panel, panelStyle, slideStyle]}>
       <ToastAnchor
+        // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
+        collapsable={false}
         role="dialog"
         aria-label={title}
         aria-hidden={isCovered}

@@ -44,7 +44,7 @@ test('cancels an open request that has offers without asking for a reason', asyn
     buildRequest({ status: 'cancelled', cancelledBy: 'customer' }),
   );
 
-  await pressButton('Cancel request');
+  await pressButton('Cancel');
   await pressButton('Yes, cancel');
 
   expect(await screen.findByText('You cancelled this request')).toBeOnTheScreen();
