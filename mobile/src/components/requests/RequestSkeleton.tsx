@@ -1,5 +1,5 @@
 import { Card } from '../ui/Card';
-import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
+import { Skeleton, SkeletonGroup, SkeletonIdentity } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { JOB_STAGES } from './stages';
 
@@ -9,13 +9,7 @@ export function RequestSkeleton() {
     <SkeletonGroup>
       <Skeleton height={88} />
       <Card>
-        <Row gap="md">
-          <Skeleton width={44} height={44} />
-          <Column gap="sm" grows>
-            <Skeleton width="45%" />
-            <Skeleton width="30%" height={10} />
-          </Column>
-        </Row>
+        <SkeletonIdentity />
       </Card>
       <Card>
         <Column>

@@ -38,19 +38,26 @@ export function SkeletonGroup(props: ComponentProps<typeof Column>) {
   return <Column accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
 }
 
+/** Placeholders in the shape of an avatar, a name and a caption. */
+export function SkeletonIdentity() {
+  return (
+    <Row gap="md">
+      <Skeleton width={44} height={44} />
+      <Column gap="sm" grows>
+        <Skeleton width="45%" />
+        <Skeleton width="30%" height={10} />
+      </Column>
+    </Row>
+  );
+}
+
 /** Placeholders in the shape of the cards that most screens show. */
 export function SkeletonCards({ count = 4 }: { count?: number }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
-          <Row gap="md">
-            <Skeleton width={44} height={44} />
-            <Column gap="sm" grows>
-              <Skeleton width="45%" />
-              <Skeleton width="30%" height={10} />
-            </Column>
-          </Row>
+          <SkeletonIdentity />
           <Skeleton />
           <Skeleton width="70%" />
         </Card>
