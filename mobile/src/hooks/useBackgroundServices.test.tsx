@@ -13,7 +13,7 @@ import {
   UNREAD_COUNT_ROUTE,
 } from '../../test/backgroundServices';
 import { buildRequest } from '../../test/builders';
-import { buildMessage } from '../../test/chatBuilders';
+import { buildMessage, THREAD_KEY } from '../../test/chatBuilders';
 import { buildPage, fakeApi } from '../../test/fakeApi';
 import type { FakeSocketServer } from '../../test/FakeSocketServer';
 import { queryClient } from '../api/queryClient';
